@@ -1,0 +1,22 @@
+export const GPS_LOST_AFTER_MS = 15_000;
+
+// A paused rider counts as moving off once this many fixes in a row are this far from where they paused.
+export const MOVED_OFF_M = 25;
+export const MOVED_OFF_FIXES = 3;
+
+// After a restart, a newer fix than this shows that recording went on without the screen.
+export const STILL_RECORDING_MS = 15_000;
+
+// A fix stamped this far ahead of the phone's clock would make every later fix look out of order.
+export const MAX_FIX_LEAD_MS = 5 * 60_000;
+
+export const OBSERVATION_CATEGORIES = {
+  obstacle: 'Obstacle',
+  surface: 'Surface',
+  ramp: 'Ramp',
+  kerb: 'Kerb',
+  other: 'Other',
+};
+
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_NOTE_LENGTH = 4000;

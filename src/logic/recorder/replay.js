@@ -1,0 +1,25 @@
+import { DEFAULT_PREFS } from '../../config/prefs.js';
+import { finishRecording } from './finish.js';
+import { fromScript } from './script.js';
+import { createRecorder } from './state.js';
+import { stepRecorder } from './step.js';
+import { viewRecorder } from './view.js';
+
+/** Runs a ride script through the recorder, and gives all that would be stored, played and shown. */
+export function replayRide({ events, monitorKey }, settings = DEFAULT_PREFS) {
+  let state = createRecorder();
+  let lastT = -Infinity;
+  const ride = { points: [], samples: [], observations: [], sounds: [], looks: [] };
+  function take(event) {
+    const { state: next, ...output } = stepRecorder(state, fromScript(event, monitorKey), settings);
+    state = next;
+    for (const kind in output) ride[kind].push(...output[kind]);
+    if (event.type === 'look') ride.looks.push({ t: event.t, ...viewRecorder(state, event.t) });
+    if (event.t > lastT) lastT = event.t;
+  }
+  events.forEach(take);
+  if (!state.trip) throw new Error('The script has no start event.');
+  take({ type: 'stop', t: lastT });
+  const { figures, points, sketch } = finishRecording(state);
+  return { ...ride, points: [...ride.points, ...points], figures, sketch };
+}

@@ -1,0 +1,20 @@
+import { createLink } from '../monitor/link.js';
+import { createCues } from '../sounds/cues.js';
+import { createGps } from './gps.js';
+
+// The state is a flat set of plain-data parts. A step replaces only the parts that it changes,
+// so that only those are stored and redrawn.
+export const createRecorder = () => ({
+  isScreenOn: true,
+  gps: createGps(),
+  link: createLink(),
+  cues: createCues(),
+  trip: null,
+  timeline: null,
+  track: null,
+  usage: null,
+  sketch: null,
+  unsketched: null,
+  powerSeries: null,
+  pins: null,
+});

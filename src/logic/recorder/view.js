@@ -1,0 +1,34 @@
+import { viewLink } from '../monitor/link.js';
+import { viewUsage } from '../monitor/usage.js';
+import { viewTrack } from '../track/track.js';
+import { viewGps } from './gps.js';
+import { elapsedMs } from './timeline.js';
+
+const NO_TRIP = {
+  phase: 'idle',
+  elapsedSec: 0,
+  distanceM: 0,
+  speedMps: null,
+  gradePct: null,
+  notCounting: null,
+  tripAh: null,
+};
+const HELD = { speedMps: null, gradePct: null, notCounting: null };
+
+function viewTrip({ timeline, track, usage }, t) {
+  return {
+    phase: timeline.phase,
+    elapsedSec: Math.floor(elapsedMs(timeline, t) / 1000),
+    ...viewTrack(track, t),
+    ...(timeline.phase !== 'recording' && HELD),
+    ...viewUsage(usage, t),
+  };
+}
+
+/** What Record shows at `t`, as one flat object. */
+export const viewRecorder = (state, t) => ({
+  isScreenOn: state.isScreenOn,
+  ...viewGps(state.gps, t),
+  ...viewLink(state.link, t),
+  ...(state.trip ? viewTrip(state, t) : NO_TRIP),
+});
