@@ -1,0 +1,32 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+// The desktop app's build sets its own name, which keeps its library apart from the browser build's.
+const NAME = process.env.EXPO_PUBLIC_DATABASE ?? 'trips.db';
+
+// A page that is being reloaded takes a moment to let go.
+const LOCK_WAIT_MS = 2000;
+
+let heldLock = null;
+
+// The browser gives the files to one tab. The lock is held until this one closes.
+const takeLock = () =>
+  new Promise((resolve, reject) => {
+    const holdForever = () => new Promise(resolve);
+    navigator.locks
+      .request('database', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, holdForever)
+      .catch(() => {
+        reject(
+          new Error('The app is already open in another tab or window. Close that one, then try again.'),
+        );
+      });
+  });
+
+export async function openConnection() {
+  heldLock ??= await takeLock();
+  // Without this the browser may clear the trips when its disk runs low.
+  navigator.storage.persist();
+  const db = await openDatabaseAsync(NAME, { useNewConnection: true });
+  // The browser has no shared memory for a write-ahead log, which SQLite then allows only under this mode.
+  await db.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+  return db;
+}

@@ -1,0 +1,63 @@
+import { createListeners } from '../../utils/listeners';
+import { createQueue } from '../../utils/queue';
+import { openConnection } from './connection';
+import { MIGRATIONS } from './migrations';
+
+// Overlapping transactions on one connection roll each other back, so all access takes turns.
+const enqueue = createQueue();
+const changes = createListeners();
+let connection = null;
+
+async function inTransaction(db, work) {
+  await db.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await work(db);
+    await db.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // A full disk rolls back by itself, and a second rollback would hide that error behind its own.
+    if (await db.isInTransactionAsync()) await db.execAsync('ROLLBACK');
+    throw error;
+  }
+}
+
+async function migrate(db) {
+  const { user_version: version } = await db.getFirstAsync('PRAGMA user_version');
+  if (version > MIGRATIONS.length) {
+    throw new Error('Your records were saved by a newer version of the app. Update the app to open them.');
+  }
+  for (let from = version; from < MIGRATIONS.length; from++) {
+    await inTransaction(db, () => db.execAsync(`${MIGRATIONS[from]}; PRAGMA user_version = ${from + 1}`));
+  }
+}
+
+async function connect() {
+  const db = await openConnection();
+  try {
+    await db.execAsync('PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db.closeAsync();
+    throw error;
+  }
+}
+
+/** Runs `work(db)` in its turn. It must not call `read` or `write` itself, which would wait for ever. */
+export function read(work) {
+  return enqueue(async () => {
+    connection ??= await connect();
+    return work(connection);
+  });
+}
+
+/** A transaction that makes no screen reload, for what is written every second. */
+export const writeQuietly = (work) => read((db) => inTransaction(db, work));
+
+export async function write(work) {
+  const result = await writeQuietly(work);
+  changes.tell();
+  return result;
+}
+
+export const onRecordsChange = changes.listen;

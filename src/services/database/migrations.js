@@ -1,0 +1,156 @@
+// Entry N takes a database from version N to N + 1. A released entry never changes: add another.
+// Instants are epoch milliseconds, and days are YYYY-MM-DD.
+export const MIGRATIONS = [
+  `
+  CREATE TABLE devices (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    type TEXT NOT NULL,
+    batteryChemistry TEXT NOT NULL,
+    nominalVoltage REAL,
+    capacityAh REAL,
+    isActive INTEGER NOT NULL DEFAULT 0,
+    createdAt INTEGER NOT NULL
+  );
+  CREATE UNIQUE INDEX oneActiveDevice ON devices (isActive) WHERE isActive;
+
+  CREATE TABLE batteryEvents (
+    id TEXT PRIMARY KEY,
+    deviceId TEXT NOT NULL REFERENCES devices (id) ON DELETE CASCADE,
+    day TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    note TEXT NOT NULL DEFAULT '',
+    restingVoltage REAL,
+    createdAt INTEGER NOT NULL
+  );
+  CREATE INDEX batteryEventsByDevice ON batteryEvents (deviceId, day);
+
+  CREATE TABLE serviceRecords (
+    id TEXT PRIMARY KEY,
+    deviceId TEXT NOT NULL REFERENCES devices (id) ON DELETE CASCADE,
+    day TEXT NOT NULL,
+    category TEXT NOT NULL,
+    provider TEXT,
+    cost REAL,
+    note TEXT NOT NULL DEFAULT '',
+    nextDueDay TEXT,
+    createdAt INTEGER NOT NULL
+  );
+  CREATE INDEX serviceRecordsByDevice ON serviceRecords (deviceId, day);
+
+  CREATE TABLE monitorLinks (
+    id TEXT PRIMARY KEY,
+    deviceId TEXT NOT NULL UNIQUE REFERENCES devices (id) ON DELETE CASCADE,
+    bleAddress TEXT NOT NULL,
+    name TEXT NOT NULL,
+    productId INTEGER,
+    lastSeenAt INTEGER
+  );
+
+  CREATE TABLE folders (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL
+  );
+
+  CREATE TABLE trips (
+    serial INTEGER PRIMARY KEY, -- Stands for the id in the two large tables, at a fraction of its size.
+    id TEXT NOT NULL UNIQUE,
+    deviceId TEXT REFERENCES devices (id) ON DELETE SET NULL,
+    folderId TEXT REFERENCES folders (id) ON DELETE SET NULL,
+    state TEXT NOT NULL CHECK (state IN ('recording', 'paused', 'saved')),
+    isDemo INTEGER NOT NULL DEFAULT 0,
+    title TEXT NOT NULL DEFAULT '',
+    notes TEXT NOT NULL DEFAULT '',
+    startedAt INTEGER, -- Null only for an imported route with no times.
+    endedAt INTEGER,
+    utcOffsetMin INTEGER NOT NULL DEFAULT 0,
+    day TEXT GENERATED ALWAYS AS (date(startedAt / 1000 + utcOffsetMin * 60, 'unixepoch')) STORED,
+    segments INTEGER NOT NULL DEFAULT 0,
+    distanceM REAL NOT NULL DEFAULT 0,
+    elapsedSec INTEGER,
+    movingSec INTEGER,
+    maxSpeedMps REAL,
+    ascentM REAL,
+    descentM REAL,
+    maxGradePct REAL,
+    consumedAh REAL,
+    energyWh REAL,
+    consumptionPartial INTEGER NOT NULL DEFAULT 0,
+    peakWatts REAL,
+    minVolts REAL,
+    maxMidpointDevPct REAL,
+    outline TEXT NOT NULL DEFAULT ''
+  );
+  CREATE UNIQUE INDEX oneOpenTrip ON trips (state <> 'saved') WHERE state <> 'saved';
+  CREATE INDEX tripsByStart ON trips (startedAt);
+  CREATE INDEX tripsByDay ON trips (day, startedAt);
+  CREATE INDEX tripsByDevice ON trips (deviceId, day, startedAt);
+  CREATE INDEX tripsByFolder ON trips (folderId);
+
+  CREATE TABLE tripSketches (
+    tripId TEXT PRIMARY KEY REFERENCES trips (id) ON DELETE CASCADE,
+    runs TEXT NOT NULL,
+    series TEXT NOT NULL
+  );
+
+  CREATE TABLE trackPoints (
+    tripSerial INTEGER NOT NULL REFERENCES trips (serial) ON DELETE CASCADE,
+    ordinal INTEGER NOT NULL,
+    t INTEGER,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    altM REAL,
+    accuracyM REAL,
+    speedMps REAL,
+    gradePct REAL,
+    segment INTEGER NOT NULL,
+    PRIMARY KEY (tripSerial, ordinal)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE powerSamples (
+    tripSerial INTEGER NOT NULL REFERENCES trips (serial) ON DELETE CASCADE,
+    ordinal INTEGER NOT NULL,
+    t INTEGER NOT NULL,
+    volts REAL,
+    amps REAL,
+    watts REAL,
+    consumedAh REAL,
+    midpointDevPct REAL,
+    PRIMARY KEY (tripSerial, ordinal)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE observations (
+    id TEXT PRIMARY KEY,
+    tripId TEXT NOT NULL REFERENCES trips (id) ON DELETE CASCADE,
+    t INTEGER,
+    lat REAL, -- Null when it was noted before the first fix.
+    lon REAL,
+    category TEXT NOT NULL,
+    text TEXT NOT NULL DEFAULT ''
+  );
+  CREATE INDEX observationsByTrip ON observations (tripId, t);
+
+  CREATE TABLE recorderParts (
+    name TEXT PRIMARY KEY,
+    json TEXT NOT NULL
+  );
+
+  CREATE TABLE reports (
+    id TEXT PRIMARY KEY,
+    deviceId TEXT REFERENCES devices (id) ON DELETE CASCADE, -- Null is the Unassigned trips.
+    fromDay TEXT NOT NULL,
+    toDay TEXT NOT NULL,
+    sections TEXT NOT NULL,
+    hasCoordinates INTEGER NOT NULL DEFAULT 0,
+    createdAt INTEGER NOT NULL
+  );
+
+  CREATE TABLE musicTracks (
+    id TEXT PRIMARY KEY,
+    fileName TEXT NOT NULL,
+    title TEXT NOT NULL,
+    durationSec REAL NOT NULL,
+    ordinal INTEGER NOT NULL
+  );
+  `,
+];

@@ -1,0 +1,94 @@
+import { DEFAULT_PREFS } from '../../config/prefs';
+import { closeRecording, finishRecording } from '../../logic/recorder/finish';
+import { stepRecorder } from '../../logic/recorder/step';
+import { createListeners } from '../../utils/listeners';
+import { createQueue } from '../../utils/queue';
+import { playSounds } from '../audio/sounds';
+import { now } from '../clock';
+import { read, write, writeQuietly } from '../database/database';
+import { getPrefs } from '../prefs';
+import { readRecorder, storeDiscarded, storeFinished, storeProgress } from './storage';
+
+const SENSOR_EVENTS = new Set(['fix', 'pressure', 'readout', 'relink']);
+
+const enqueue = createQueue();
+const changes = createListeners();
+
+// `state` runs ahead of `stored` only while writes fail. `rows` holds what they have yet to add.
+let session = null;
+
+const noRows = () => ({ points: [], samples: [], observations: [] });
+const sessionAt = (state, lastRanT) => ({ state, stored: state, rows: noRows(), lastRanT, writeError: null });
+const snapshot = ({ state, lastRanT, writeError }) => ({ state, lastRanT, writeError });
+
+function inTurn(job) {
+  return enqueue(async () => {
+    if (!session) {
+      const { state, lastRanT } = await read(readRecorder);
+      session = sessionAt(state, lastRanT);
+    }
+    return job();
+  });
+}
+
+async function commit() {
+  const { state, stored } = session;
+  if (!state.trip || Object.keys(state).every((name) => state[name] === stored[name])) return;
+  const t = now();
+  try {
+    await writeQuietly((db) => storeProgress(db, session, t));
+    session = sessionAt(state, t);
+  } catch (error) {
+    session.writeError = error.message;
+  }
+}
+
+function apply(event, settings) {
+  const { state, sounds, ...rows } = stepRecorder(session.state, event, settings);
+  session.state = state;
+  for (const kind in rows) session.rows[kind].push(...rows[kind]);
+  return sounds;
+}
+
+/**
+ * Takes events through the recorder and commits the result, then plays its sounds. A failed write is kept and
+ * tried again with the next event. Real sensors do not reach a demo trip, nor a demo's anything else.
+ */
+export async function record(events, { isDemo = false } = {}) {
+  const sounds = await inTurn(async () => {
+    // Preferences that cannot be read must not cost a fix.
+    const settings = await getPrefs().catch(() => DEFAULT_PREFS);
+    const isForThisTrip = isDemo === (session.state.trip?.isDemo ?? false);
+    const taken = events.filter(({ type }) => isForThisTrip || !SENSOR_EVENTS.has(type));
+    const asked = taken.flatMap((event) => apply(event, settings));
+    await commit();
+    changes.tell(snapshot(session));
+    return asked;
+  });
+  if (sounds.length > 0) await playSounds(sounds);
+}
+
+function close(store) {
+  return inTurn(async () => {
+    const { trip, timeline } = session.state;
+    if (timeline?.phase !== 'stopped') return null;
+    await write((db) => store(db, trip.id));
+    session = sessionAt(closeRecording(session.state), null);
+    changes.tell(snapshot(session));
+    return trip.id;
+  });
+}
+
+/** Saves the stopped trip and gives its id, or null if there is none. If this fails the trip stays open. */
+export const saveRecording = (details) =>
+  close(async (db, tripId) => {
+    await storeProgress(db, session, now());
+    await storeFinished(db, tripId, finishRecording(session.state), details);
+  });
+
+export const discardRecording = () => close(storeDiscarded);
+
+/** `{ state, lastRanT, writeError }`, which is also what listeners are told after every event. */
+export const getRecorder = () => inTurn(() => snapshot(session));
+
+export const onRecorderChange = changes.listen;
