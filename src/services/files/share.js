@@ -1,0 +1,51 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { getLocales } from 'expo-localization';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { FILE_TYPES } from '../../config/files';
+import { inChunks } from '../../logic/files/text';
+import { createQueue } from '../../utils/queue';
+
+const A4_POINTS = { width: 595, height: 842 };
+const LETTER_POINTS = { width: 612, height: 792 };
+const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH'];
+
+// Android takes its margins from the page's CSS.
+const IOS_MARGIN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
+
+const enqueue = createQueue();
+
+// The receiving app may still be reading after the share sheet closes, so a file stays until the next one.
+function emptyOutbox() {
+  const outbox = new Directory(Paths.cache, 'outbox');
+  if (outbox.exists) outbox.delete();
+  outbox.create();
+  return outbox;
+}
+
+function share(name, { extension, mimeType, uti }, fill) {
+  return enqueue(async () => {
+    const file = new File(emptyOutbox(), `${name}.${extension}`);
+    try {
+      await fill(file);
+      await shareAsync(file.uri, { mimeType, UTI: uti, dialogTitle: name });
+    } catch (error) {
+      if (file.exists) file.delete();
+      throw error;
+    }
+  });
+}
+
+/** Writes pieces of text to a file as they come, then hands it to the share sheet. */
+export const shareText = (name, type, pieces) =>
+  share(name, type, async (file) => {
+    file.create();
+    for await (const chunk of inChunks(pieces)) file.write(chunk, { append: true });
+  });
+
+export const sharePdf = (name, html) =>
+  share(name, FILE_TYPES.pdf, async (file) => {
+    const paper = LETTER_REGIONS.includes(getLocales()[0].regionCode) ? LETTER_POINTS : A4_POINTS;
+    const { uri } = await printToFileAsync({ html, ...paper, margins: IOS_MARGIN_POINTS });
+    await new File(uri).move(file);
+  });

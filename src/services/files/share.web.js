@@ -1,0 +1,28 @@
+import { inChunks } from '../../logic/files/text';
+
+let downloadUrl = null;
+let printFrame = null;
+
+/** Downloads the text once all of it is made, so that a failure leaves no file. */
+export async function shareText(name, { extension, mimeType }, pieces) {
+  // The browser keeps blobs outside the page's memory, and on disk when they are large.
+  const blobs = [];
+  for await (const chunk of inChunks(pieces)) blobs.push(new Blob([chunk]));
+  // Nothing tells a page when a download has ended, so a file is kept until the next one.
+  if (downloadUrl) URL.revokeObjectURL(downloadUrl);
+  downloadUrl = URL.createObjectURL(new Blob(blobs, { type: mimeType }));
+  Object.assign(document.createElement('a'), { href: downloadUrl, download: `${name}.${extension}` }).click();
+}
+
+/** Opens the browser's print dialog, which can save a PDF. */
+export async function sharePdf(name, html) {
+  printFrame?.remove();
+  const frame = Object.assign(document.createElement('iframe'), { title: name, srcdoc: html, hidden: true });
+  frame.sandbox.add('allow-same-origin', 'allow-modals');
+  printFrame = frame;
+  await new Promise((resolve) => {
+    frame.onload = resolve;
+    document.body.append(frame);
+  });
+  frame.contentWindow.print();
+}
