@@ -1,0 +1,46 @@
+export const DEVICE_TYPES = {
+  power_chair: 'Power chair',
+  manual_chair: 'Manual chair',
+  scooter: 'Scooter',
+  other: 'Other',
+};
+
+export const BATTERY_CHEMISTRIES = {
+  lead_acid: 'Lead acid',
+  agm: 'AGM',
+  gel: 'Gel',
+  lithium: 'Lithium',
+  none: 'No battery',
+};
+
+export const BATTERY_EVENT_KINDS = {
+  charge: 'Charge',
+  replace: 'Replacement',
+  test: 'Test',
+};
+
+export const SERVICE_CATEGORIES = {
+  tyre: 'Tyres',
+  motor: 'Motor',
+  brakes: 'Brakes',
+  seating: 'Seating',
+  electrics: 'Electrics',
+  general: 'General',
+};
+
+// Stands for "no device" wherever a device id is chosen. No real id looks like it.
+export const UNASSIGNED = 'unassigned';
+
+export const MAX_NAME_LENGTH = 80;
+
+// Far above any mobility device, yet low enough to catch a lost decimal point.
+export const MAX_BATTERY_VOLTS = 100;
+export const MAX_CAPACITY_AH = 1000;
+export const MAX_SERVICE_COST = 100_000_000;
+
+// A date outside these years is a slip of the finger.
+export const FIRST_RECORD_DAY = '1970-01-01';
+export const LAST_RECORD_DAY = '2199-12-31';
+
+// A service shows as due for this many days before its date.
+export const DUE_WITHIN_DAYS = 30;

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import {
+  BATTERY_CHEMISTRIES,
+  DEVICE_TYPES,
+  MAX_BATTERY_VOLTS,
+  MAX_CAPACITY_AH,
+  MAX_NAME_LENGTH,
+} from '../../config/devices.js';
+import { amountUpTo, choiceField, textUpTo, typedNumberField } from './fields.js';
+import { typedNumberText } from './typedNumber.js';
+
+const voltage = amountUpTo(MAX_BATTERY_VOLTS, 'V');
+
+export const deviceSchema = z.object({
+  name: textUpTo(MAX_NAME_LENGTH).min(1, 'Give this device a name.'),
+  type: choiceField(DEVICE_TYPES, 'Choose a type.'),
+  batteryChemistry: choiceField(BATTERY_CHEMISTRIES, 'Choose a battery type.'),
+  nominalVoltage: voltage.nullable(),
+  capacityAh: amountUpTo(MAX_CAPACITY_AH, 'Ah').nullable(),
+});
+
+export const hasBattery = ({ batteryChemistry }) => batteryChemistry !== 'none';
+
+// With no battery the form hides these fields, so what they still hold is neither checked nor stored.
+const hiddenField = z.string().transform(() => null);
+
+export const deviceFormSchema = z.discriminatedUnion('batteryChemistry', [
+  deviceSchema.extend({
+    batteryChemistry: z.literal('none'),
+    nominalVoltage: hiddenField,
+    capacityAh: hiddenField,
+  }),
+  deviceSchema.extend({
+    batteryChemistry: deviceSchema.shape.batteryChemistry.exclude(['none']),
+    nominalVoltage: typedNumberField(voltage, 'V'),
+    capacityAh: typedNumberField(deviceSchema.shape.capacityAh, 'Ah'),
+  }),
+]);
+
+const NEW_DEVICE = { name: '', type: 'power_chair', batteryChemistry: 'lead_acid', nominalVoltage: 24 };
+
+export const deviceFormValues = ({
+  name,
+  type,
+  batteryChemistry,
+  nominalVoltage,
+  capacityAh,
+} = NEW_DEVICE) => ({
+  name,
+  type,
+  batteryChemistry,
+  nominalVoltage: typedNumberText(nominalVoltage),
+  capacityAh: typedNumberText(capacityAh),
+});

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { MAX_TITLE_LENGTH } from '../../config/recording.js';
+import { noteField, textUpTo } from './fields.js';
+
+export const tripTextSchema = z.object({
+  title: textUpTo(MAX_TITLE_LENGTH).min(1, 'Give this trip a title.'),
+  notes: noteField,
+});
+
+export const averageSpeedMps = ({ distanceM, movingSec }) => (movingSec > 0 ? distanceM / movingSec : null);
+
+export const tripTitle = ({ title }) => title || 'Untitled trip';
+
+export const tripDeviceText = ({ isDemo, deviceName }) =>
+  isDemo ? 'Demo ride' : (deviceName ?? 'Unassigned');

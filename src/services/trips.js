@@ -1,0 +1,66 @@
+import { UNASSIGNED } from '../config/devices';
+import { read, write } from './database/database';
+import { updateRow } from './database/rows';
+
+const TRIP_ROWS = `SELECT trips.*, (SELECT name FROM devices WHERE id = deviceId) AS deviceName FROM trips`;
+
+// "Newest" follows the indexes on the local day, so that a page costs the same however many trips there are.
+const ORDERS = {
+  newest: 'day DESC, startedAt DESC, serial DESC',
+  oldest: 'day NULLS LAST, startedAt, serial',
+  longest: 'distanceM DESC, serial DESC',
+  title: 'title COLLATE NOCASE, serial',
+};
+
+const asTrip = (row) => ({
+  ...row,
+  isDemo: Boolean(row.isDemo),
+  consumptionPartial: Boolean(row.consumptionPartial),
+});
+
+// A filter is `{ deviceId, folderId, fromDay, toDay }`, all optional. Both days are included.
+function whereOf({ deviceId, folderId, fromDay, toDay }) {
+  const conditions = [["state = 'saved'"]];
+  if (deviceId === UNASSIGNED) conditions.push(['deviceId IS NULL AND NOT isDemo']);
+  else if (deviceId) conditions.push(['deviceId = ?', deviceId]);
+  if (folderId !== undefined) conditions.push(['folderId IS ?', folderId]);
+  if (fromDay) conditions.push(['day >= ?', fromDay]);
+  if (toDay) conditions.push(['day <= ?', toDay]);
+  return {
+    where: conditions.map(([sql]) => sql).join(' AND '),
+    values: conditions.flatMap(([, ...values]) => values),
+  };
+}
+
+/** One page of the saved trips that match a filter, as `{ trips, hasMore }`. */
+export async function listTrips({ sort = 'newest', limit, offset = 0, ...filter }) {
+  const { where, values } = whereOf(filter);
+  const rows = await read((db) =>
+    db.getAllAsync(`${TRIP_ROWS} WHERE ${where} ORDER BY ${ORDERS[sort]} LIMIT ? OFFSET ?`, [
+      ...values,
+      limit + 1,
+      offset,
+    ]),
+  );
+  return { trips: rows.slice(0, limit).map(asTrip), hasMore: rows.length > limit };
+}
+
+/** A saved trip with its sketch (`runs`, `series`) and `observations`, or null. It never reads the points. */
+export function getTrip(id) {
+  return read(async (db) => {
+    const row = await db.getFirstAsync(`${TRIP_ROWS} WHERE id = ? AND state = 'saved'`, [id]);
+    if (!row) return null;
+    const { runs, series } = await db.getFirstAsync('SELECT * FROM tripSketches WHERE tripId = ?', [id]);
+    const observations = await db.getAllAsync(
+      'SELECT * FROM observations WHERE tripId = ? ORDER BY t, rowid',
+      [id],
+    );
+    return { ...asTrip(row), runs: JSON.parse(runs), series: JSON.parse(series), observations };
+  });
+}
+
+/** Changes any of `title`, `notes`, `deviceId` and `folderId`. */
+export const editTrip = (id, fields) => write((db) => updateRow(db, 'trips', id, fields));
+
+export const deleteTrip = (id) =>
+  write((db) => db.runAsync("DELETE FROM trips WHERE id = ? AND state = 'saved'", [id]));
