@@ -1,0 +1,80 @@
+const NAME = 'Wheelchair Trip Tracker';
+const APP_ID = 'app.wheelchairtriptracker';
+const NEAR_BLACK = '#0A0A0F';
+
+const LOCATION_REASON =
+  'Your location is used to record your trips, also while the screen is locked. It stays on this device.';
+const MOTION_REASON = 'The barometer is used to measure slopes more steadily than GPS can alone.';
+const BLUETOOTH_REASON = 'Bluetooth is used to listen to your battery monitor. Nothing is sent to it.';
+
+function readGoogleMapsKey() {
+  const key = process.env.GOOGLE_MAPS_API_KEY?.trim();
+  if (!key) return undefined;
+  // A placeholder would pass for a key, and Android would then crash as the first map opens.
+  if (!/^AIza[\w-]{35}$/.test(key)) {
+    throw new Error('GOOGLE_MAPS_API_KEY is not a Google key (39 characters, starting with AIza).');
+  }
+  return key;
+}
+
+const androidPermissions = (...names) => names.map((name) => `android.permission.${name}`);
+const googleMapsKey = readGoogleMapsKey();
+
+export default {
+  name: NAME,
+  slug: 'wheelchair-trip-tracker',
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: NEAR_BLACK,
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    // Documents has no such setting: src/services/backup.ios.js excludes it at start-up.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    // Without RECEIVE_BOOT_COMPLETED, Android kills the app at the first background fix (expo/expo 48935).
+    permissions: androidPermissions('RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'),
+    // The template and the libraries add these, and the app uses none of them.
+    blockedPermissions: androidPermissions(
+      'ACTIVITY_RECOGNITION',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ),
+  },
+  web: { output: 'single', lang: 'en-GB', themeColor: NEAR_BLACK },
+  plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_REASON,
+        // Never asked for, but the App Store wants a text for every request that a library could make.
+        locationAlwaysAndWhenInUsePermission: LOCATION_REASON,
+        locationAlwaysPermission: LOCATION_REASON,
+        motionUsagePermission: MOTION_REASON,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        isAndroidBackgroundLocationEnabled: false,
+      },
+    ],
+    ['expo-sensors', { motionPermission: MOTION_REASON }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
+    ],
+    [
+      'react-native-ble-plx',
+      { bluetoothAlwaysPermission: BLUETOOTH_REASON, neverForLocation: false, isBackgroundEnabled: false },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-localization',
+    'expo-sqlite',
+    '@react-native-community/datetimepicker',
+  ],
+  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
+};
