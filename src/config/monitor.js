@@ -1,0 +1,37 @@
+export const STALE_AFTER_MS = 10_000;
+export const UNAVAILABLE_AFTER_MS = 60_000;
+
+// Frames repeat about five times a second, and their content changes about once.
+export const READING_INTERVAL_MS = 1000;
+
+// Nothing authenticates a frame, so a wrong key shows only as values outside these bounds.
+export const READING_BOUNDS = {
+  volts: [6, 75],
+  amps: [-600, 600],
+  consumedAh: [-2000, 0],
+  socPct: [0, 100],
+};
+
+// About one wrong key in 1,800 gives one frame within bounds by chance, and next to none gives three.
+export const FRAMES_TO_JUDGE_KEY = 3;
+
+export const MODEL_NAMES = { 0xc038: 'SmartShunt 300 A', 0xa389: 'SmartShunt 500 A' };
+
+export const COUNTER_STEP_AH = 0.1;
+export const RESET_SLACK_AH = 0.2;
+export const MAX_INTEGRATION_GAP_MS = 10_000;
+
+// A trip's total is "at least" when the monitor went unheard for longer than this at either end.
+export const MISSED_END_MS = 60_000;
+
+// A reading any later after Stop could hold riding that is no part of the trip.
+export const LAST_READING_WAIT_MS = 120_000;
+
+// Over a shorter trip, one step of the counter would swamp the use per kilometre.
+export const MIN_USE_RATE_DISTANCE_M = 100;
+
+export const RANGE_RESERVE_PCT = 20;
+export const RANGE_MIN_TRIPS = 3;
+export const RANGE_RECENT_TRIPS = 10;
+export const RANGE_MIN_TRIP_M = 500;
+export const RANGE_USE_QUANTILE = 0.8;

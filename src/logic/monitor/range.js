@@ -1,0 +1,30 @@
+import {
+  COUNTER_STEP_AH,
+  RANGE_MIN_TRIPS,
+  RANGE_RESERVE_PCT,
+  RANGE_USE_QUANTILE,
+} from '../../config/monitor.js';
+import { floorTo } from './rounding.js';
+
+function heavyUseAhPerM(trips) {
+  // A trip too light to move the counter must not promise an endless range.
+  const rates = trips.map(({ consumedAh, distanceM }) => Math.max(consumedAh, COUNTER_STEP_AH) / distanceM);
+  return rates.sort((a, b) => a - b)[Math.ceil(RANGE_USE_QUANTILE * rates.length) - 1];
+}
+
+function whatIsMissing({ capacityAh, socPct, trips }) {
+  if (!(capacityAh > 0)) return 'capacity';
+  if (socPct == null) return 'charge';
+  return trips.length < RANGE_MIN_TRIPS ? 'trips' : null;
+}
+
+/**
+ * How far the charge above the reserve would go. `trips` are the device's recent, fully measured ones.
+ * With no estimate, `reason` is `capacity`, `charge` or `trips`.
+ */
+export function estimateRange({ capacityAh, socPct, trips }) {
+  const reason = whatIsMissing({ capacityAh, socPct, trips });
+  if (reason) return { rangeM: null, reason };
+  const usableAh = (capacityAh * Math.max(0, socPct - RANGE_RESERVE_PCT)) / 100;
+  return { rangeM: floorTo(usableAh / heavyUseAhPerM(trips), 0), reason: null };
+}
