@@ -64,3 +64,17 @@ export const editTrip = (id, fields) => write((db) => updateRow(db, 'trips', id,
 
 export const deleteTrip = (id) =>
   write((db) => db.runAsync("DELETE FROM trips WHERE id = ? AND state = 'saved'", [id]));
+
+/** The outlines of the trips that match a filter, newest first, and their total distance. */
+export async function listOutlines(filter) {
+  const { where, values } = whereOf(filter);
+  // One joined string crosses from SQLite far faster than thousands of rows. No outline holds a comma.
+  const { outlines, distanceM } = await read((db) =>
+    db.getFirstAsync(
+      `SELECT group_concat(outline) AS outlines, total(distanceM) AS distanceM
+       FROM (SELECT outline, distanceM FROM trips WHERE ${where} AND outline <> '' ORDER BY ${ORDERS.newest})`,
+      values,
+    ),
+  );
+  return { outlines: outlines?.split(',') ?? [], distanceM };
+}
