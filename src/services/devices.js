@@ -1,6 +1,7 @@
 import { read, write } from './database/database';
 import { deleteRow, insertRow, updateRow } from './database/rows';
 import { newId } from './ids';
+import { forgetMonitorKey } from './monitor/keyStore';
 
 const asDevice = (row) => ({ ...row, isActive: Boolean(row.isActive) });
 
@@ -53,6 +54,8 @@ export const makeDeviceActive = (id) =>
 
 /** Its records, reports and monitor link go with it. An open trip always stays, as Unassigned. */
 export async function deleteDevice(id, { keepTrips }) {
+  // The key goes first, because nothing could find it once its device had gone.
+  await forgetMonitorKey(id);
   await write(async (db) => {
     if (!keepTrips) await db.runAsync("DELETE FROM trips WHERE deviceId = ? AND state = 'saved'", [id]);
     await deleteRow(db, 'devices', id);

@@ -65,16 +65,20 @@ export const editTrip = (id, fields) => write((db) => updateRow(db, 'trips', id,
 export const deleteTrip = (id) =>
   write((db) => db.runAsync("DELETE FROM trips WHERE id = ? AND state = 'saved'", [id]));
 
-/** The outlines of the trips that match a filter, newest first, and their total distance. */
+// A demo ride is set somewhere else, so it shows on the activity map only until there is a real trip.
+const IS_MAPPED =
+  "outline <> '' AND isDemo = NOT EXISTS (SELECT 1 FROM trips WHERE state = 'saved' AND NOT isDemo)";
+
+/** The outlines of the trips that match a filter, their total distance, and whether they are demo rides. */
 export async function listOutlines(filter) {
   const { where, values } = whereOf(filter);
   // One joined string crosses from SQLite far faster than thousands of rows. No outline holds a comma.
-  const { outlines, distanceM } = await read((db) =>
+  const { outlines, distanceM, isDemo } = await read((db) =>
     db.getFirstAsync(
-      `SELECT group_concat(outline) AS outlines, total(distanceM) AS distanceM
-       FROM (SELECT outline, distanceM FROM trips WHERE ${where} AND outline <> '' ORDER BY ${ORDERS.newest})`,
+      `SELECT group_concat(outline) AS outlines, total(distanceM) AS distanceM, max(isDemo) AS isDemo
+       FROM trips WHERE ${where} AND ${IS_MAPPED}`,
       values,
     ),
   );
-  return { outlines: outlines?.split(',') ?? [], distanceM };
+  return { outlines: outlines?.split(',') ?? [], distanceM, isDemo: Boolean(isDemo) };
 }

@@ -76,3 +76,10 @@ test('deleting a trip leaves no row of it, and never takes an open trip', async 
   await trips().deleteTrip('open');
   expect((await rowCounts()).trips).toBe(1);
 });
+
+test('the activity map shows demo rides only until there is a real trip', async () => {
+  await storeTrip({ id: 'demo', isDemo: true, distanceM: 900 });
+  expect(await trips().listOutlines({})).toMatchObject({ distanceM: 900, isDemo: true });
+  await storeTrip({ id: 'real', distanceM: 20 });
+  expect(await trips().listOutlines({})).toMatchObject({ distanceM: 20, isDemo: false });
+});
