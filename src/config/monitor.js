@@ -35,3 +35,19 @@ export const RANGE_MIN_TRIPS = 3;
 export const RANGE_RECENT_TRIPS = 10;
 export const RANGE_MIN_TRIP_M = 500;
 export const RANGE_USE_QUANTILE = 0.8;
+
+// Android demotes a scan after 10 minutes, and refuses a sixth start within 30 seconds.
+export const SCAN_RESTART_MS = 4 * 60_000;
+export const MAX_SCAN_STARTS = 5;
+export const SCAN_START_WINDOW_MS = 31_000;
+export const SCAN_RETRY_MS = 10_000;
+
+// A start reports its failure later, so it counts as good only after this long without one.
+export const SCAN_SETTLE_MS = 1500;
+
+export const NOTHING_HEARD_AFTER_MS = 10_000;
+export const OUT_OF_RANGE_AFTER_MS = 30_000;
+export const LAST_SEEN_INTERVAL_MS = 60_000;
+
+export const STRONG_SIGNAL_DBM = -67;
+export const FAIR_SIGNAL_DBM = -82;

@@ -1,0 +1,2 @@
+// A browser cannot hear a real monitor.
+export { localSource as monitorSource } from './localSource';
