@@ -17,6 +17,7 @@ function readGoogleMapsKey() {
   return key;
 }
 
+const icon = (name) => `./assets/icons/${name}.png`;
 const androidPermissions = (...names) => names.map((name) => `android.permission.${name}`);
 const googleMapsKey = readGoogleMapsKey();
 
@@ -27,6 +28,7 @@ export default {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   backgroundColor: NEAR_BLACK,
+  icon: icon('icon'),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -35,6 +37,11 @@ export default {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: icon('adaptive'),
+      monochromeImage: icon('monochrome'),
+      backgroundColor: NEAR_BLACK,
+    },
     allowBackup: false,
     // Without RECEIVE_BOOT_COMPLETED, Android kills the app at the first background fix (expo/expo 48935).
     permissions: androidPermissions('RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'),
@@ -46,8 +53,9 @@ export default {
       'WRITE_EXTERNAL_STORAGE',
     ),
   },
-  web: { output: 'single', lang: 'en-GB', themeColor: NEAR_BLACK },
+  web: { output: 'single', lang: 'en-GB', themeColor: NEAR_BLACK, favicon: icon('favicon') },
   plugins: [
+    ['expo-splash-screen', { image: icon('adaptive'), imageWidth: 280, backgroundColor: NEAR_BLACK }],
     [
       'expo-location',
       {
@@ -59,6 +67,7 @@ export default {
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         isAndroidBackgroundLocationEnabled: false,
+        androidForegroundServiceIcon: icon('notification'),
       },
     ],
     ['expo-sensors', { motionPermission: MOTION_REASON }],
