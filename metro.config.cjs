@@ -1,7 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(__dirname);
-// The browser's SQLite is a WebAssembly file.
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+module.exports = require('./scripts/lib/metroConfig.cjs')(__dirname);

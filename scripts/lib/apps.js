@@ -9,6 +9,15 @@ export const APPS = {
     output: inRoot('dist'),
     sources: ['index.js', 'App.js', 'public'],
   },
+  desktop: {
+    name: 'Wheelchair Trip Tracker Desktop',
+    port: 8791,
+    project: inRoot('desktop'),
+    output: inRoot('desktop/dist'),
+    sources: ['desktop'],
+    env: { EXPO_PUBLIC_DATABASE: 'desktop-library.db' },
+    isInstallable: true,
+  },
 };
 
 export function findApp(key = 'phone') {

@@ -3,6 +3,7 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { inRoot, ROOT, runExpo, TO_STDERR } from './commands.js';
 import { listFiles } from './files.js';
+import { makeInstallable } from './installable.js';
 import { installMissingPackages } from './packages.js';
 
 const SHARED_SOURCES = [
@@ -16,9 +17,12 @@ const SHARED_SOURCES = [
   'package-lock.json',
 ];
 
+const GENERATED_FOLDERS = ['dist', '.expo'];
+
 function fingerprint(app) {
   const hash = createHash('sha256');
-  for (const file of [...SHARED_SOURCES, ...app.sources].flatMap((source) => listFiles(inRoot(source)))) {
+  const sources = [...SHARED_SOURCES, ...app.sources];
+  for (const file of sources.flatMap((source) => listFiles(inRoot(source), GENERATED_FOLDERS))) {
     hash.update(`${path.relative(ROOT, file)}\0`).update(readFileSync(file));
   }
   return hash.digest('hex');
@@ -33,5 +37,6 @@ export function buildApp(app) {
 
   console.error(`Building ${app.name}…`);
   runExpo(['export', '--platform', 'web'], { cwd: app.project, env: app.env, stdio: TO_STDERR });
+  if (app.isInstallable) makeInstallable(app, sources);
   writeFileSync(stamp, sources);
 }
