@@ -1,0 +1,109 @@
+import * as Speech from 'expo-speech';
+import {
+  LONGEST_SOUND_SEC,
+  OVERDUE_SEC,
+  SAME_SOUND_GAP_MS,
+  SPEECH_FROM_SEC,
+  SPEECH_UNTIL_SEC,
+} from '../../config/sounds';
+import { createListeners } from '../../utils/listeners';
+import { createQueue } from '../../utils/queue';
+import { giveBackFocus, isMusicPlaying, prepareForSound } from './mode';
+import { openPlayer } from './player';
+import { SOUND_FILES } from './soundFiles';
+
+// One sound at a time. Timers stop in the background, so everything here follows the player's own reports.
+
+const STATUS_EVERY_MS = 100;
+
+const enqueue = createQueue();
+const changes = createListeners();
+let current = null;
+
+const ignore = () => {};
+
+function setCurrent(playback) {
+  current = playback;
+  changes.tell();
+}
+
+function silence({ isSpeaking, close }) {
+  if (isSpeaking) Speech.stop().catch(ignore);
+  close();
+}
+
+function end(playback) {
+  if (playback !== current) return;
+  setCurrent(null);
+  // On iOS it is pausing that gives another app's music its volume back.
+  playback.player.pause();
+  silence(playback);
+  if (!playback.hasPlayed) giveBackFocus().catch(ignore);
+}
+
+// Speech by itself neither lowers other apps nor wakes a speaker, so it rides on the silent tail of its sound.
+function speak(playback) {
+  const { cue, volume } = playback;
+  const onEnd = () => end(playback);
+  playback.isSpeaking = true;
+  // Android reads the whole tag as a language, and so would not know "en-GB".
+  Speech.speak(cue.text, { language: 'en', volume, onDone: onEnd, onError: onEnd });
+}
+
+function follow(playback, { playing, currentTime, didJustFinish, error }) {
+  // A sound that a call interrupts must not carry on after the call.
+  const wasInterrupted = playback.hasPlayed && !playing;
+  playback.hasPlayed ||= didJustFinish || (playing && currentTime > 0);
+  if (didJustFinish || error || wasInterrupted) end(playback);
+  else if (playback.cue.isSpoken && !playback.isSpeaking && currentTime >= SPEECH_FROM_SEC) speak(playback);
+}
+
+// Each sound gets a new player: there is nothing to rewind, and no idle one for a headset's button to replay.
+function begin(cue, volume) {
+  const playback = { cue, volume, startedAt: Date.now(), hasPlayed: false, isSpeaking: false };
+  const options = { updateInterval: STATUS_EVERY_MS, keepAudioSessionActive: isMusicPlaying() };
+  Object.assign(
+    playback,
+    openPlayer(SOUND_FILES[cue.sound], options, (status) => follow(playback, status)),
+  );
+  const replaced = current;
+  setCurrent(playback);
+  try {
+    if (replaced) silence(replaced);
+    playback.player.volume = volume;
+    playback.player.play();
+  } catch (error) {
+    end(playback);
+    throw error;
+  }
+}
+
+function mayPlay({ sound, rank, isAsked }) {
+  if (!current) return true;
+  if (sound === current.cue.sound && Date.now() - current.startedAt < SAME_SOUND_GAP_MS) return false;
+  return isAsked || rank >= current.cue.rank;
+}
+
+export function endOverdueSound() {
+  if (!current) return;
+  const lengthSec = current.cue.isSpoken ? SPEECH_UNTIL_SEC : LONGEST_SOUND_SEC;
+  if (Date.now() - current.startedAt > (lengthSec + OVERDUE_SEC) * 1000) end(current);
+}
+
+/** Resolves once the sound has started, or has lost to a more important one. One that `isAsked` never loses. */
+export function playCue(cue, volume) {
+  return enqueue(async () => {
+    endOverdueSound();
+    if (!mayPlay(cue)) return;
+    await prepareForSound(cue);
+    begin(cue, volume);
+  });
+}
+
+export function endUnaskedSound() {
+  if (current && !current.cue.isAsked) end(current);
+}
+
+export const isMusicLowered = () => current !== null && !current.cue.isAmbient;
+
+export const onSoundChange = changes.listen;
