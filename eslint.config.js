@@ -71,7 +71,7 @@ const banSyntax = (...more) => ({
 });
 
 export default defineConfig([
-  globalIgnores(['dist', '.cache', '.expo', 'android', 'ios', 'test-results', 'playwright-report']),
+  globalIgnores(['**/dist', '.cache', '**/.expo', 'android', 'ios', 'test-results', 'playwright-report']),
   expo,
   { rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }], 'prefer-const': 'error' } },
   {
@@ -100,7 +100,7 @@ export default defineConfig([
     rules: { ...banSyntax(CLOCK_READS), 'import/extensions': ['error', 'ignorePackages'] },
   },
   {
-    files: ['*.cjs', '*.config.js', '{scripts,bin,bench,tests,e2e}/**'],
+    files: ['**/*.cjs', '*.config.js', '{scripts,bin,bench,tests,e2e}/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },

@@ -1,4 +1,5 @@
 import { storedItems } from '../doubles/packages/@react-native-async-storage/async-storage';
+import { wipeFiles } from '../doubles/packages/expo-file-system';
 import { wipeDisk } from '../doubles/expoSqlite';
 
 /** Forgets everything in memory and keeps what is on disk. Modules must be required again afterwards. */
@@ -6,6 +7,7 @@ export const killApp = () => jest.resetModules();
 
 export function freshInstall() {
   wipeDisk();
+  wipeFiles();
   storedItems.clear();
   killApp();
 }

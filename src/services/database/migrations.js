@@ -57,7 +57,7 @@ export const MIGRATIONS = [
     id TEXT NOT NULL UNIQUE,
     deviceId TEXT REFERENCES devices (id) ON DELETE SET NULL,
     folderId TEXT REFERENCES folders (id) ON DELETE SET NULL,
-    state TEXT NOT NULL CHECK (state IN ('recording', 'paused', 'saved')),
+    state TEXT NOT NULL CHECK (state IN ('recording', 'paused', 'importing', 'saved')),
     isDemo INTEGER NOT NULL DEFAULT 0,
     title TEXT NOT NULL DEFAULT '',
     notes TEXT NOT NULL DEFAULT '',
@@ -81,7 +81,8 @@ export const MIGRATIONS = [
     maxMidpointDevPct REAL,
     outline TEXT NOT NULL DEFAULT ''
   );
-  CREATE UNIQUE INDEX oneOpenTrip ON trips (state <> 'saved') WHERE state <> 'saved';
+  CREATE UNIQUE INDEX oneOpenTrip ON trips (state IN ('recording', 'paused'))
+    WHERE state IN ('recording', 'paused');
   CREATE INDEX tripsByStart ON trips (startedAt);
   CREATE INDEX tripsByDay ON trips (day, startedAt);
   CREATE INDEX tripsByDevice ON trips (deviceId, day, startedAt);
