@@ -1,0 +1,29 @@
+import { ActivityIndicator } from 'react-native';
+import { useLook } from '../../context/LookContext';
+import EmptyState from './EmptyState';
+
+/** Calls its child with a query's data, and shows the wait or the failure until then. */
+export default function Loaded({ query, children }) {
+  const { colors } = useLook();
+  if (query.error) {
+    const text = `This could not be loaded. ${query.error.message}`;
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        text={text}
+        action={{ label: 'Try again', onPress: query.refetch }}
+      />
+    );
+  }
+  if (query.data === undefined) {
+    return (
+      <ActivityIndicator
+        aria-label="Loading"
+        color={colors.accentInk}
+        size="large"
+        style={{ flexGrow: 1, padding: 32 }}
+      />
+    );
+  }
+  return children(query.data);
+}

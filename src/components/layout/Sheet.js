@@ -1,0 +1,81 @@
+import { KeyboardAvoidingView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLook } from '../../context/LookContext';
+import { outOfReach, useIsCovered } from '../../context/SheetStack';
+import { PAGE_GUTTER, RADII, TOUCH } from '../../styles/tokens';
+import AppText from '../text/AppText';
+import Scroller from './Scroller';
+import { useSheetFocus } from './useSheetFocus';
+
+const MAX_WIDTH = 520;
+const FLOATS_FROM = { width: 700, height: 600 };
+
+function SheetBody({ title, onClose, footer, children }) {
+  const { colors } = useLook();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isCovered = useIsCovered();
+  const titleRef = useSheetFocus(isCovered ? null : onClose);
+  const floats = width >= FLOATS_FROM.width && height >= FLOATS_FROM.height;
+  const surface = { backgroundColor: colors.panel, borderColor: colors.hairline, marginTop: insets.top + 12 };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, justifyContent: floats ? 'center' : 'flex-end' }}
+      {...outOfReach(isCovered)}
+    >
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.sheet, !floats && styles.docked, surface]}
+      >
+        <Scroller
+          contentContainerStyle={[styles.body, { paddingBottom: PAGE_GUTTER + (floats ? 0 : insets.bottom) }]}
+        >
+          <AppText ref={titleRef} role="heading" aria-level={1} variant="title">
+            {title}
+          </AppText>
+          {children}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Scroller>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Open while it is mounted. A stray touch outside does not close it; Back and Escape call `onClose`. */
+export default function Sheet(props) {
+  return (
+    <Portal>
+      <Modal
+        visible
+        dismissable={false}
+        dismissableBackButton
+        onDismiss={props.onClose}
+        style={styles.edgeToEdge}
+        contentContainerStyle={styles.backdrop}
+      >
+        <SheetBody {...props} />
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginTop: 0, marginBottom: 0 },
+  backdrop: { flex: 1, shadowOpacity: 0, elevation: 0 },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: RADII.sheet,
+  },
+  docked: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  body: { gap: 16, padding: PAGE_GUTTER, paddingTop: 24 },
+  footer: { gap: TOUCH.mainGap, paddingTop: 4 },
+});

@@ -1,0 +1,87 @@
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLook } from '../../context/LookContext';
+import { useSize } from '../layout/useSize';
+import DrawnMap from './DrawnMap';
+import MapButtons from './MapButtons';
+import ScaleBar from './ScaleBar';
+import StreetMap, { hasStreetMap } from './StreetMap';
+import { casingStroke, gradeStrokes, heatStrokes } from './strokes';
+import { useCamera } from './useCamera';
+
+const NONE = [];
+const MIN_HEIGHT_FOR_BUTTONS = 150;
+
+function marksOf(runs, pins, rider) {
+  const start = runs[0]?.positions[0];
+  const end = !rider && runs.at(-1)?.positions.at(-1);
+  return [
+    start && { id: 'start', kind: 'start', position: start },
+    end && { id: 'end', kind: 'end', position: end },
+    ...pins.map(({ id, lat, lon, number }) => ({ id, kind: 'pin', position: { lat, lon }, number })),
+    rider && { id: 'rider', kind: 'rider', ...rider },
+  ].filter(Boolean);
+}
+
+const useRouteLayers = (runs) => useMemo(() => [[casingStroke(runs)], gradeStrokes(runs)], [runs]);
+
+/**
+ * Draws a route's `runs` by grade, with `pins`, or the `heat` of many routes. Given a `rider` it follows them,
+ * and `newestRuns` is the part that still changes. `bottomInset` is how much of its lower edge is covered.
+ */
+function RouteMap(props) {
+  const { label, units, mapStyle, rider, legend, style, bottomInset = 0 } = props;
+  const { runs = NONE, newestRuns = NONE, heat = NONE, pins = NONE } = props;
+  const { colors } = useLook();
+  const [size, onLayout] = useSize();
+  const extent = useMemo(
+    () => [...[...runs, ...heat].map(({ positions }) => positions), pins],
+    [runs, heat, pins],
+  );
+  const view = useCamera({ extent, followed: rider?.position, size });
+  const [casing, grades] = useRouteLayers(runs);
+  const [newestCasing, newestGrades] = useRouteLayers(newestRuns);
+  const heatLayer = useMemo(() => heatStrokes(heat), [heat]);
+  const BaseMap = hasStreetMap ? StreetMap : DrawnMap;
+  return (
+    <View onLayout={onLayout} style={[{ overflow: 'hidden', backgroundColor: colors.mapBlank }, style]}>
+      {view.camera && (
+        <View role="img" aria-label={label} style={StyleSheet.absoluteFill}>
+          <BaseMap
+            camera={view.camera}
+            size={size}
+            layers={[heatLayer, casing, newestCasing, grades, newestGrades]}
+            marks={marksOf(runs.length > 0 ? runs : newestRuns, pins, rider)}
+            mapStyle={mapStyle}
+            onMove={view.moveTo}
+          />
+        </View>
+      )}
+      {view.camera && size.height - bottomInset >= MIN_HEIGHT_FOR_BUTTONS && (
+        <View style={[styles.foot, { bottom: bottomInset + 10 }]}>
+          <View style={styles.keys}>
+            {!hasStreetMap && <ScaleBar camera={view.camera} units={units} />}
+            {legend}
+          </View>
+          <MapButtons view={view} follows={Boolean(rider)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export default memo(RouteMap);
+
+const styles = StyleSheet.create({
+  foot: {
+    position: 'absolute',
+    left: 12,
+    right: 12,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: 6,
+    pointerEvents: 'box-none',
+  },
+  keys: { flexShrink: 1, gap: 6, pointerEvents: 'none' },
+});

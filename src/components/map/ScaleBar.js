@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { useLook } from '../../context/LookContext';
+import { groundMetresPerPixel } from '../../logic/map/camera';
+import { scaleBar } from '../../logic/map/scaleBar';
+import AppText from '../text/AppText';
+
+const MAX_WIDTH = 84;
+
+export default function ScaleBar({ camera, units }) {
+  const { colors } = useLook();
+  const { width, text } = scaleBar(groundMetresPerPixel(camera), MAX_WIDTH, units);
+  return (
+    <View accessible role="img" aria-label={`Map scale: ${text}`} style={{ pointerEvents: 'none' }}>
+      <AppText variant="tab" tone="inkSoft">
+        {text}
+      </AppText>
+      <View style={{ width, height: 6, borderWidth: 2, borderTopWidth: 0, borderColor: colors.inkSoft }} />
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { useLook } from '../../context/LookContext';
+import { GRADE_CASING, RADII } from '../../styles/tokens';
+import AppText from '../text/AppText';
+
+/** A map's legend. `entries` lists `{ color, width, text }`. */
+export default function StrokeKey({ label, entries }) {
+  const { colors } = useLook();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}: ${entries.map(({ text }) => text).join(', ')}`}
+      style={[styles.key, { backgroundColor: colors.panel, borderColor: colors.hairline }]}
+    >
+      {entries.map(({ color, width, text }) => (
+        <View key={text} style={styles.entry}>
+          <View
+            style={[styles.swatch, { height: width + GRADE_CASING.extraWidth, backgroundColor: color }]}
+          />
+          <AppText variant="tab" tone="inkSoft">
+            {text}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    columnGap: 8,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderWidth: 1,
+    borderRadius: RADII.tile,
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  swatch: {
+    width: 17,
+    borderRadius: RADII.pill,
+    borderWidth: GRADE_CASING.extraWidth / 2,
+    borderColor: GRADE_CASING.color,
+  },
+});

@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import { useLook } from '../../context/LookContext';
+import { useSize } from '../layout/useSize';
+import Figure from './Figure';
+
+const GAP = 12;
+
+/** Figures in as many of `columns` as the width and the rider's text size allow. */
+export default function FigureGrid({ figures, columns = 2, minCellWidth = 84, variant }) {
+  const { textScale } = useLook();
+  const [size, onLayout] = useSize();
+  const roomFor = size
+    ? Math.floor((size.width + GAP) / (minCellWidth * Math.min(textScale, 1.6) + GAP))
+    : columns;
+  const count = Math.max(1, Math.min(columns, roomFor));
+  const width = size ? size.width / count - (count > 1 ? GAP / 2 : 0) : undefined;
+  return (
+    <View onLayout={onLayout} style={{ flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP }}>
+      {figures.map((figure) => (
+        <View key={figure.label} style={{ width: `${Math.floor(1000 / count) / 10}%` }}>
+          <Figure variant={variant} width={width} {...figure} />
+        </View>
+      ))}
+    </View>
+  );
+}

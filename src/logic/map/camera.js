@@ -1,0 +1,82 @@
+import { METRES_PER_DEGREE, wrapLon } from '../../utils/geo.js';
+
+// Maps are drawn in Mercator, as the phones' own are. A "plane" point is `{ x, y }` in metres at the equator,
+// east and south of an origin. A camera is `{ centre, scale }`: a position, and plane metres per pixel.
+
+const RADIANS = Math.PI / 180;
+const MAX_MERCATOR_LAT = 85;
+const SCALES = { min: 0.05, max: 100_000 };
+
+// Ground metres per pixel, when following a rider and at the closest that a route is fitted.
+const FOLLOW_M_PER_PX = 0.9;
+const CLOSEST_FIT_M_PER_PX = 0.25;
+
+const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
+const clampLat = (lat) => clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT);
+const northing = (lat) => (Math.asinh(Math.tan(clampLat(lat) * RADIANS)) * METRES_PER_DEGREE) / RADIANS;
+const stretchAt = ({ lat }) => 1 / Math.cos(clampLat(lat) * RADIANS);
+
+export const toPlane = (origin, { lat, lon }) => ({
+  x: wrapLon(lon - origin.lon) * METRES_PER_DEGREE,
+  y: northing(origin.lat) - northing(lat),
+});
+
+const fromPlane = (origin, { x, y }) => ({
+  lat: Math.atan(Math.sinh(((northing(origin.lat) - y) * RADIANS) / METRES_PER_DEGREE)) / RADIANS,
+  lon: wrapLon(origin.lon + x / METRES_PER_DEGREE),
+});
+
+/** Where a position falls in a view of `size`, in pixels. */
+export function toPixel({ centre, scale }, size, position) {
+  const { x, y } = toPlane(centre, position);
+  return { x: size.width / 2 + x / scale, y: size.height / 2 + y / scale };
+}
+
+export const followCamera = (position) => ({
+  centre: position,
+  scale: FOLLOW_M_PER_PX * stretchAt(position),
+});
+
+/** The camera that shows every list of positions, `margin` pixels clear of the edges. Null if there are none. */
+export function fitCamera(positionLists, size, margin) {
+  const origin = positionLists.find((positions) => positions.length > 0)?.[0];
+  if (!origin) return null;
+  let [west, east, south, north] = [0, 0, origin.lat, origin.lat];
+  for (const positions of positionLists) {
+    for (const { lat, lon } of positions) {
+      const eastward = wrapLon(lon - origin.lon);
+      [west, east] = [Math.min(west, eastward), Math.max(east, eastward)];
+      [south, north] = [Math.min(south, lat), Math.max(north, lat)];
+    }
+  }
+  const corner = { lat: north, lon: origin.lon + west };
+  const extent = { x: (east - west) * METRES_PER_DEGREE, y: northing(north) - northing(south) };
+  const centre = fromPlane(corner, { x: extent.x / 2, y: extent.y / 2 });
+  const room = (pixels) => Math.max(pixels / 3, pixels - 2 * margin);
+  const scale = Math.max(extent.x / room(size.width), extent.y / room(size.height));
+  return { centre, scale: Math.max(scale, CLOSEST_FIT_M_PER_PX * stretchAt(centre)) };
+}
+
+export const zoomedScale = (scale, factor) => clamp(scale / factor, SCALES.min, SCALES.max);
+
+/** The centre after the view moves `x` pixels right and `y` down. */
+export const pannedCentre = ({ centre, scale }, { x, y }) =>
+  fromPlane(centre, { x: x * scale, y: y * scale });
+
+export function regionOf(camera, { width, height }) {
+  const edge = (y) => pannedCentre(camera, { x: 0, y }).lat;
+  return {
+    latitude: camera.centre.lat,
+    longitude: camera.centre.lon,
+    latitudeDelta: edge(-height / 2) - edge(height / 2),
+    longitudeDelta: Math.min(359, (camera.scale * width) / METRES_PER_DEGREE),
+  };
+}
+
+export const cameraOf = ({ latitude, longitude, longitudeDelta }, { width }) => ({
+  centre: { lat: latitude, lon: longitude },
+  // Google Maps gives a negative span across the date line.
+  scale: (((longitudeDelta + 360) % 360) * METRES_PER_DEGREE) / width,
+});
+
+export const groundMetresPerPixel = ({ centre, scale }) => scale / stretchAt(centre);
