@@ -1,0 +1,70 @@
+import { test as base, expect } from '@playwright/test';
+import { installRideBench } from './ride.js';
+
+export { expect };
+
+/** Playwright's `test`, which also fails on any error that the page does not catch. */
+export const test = base.extend({
+  page: async ({ page }, run) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    await run(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Opens the app past onboarding. Unless `hasRealGps`, the rides in ride.js supply its positions and clock. */
+export async function openApp(page, { prefs, textScale = 1, hasRealGps = false, url = '/' } = {}) {
+  await page.addInitScript(
+    ([json, scale]) => {
+      if (!localStorage.getItem('prefs')) localStorage.setItem('prefs', json);
+      const sheet = new CSSStyleSheet();
+      sheet.replaceSync(`html { font-size: ${100 * scale}% }`);
+      document.adoptedStyleSheets = [sheet];
+    },
+    [JSON.stringify({ disclaimerAcceptedAt: 1, ...prefs }), textScale],
+  );
+  if (!hasRealGps) await installRideBench(page);
+  await page.goto(url);
+  await expect(page.getByRole('tab', { name: 'Record' })).toBeVisible();
+}
+
+// A little more than the app's own limits for a double tap.
+const DOUBLE_TAP = { ms: 500, px: 48 };
+const lastTaps = new WeakMap();
+
+/** Clicks as a person would: never so soon after a click on the same spot that the two make a double tap. */
+export async function tap(locator) {
+  const page = locator.page();
+  await locator.click({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  const spot = { x: x + width / 2, y: y + height / 2 };
+  const last = lastTaps.get(page);
+  if (last && Math.hypot(spot.x - last.x, spot.y - last.y) < DOUBLE_TAP.px) {
+    await page.waitForTimeout(Math.max(0, last.t + DOUBLE_TAP.ms - Date.now()));
+  }
+  await locator.click();
+  lastTaps.set(page, { ...spot, t: Date.now() });
+}
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const press = (page, name) => tap(button(page, name));
+
+export const choose = (page, name) => tap(page.getByRole('radio', { name, exact: true }));
+
+export const openTab = (page, name) => tap(page.getByRole('tab', { name, exact: true }));
+
+/** A labelled figure. Its accessible name is "Label: value unit". */
+export const figure = (scope, label) => scope.getByRole('group', { name: new RegExp(`^${label}:`) });
+
+export const expectFigure = (scope, label, text) =>
+  expect(figure(scope, label)).toHaveAccessibleName(typeof text === 'string' ? `${label}: ${text}` : text);
+
+/** Stops the open trip and saves it, which ends on Trip detail. */
+export async function stopAndSave(page, title) {
+  await press(page, 'Stop');
+  if (title) await page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await press(page, 'Save');
+  await expect(button(page, 'Back')).toBeVisible();
+}

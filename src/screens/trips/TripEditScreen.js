@@ -1,0 +1,5 @@
+import Page from '../../components/layout/Page';
+
+export default function TripEditScreen() {
+  return <Page title="TripEdit" />;
+}

@@ -1,0 +1,47 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { shallowEqual, useSelector } from 'react-redux';
+import { createRecorder } from '../logic/recorder/state';
+import { viewRecorder } from '../logic/recorder/view';
+import { runsOf } from '../logic/sketch/route';
+import { unsettledPoints } from '../logic/track/track';
+
+// SQLite holds the recording. This is what Record draws of it.
+export function mirrorOf({ state, writeError }, t) {
+  const { trip, sketch, unsketched, pins, gps, track } = state;
+  return {
+    view: viewRecorder(state, t),
+    writeError,
+    trip,
+    sketch,
+    unsketched,
+    unsettled: track && unsettledPoints(track),
+    pins,
+    position: gps.position,
+    headingDeg: gps.headingDeg,
+  };
+}
+
+export const recorderSlice = createSlice({
+  name: 'recorder',
+  initialState: mirrorOf({ state: createRecorder(), writeError: null }, 0),
+  reducers: { changed: (_, { payload }) => payload },
+});
+
+export const useRecorder = (select) => useSelector((state) => select(state.recorder));
+
+/** Some fields of the recorder's view. The caller is drawn again only when one of those changes. */
+export const useRecorderView = (...fields) =>
+  useSelector(
+    ({ recorder }) => Object.fromEntries(fields.map((field) => [field, recorder.view[field]])),
+    shallowEqual,
+  );
+
+export const selectNewestRuns = createSelector(
+  [({ sketch }) => sketch?.last, ({ unsketched }) => unsketched, ({ unsettled }) => unsettled],
+  (last, unsketched, unsettled) => (unsketched ? runsOf([...unsketched, ...unsettled], last) : undefined),
+);
+
+export const selectRider = createSelector(
+  [({ position }) => position, ({ headingDeg }) => headingDeg],
+  (position, headingDeg) => position && { position, headingDeg },
+);
