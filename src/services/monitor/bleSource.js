@@ -30,6 +30,7 @@ let manager = null;
 let listener = null;
 let timer = null;
 let recentStartsT = [];
+let restartDueT = Infinity;
 
 function schedule(job, delayMs) {
   clearTimeout(timer);
@@ -47,6 +48,8 @@ const failWith = (error) => fail(TROUBLE_OF_ERROR[error.errorCode] ?? 'scanFaile
 
 function onScanned(error, device) {
   if (error) return failWith(error);
+  // Android still delivers while another app is in front, but this app's timers stand still.
+  if (Date.now() > restartDueT) restart();
   if (!device.manufacturerData) return;
   const { id, localName, name, rssi, manufacturerData } = device;
   // iOS caches `name`, so a renamed monitor shows in `localName` first.
@@ -81,12 +84,14 @@ async function startScan() {
   if (waitMs > 0) return schedule(restart, waitMs);
   await manager.stopDeviceScan();
   recentStartsT.push(Date.now());
+  restartDueT = Date.now() + SCAN_RESTART_MS;
   schedule(onSettled, SCAN_SETTLE_MS);
   // The shunt advertises no service, so there is nothing to filter by.
   await manager.startDeviceScan(null, SCAN_OPTIONS, onScanned);
 }
 
 function restart() {
+  restartDueT = Infinity;
   return enqueue(startScan).catch(failWith);
 }
 
@@ -98,7 +103,7 @@ async function stopScan() {
 export const bleSource = {
   listen(callbacks) {
     listener = callbacks;
-    // Timers stand still in the background, where the scan may also have been demoted.
+    // The rider may be back from the phone's settings, or from long enough away for the scan to be demoted.
     const wakes = AppState.addEventListener('change', (state) => state === 'active' && restart());
     restart();
     return () => {

@@ -1,0 +1,69 @@
+import { NOTHING_HEARD_AFTER_MS, READING_INTERVAL_MS } from '../../config/monitor';
+import { decodeFrame, isFromMonitor } from '../../logic/monitor/frame';
+import { isInRange, noteMonitor } from '../../logic/monitor/nearby';
+import { createTrial, stepTrial, viewTrial } from '../../logic/monitor/trial';
+import { findMonitorKey } from './links';
+import { joinScan } from './scan';
+import { monitorSource } from './source';
+
+/** Joins the scan, and reports `describe(t)` once a second however many advertisements come. */
+function watch({ onAdvert, describe }, onChange) {
+  let trouble = null;
+  let listeningSinceT = Date.now();
+  function report() {
+    const t = Date.now();
+    const hasWaited = !trouble && t - listeningSinceT >= NOTHING_HEARD_AFTER_MS;
+    onChange({ trouble, hasWaited, ...describe(t) });
+  }
+  const timer = setInterval(report, READING_INTERVAL_MS);
+  const leave = joinScan({
+    onAdvert,
+    onTrouble(next) {
+      trouble = next;
+      listeningSinceT = Date.now();
+      report();
+    },
+  });
+  return () => {
+    clearInterval(timer);
+    leave();
+  };
+}
+
+/** Reports `{ trouble, hasWaited, monitors }`. They stay in the order first heard, so no row moves under a finger. */
+export function watchNearbyMonitors(onChange) {
+  const monitors = new Map();
+  function onAdvert(advert) {
+    const readout = decodeFrame(advert.data);
+    if (!isFromMonitor(readout)) return;
+    monitors.set(advert.address, noteMonitor(monitors.get(advert.address), advert, readout, Date.now()));
+  }
+  const describe = (t) => ({ monitors: [...monitors.values()].filter((monitor) => isInRange(monitor, t)) });
+  return watch({ onAdvert, describe }, onChange);
+}
+
+/** Reports how a key fares with a monitor's frames: `viewTrial`, with `trouble` and `hasWaited`. */
+export function watchKeyTrial(address, keyHex, onChange) {
+  let trial = createTrial();
+  function onAdvert(advert) {
+    if (advert.address === address) trial = stepTrial(trial, advert.data, keyHex, Date.now());
+  }
+  return watch({ onAdvert, describe: (t) => viewTrial(trial, t) }, onChange);
+}
+
+/** The same for a linked monitor, whose key stays in here. A lost key is reported as the trouble. */
+export function watchLinkedMonitor({ deviceId, bleAddress }, onChange) {
+  let stop = null;
+  let isStopped = false;
+  findMonitorKey(deviceId).then((keyHex) => {
+    if (isStopped) return;
+    if (keyHex) stop = watchKeyTrial(bleAddress, keyHex, onChange);
+    else onChange({ ...viewTrial(createTrial(), Date.now()), trouble: 'keyLost', hasWaited: false });
+  });
+  return () => {
+    isStopped = true;
+    stop?.();
+  };
+}
+
+export const askScanPermission = () => monitorSource.askPermission();

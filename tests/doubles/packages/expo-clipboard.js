@@ -1,0 +1,5 @@
+globalThis.copied ??= { text: '' };
+
+export const { copied } = globalThis;
+
+export const getStringAsync = async () => copied.text;

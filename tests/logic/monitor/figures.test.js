@@ -1,0 +1,70 @@
+import {
+  ampHoursFigure,
+  chargeFigure,
+  consumptionRateFigure,
+  energyFigure,
+  powerFigure,
+  rangeFigure,
+} from '../../../src/logic/monitor/figures.js';
+import { rangeNote, statusText } from '../../../src/logic/monitor/messages.js';
+import { estimateRange } from '../../../src/logic/monitor/range.js';
+import { figureText } from '../../../src/utils/units.js';
+
+const trip = (consumedAh, distanceM = 1000) => ({ consumedAh, distanceM });
+
+test.each([
+  ['120 W', powerFigure(120)],
+  ['Charging', powerFigure(-100)],
+  ['0 W', powerFigure(-0.2)],
+  ['—', powerFigure(null)],
+  ['2.5 Ah', ampHoursFigure(2.5)],
+  ['under 0.1 Ah', ampHoursFigure(0)],
+  ['at least 1.6 Ah', ampHoursFigure(1.67, true)],
+  ['at least 0.3 Ah', ampHoursFigure(0.7 - 0.4, true)],
+  ['—', ampHoursFigure(null, true)],
+  ['60 Wh', energyFigure(60.2)],
+  ['at least 2.4 Wh', energyFigure(2.49, true)],
+  ['—', energyFigure(null)],
+  ['20%', chargeFigure(20.9)],
+  ['1.25 Ah/km', consumptionRateFigure(trip(2.5, 2000), 'metric')],
+  ['2.01 Ah/mi', consumptionRateFigure(trip(2.5, 2000), 'imperial')],
+  ['at least 1.25 Ah/km', consumptionRateFigure({ ...trip(2.5, 2000), consumptionPartial: 1 }, 'metric')],
+  ['—', consumptionRateFigure(trip(2.5, 0), 'metric')],
+  ['—', consumptionRateFigure(trip(null), 'metric')],
+  ['9.9 km', rangeFigure(9999, 'metric')],
+  ['12 mi', rangeFigure(20_900, 'imperial')],
+  ['—', rangeFigure(null, 'metric')],
+])('shows %s', (text, shown) => {
+  expect(figureText(shown)).toBe(text);
+});
+
+test('a stale badge gives the age', () => {
+  expect(statusText({ monitor: 'stale', ageSec: 15 })).toBe('Stale · 15 s ago');
+});
+
+describe('estimated range', () => {
+  const known = { capacityAh: 50, socPct: 80, trips: [trip(1), trip(2), trip(1.5)] };
+
+  test('is the charge above the reserve, at the heavier end of recent use', () => {
+    expect(estimateRange(known)).toEqual({ rangeM: 15_000, reason: null });
+  });
+
+  test('is not ruled by one freak trip in ten', () => {
+    expect(estimateRange({ ...known, trips: [...Array(9).fill(trip(1)), trip(12)] }).rangeM).toBe(30_000);
+  });
+
+  test('is nothing within the reserve, and finite after trips that used nothing', () => {
+    expect(estimateRange({ ...known, socPct: 12 }).rangeM).toBe(0);
+    expect(estimateRange({ ...known, trips: Array(3).fill(trip(0)) }).rangeM).toBe(300_000);
+  });
+
+  test.each([
+    [{ capacityAh: null }, 'capacity'],
+    [{ socPct: null }, 'charge level'],
+    [{ trips: [trip(1), trip(1)] }, '3 fully measured trips of 500 m'],
+  ])('with %j there is none, and the note says why', (missing, words) => {
+    const { rangeM, reason } = estimateRange({ ...known, ...missing });
+    expect(rangeM).toBeNull();
+    expect(rangeNote(reason, 'metric')).toContain(words);
+  });
+});

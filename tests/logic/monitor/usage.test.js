@@ -1,0 +1,168 @@
+import fc from 'fast-check';
+import { createUsage, stepUsage, totalUsage, viewUsage } from '../../../src/logic/monitor/usage.js';
+
+const tap = (type, sec) => ({ type, t: sec * 1000 });
+const count = (usedAh) => -Math.round(usedAh * 10) / 10 + 0;
+
+function reading(sec, fields) {
+  const values = { volts: 24, amps: -5, consumedAh: count(1 + sec / 720), midpointDevPct: null, ...fields };
+  const watts = values.amps === null || values.volts === null ? null : -values.volts * values.amps;
+  return { ...tap('reading', sec), reading: { ...values, watts } };
+}
+
+/** A reading each second. Unless `vary` says otherwise the chair draws 5 A at 24 V: 1 Ah every 12 minutes. */
+const heard = (fromSec, toSec, vary = () => ({})) =>
+  Array.from({ length: toSec - fromSec + 1 }, (_, i) => reading(fromSec + i, vary(fromSec + i)));
+
+// The state goes through JSON after every event, as it would if the app were killed there.
+function ride(...events) {
+  let usage = createUsage(0);
+  const samples = [];
+  for (const event of events.flat()) {
+    const result = stepUsage(usage, event);
+    usage = JSON.parse(JSON.stringify(result.usage));
+    samples.push(...result.samples);
+  }
+  return { ...totalUsage(usage), usage, samples };
+}
+
+const total = (consumedAh, consumptionPartial = false) => ({
+  consumedAh: expect.closeTo(consumedAh, 1),
+  consumptionPartial,
+});
+
+test('a trip is the change of the counter, and its energy the integral of power', () => {
+  expect(ride(heard(0, 1800), tap('stop', 1800))).toMatchObject({ consumedAh: 2.5, energyWh: 60 });
+});
+
+test('never heard is unknown, not 0, even if the monitor turns up after Stop', () => {
+  const unknown = { consumedAh: null, energyWh: null, consumptionPartial: false, samples: [] };
+  expect(ride(tap('stop', 600), heard(601, 610))).toMatchObject(unknown);
+});
+
+test('a gap is bridged by the counter, at the mean voltage', () => {
+  const events = [reading(0, { volts: 26 }), reading(1440, { volts: 24 }), tap('stop', 1440)];
+  expect(ride(events)).toMatchObject({ consumedAh: 2, energyWh: 50, consumptionPartial: false });
+});
+
+test('peak power, lowest voltage and largest deviation ignore what is missing', () => {
+  const events = [
+    reading(0, { amps: 9, midpointDevPct: 0.5 }),
+    reading(1, { amps: -20, volts: 22, midpointDevPct: -1.5 }),
+    reading(2, { volts: null }),
+  ];
+  expect(ride(events)).toMatchObject({ peakWatts: 440, minVolts: 22, maxMidpointDevPct: 1.5 });
+});
+
+describe('a counter that cannot be trusted', () => {
+  const resetAt600 = (sec) => (sec < 600 ? {} : { consumedAh: count((sec - 600) / 720) });
+
+  test('resets: the current is integrated, and later gaps still use the counter', () => {
+    expect(ride(heard(0, 744, resetAt600), heard(1464, 1800, resetAt600))).toMatchObject(total(2.5));
+  });
+
+  test('resets in a gap: at least what was heard', () => {
+    expect(ride(heard(0, 360), heard(1080, 1800, resetAt600))).toMatchObject(total(1.5, true));
+  });
+
+  test('drops out just as it steps: no step is lost', () => {
+    const blinking = (sec) => (sec % 72 >= 34 && sec % 72 <= 38 ? { consumedAh: null } : {});
+    expect(ride(heard(0, 1800, blinking)).consumedAh).toBe(2.5);
+  });
+
+  test('is not available: a gap cannot be bridged', () => {
+    const none = () => ({ consumedAh: null });
+    expect(ride(heard(0, 720, none))).toMatchObject(total(1));
+    expect(ride(heard(0, 720, none), heard(1440, 2160, none))).toMatchObject(total(2, true));
+  });
+
+  test('belongs to another monitor: the two counts are not subtracted', () => {
+    const other = (sec) => ({ monitorId: 'other', consumedAh: count(40 + sec / 720) });
+    expect(ride(heard(0, 720), heard(780, 1500, other))).toMatchObject(total(2, true));
+  });
+});
+
+describe('charge that comes in', () => {
+  const charging = (sec) => ({ amps: 10, volts: 28, consumedAh: count(3 - (sec - 1440) / 360) });
+  const afterCharge = (sec) => ({ consumedAh: count(2 + (sec - 1800) / 720) });
+  const morning = [...heard(0, 1440), tap('pause', 1440)];
+  const afternoon = [tap('resume', 1800), ...heard(1800, 2520, afterCharge)];
+
+  test('downhill counts against what was used, but never below nothing', () => {
+    expect(ride(heard(0, 1440), heard(1441, 1800, charging))).toMatchObject(total(1));
+    const onlyDownhill = ride(heard(0, 360, (sec) => charging(sec + 1440)));
+    expect(onlyDownhill).toMatchObject({ consumedAh: 0, energyWh: 0, peakWatts: 0 });
+  });
+
+  test('during a pause cancels nothing', () => {
+    const result = ride(morning, heard(1441, 1799, charging), afternoon);
+    expect(result).toMatchObject({ ...total(3), energyWh: expect.closeTo(72, 0) });
+  });
+
+  test('during a pause with the screen off cancels nothing, and may hide some use', () => {
+    expect(ride(morning, afternoon)).toMatchObject(total(3, true));
+    const stillCharging = [reading(0), tap('pause', 1440), reading(1800, charging(1800))];
+    expect(ride(stillCharging)).toMatchObject(total(1, true));
+  });
+
+  test('what is drawn during a pause counts, heard or not', () => {
+    expect(ride(morning, heard(1441, 2160))).toMatchObject(total(3));
+    expect(ride(morning, tap('resume', 2160), reading(2160))).toMatchObject(total(3));
+  });
+});
+
+describe('the ends of a trip', () => {
+  const screenOff = [...heard(0, 720), tap('stop', 1440)];
+
+  test.each([
+    [60, 0, false],
+    [61, 0, true],
+    [0, 60, false],
+    [0, 61, true],
+  ])('first heard %i s late and last heard %i s early: partial is %s', (lateSec, earlySec, isPartial) => {
+    expect(ride(heard(lateSec, 720), tap('stop', 720 + earlySec)).consumptionPartial).toBe(isPartial);
+  });
+
+  test('a missed last reading is taken on the save sheet, and only the first', () => {
+    expect(viewUsage(ride(screenOff).usage, 1_441_000)).toMatchObject({ isAwaitingLastReading: true });
+    const { usage, samples } = ride(screenOff, heard(1445, 5000));
+    expect(viewUsage(usage, 5e6)).toEqual({
+      tripAh: 2,
+      isTripAhPartial: false,
+      isAwaitingLastReading: false,
+    });
+    expect(samples.at(-1).t).toBe(1_445_000);
+  });
+
+  test('a reading long after Stop is no part of the trip', () => {
+    expect(ride(screenOff, heard(5000, 5010))).toMatchObject(total(1, true));
+  });
+
+  test('riding on with the sheet open adds nothing, unless the rider keeps recording', () => {
+    const sheetOpen = [...heard(0, 720), tap('stop', 720), ...heard(721, 1440, () => ({ volts: 20 }))];
+    expect(ride(sheetOpen)).toMatchObject({ consumedAh: 1, energyWh: 24, minVolts: 24 });
+    expect(ride(sheetOpen, tap('resume', 1440), heard(1441, 2160), tap('stop', 2160))).toMatchObject(
+      total(3),
+    );
+  });
+});
+
+test('whatever happens, totals are finite and not negative, and samples are a second or more apart', () => {
+  const orNull = (min, max) => fc.option(fc.integer({ min, max }));
+  const fields = fc.record({ volts: orNull(6, 75), amps: orNull(-600, 600), consumedAh: orNull(-2000, 0) });
+  const happening = fc.oneof(fc.constantFrom('pause', 'resume', 'stop'), fields, fields);
+  const stepSec = fc.constantFrom(-30, 0, 0.2, 1, 9, 400);
+  fc.assert(
+    fc.property(fc.array(fc.tuple(stepSec, happening), { maxLength: 60, size: 'max' }), (steps) => {
+      let sec = 0;
+      const events = steps.map(([bySec, what]) => {
+        sec += bySec;
+        return typeof what === 'string' ? tap(what, sec) : reading(sec, what);
+      });
+      const { consumedAh, energyWh, samples } = ride(events);
+      [consumedAh, energyWh].forEach((amount) => expect(amount ?? 0).toBeGreaterThanOrEqual(0));
+      samples.slice(1).forEach(({ t }, i) => expect(t - samples[i].t).toBeGreaterThanOrEqual(1000));
+    }),
+    { seed: 4, numRuns: 300 },
+  );
+});
