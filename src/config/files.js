@@ -1,4 +1,4 @@
-const MEGABYTE = 1_000_000;
+export const MEGABYTE = 1_000_000;
 
 // `uti` is the type as iOS's share sheet names it.
 export const FILE_TYPES = {
@@ -14,6 +14,12 @@ export const MAX_EXPORT_BYTES = 4000 * MEGABYTE;
 // A GPX file is parsed whole. A 24-hour track at one point a second is about 30 MB.
 export const MAX_GPX_BYTES = 50 * MEGABYTE;
 
+export const MAX_GPX_TRACKS = 5000;
+export const MAX_GPX_WAYPOINTS = 20_000;
+
+// Trips, devices and the like, of which an import keeps a little in memory until it ends.
+export const MAX_RECORDS = 200_000;
+
 // The app's own lines stay under a fifth of this.
 export const MAX_LINE_LENGTH = MEGABYTE;
 
@@ -21,7 +27,11 @@ export const ROWS_PER_LINE = 1000;
 export const READ_CHUNK_BYTES = 256 * 1024;
 export const WRITE_CHUNK_LENGTH = 256 * 1024;
 
-// Long work lets the screen draw this often.
-export const WORK_SLICE_MS = 40;
+// An import writes about this many rows in a transaction, which is as long as the recorder can be kept waiting.
+export const ROWS_PER_TRANSACTION = 2000;
 
 export const MAX_FILE_NAME_LENGTH = 60;
+
+// A GPX file has no figures, so they are worked out from its points. Smaller changes than these are noise.
+export const GPX_CLIMB_STEP_M = 5;
+export const GPX_SPEED_WINDOW_SEC = 5;

@@ -108,7 +108,8 @@ export class File extends Entry {
 
   bytesSync() {
     this.mustExist();
-    return Buffer.concat(storage.files.get(this.path));
+    const pieces = storage.files.get(this.path);
+    return pieces.length === 1 ? pieces[0] : Buffer.concat(pieces);
   }
 
   textSync() {
@@ -117,12 +118,12 @@ export class File extends Entry {
 
   open() {
     const bytes = this.bytesSync();
-    let offset = 0;
     storage.openHandles += 1;
     return {
+      offset: 0,
       readBytes(length) {
-        offset += length;
-        return bytes.subarray(offset - length, offset);
+        this.offset += length;
+        return bytes.subarray(this.offset - length, this.offset);
       },
       close() {
         storage.openHandles -= 1;

@@ -1,0 +1,43 @@
+import { MAX_NOTE_LENGTH, OBSERVATION_CATEGORIES } from '../../config/recording.js';
+import { offsetFrom } from '../../utils/geo.js';
+import { shortened } from './wording.js';
+
+// Beyond each route's first point, this many in all are enough to tell which route a waypoint lies on.
+const MAX_LANDMARKS = 2000;
+
+function observationOf({ t, lat, lon, name, description, comment, type }) {
+  const category = Object.hasOwn(OBSERVATION_CATEGORIES, type.toLowerCase()) ? type.toLowerCase() : 'other';
+  const ownName = name === OBSERVATION_CATEGORIES[category] ? '' : name;
+  const text = [...new Set([ownName, description, comment])].filter(Boolean).join('\n');
+  return { t, lat, lon, category, text: shortened(text, MAX_NOTE_LENGTH) };
+}
+
+function landmarksOf(routes) {
+  const stride = Math.ceil(routes.reduce((count, { points }) => count + points.length, 0) / MAX_LANDMARKS);
+  return routes.flatMap(({ points }, index) =>
+    points.filter((_, i) => i % stride === 0).map(({ lat, lon }) => ({ lat, lon, index })),
+  );
+}
+
+function nearestRoute(landmarks, waypoint) {
+  let [nearest, nearestSquared] = [0, Infinity];
+  for (const landmark of landmarks) {
+    const { x, y } = offsetFrom(waypoint, landmark);
+    if (x * x + y * y < nearestSquared) [nearest, nearestSquared] = [landmark.index, x * x + y * y];
+  }
+  return nearest;
+}
+
+/** Each route's observations. A waypoint goes to the route under way at its time, else to the nearest. */
+export function shareOutWaypoints(waypoints, routes) {
+  const landmarks = routes.length > 1 ? landmarksOf(routes) : [];
+  const shares = routes.map(() => []);
+  for (const waypoint of waypoints) {
+    const { t } = waypoint;
+    const underWay = routes.findIndex(
+      ({ figures: { startedAt, endedAt } }) => t !== null && startedAt !== null && startedAt <= t && t <= endedAt,
+    );
+    shares[underWay >= 0 ? underWay : nearestRoute(landmarks, waypoint)].push(observationOf(waypoint));
+  }
+  return shares;
+}

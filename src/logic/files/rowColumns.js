@@ -1,0 +1,59 @@
+// Points and samples are nearly all of an export file, so each is a bare list of values in these orders.
+// They are checked here rather than by a schema, which would take longer than the rest of an import.
+
+const MAX_OFFSET_MS = 4e15;
+
+const column = (name, limit, isRequired = false) => ({ name, limit, isRequired });
+
+// `t` is written as milliseconds since the trip's start.
+export const ROW_COLUMNS = {
+  points: [
+    column('t', MAX_OFFSET_MS),
+    column('lat', 90, true),
+    column('lon', 180, true),
+    column('altM', Number.MAX_SAFE_INTEGER),
+    column('accuracyM', Number.MAX_SAFE_INTEGER),
+    column('speedMps', Number.MAX_SAFE_INTEGER),
+    column('gradePct', Number.MAX_SAFE_INTEGER),
+    column('segment', Number.MAX_SAFE_INTEGER, true),
+  ],
+  samples: [
+    column('t', MAX_OFFSET_MS, true),
+    column('volts', Number.MAX_SAFE_INTEGER),
+    column('amps', Number.MAX_SAFE_INTEGER),
+    column('watts', Number.MAX_SAFE_INTEGER),
+    column('consumedAh', Number.MAX_SAFE_INTEGER),
+    column('midpointDevPct', Number.MAX_SAFE_INTEGER),
+  ],
+};
+
+// The start is written to the whole millisecond.
+const originOf = ({ startedAt }) => Math.trunc(startedAt ?? 0);
+
+export function packRows(type, rows, trip) {
+  const originT = originOf(trip);
+  return rows.map((row) =>
+    ROW_COLUMNS[type].map(({ name }) => (name === 't' && row.t !== null ? row.t - originT : row[name])),
+  );
+}
+
+function unpackRow(columns, values, originT) {
+  if (!Array.isArray(values) || values.length !== columns.length) {
+    throw new Error(`a row must be a list of ${columns.length} values`);
+  }
+  const row = {};
+  columns.forEach(({ name, limit, isRequired }, i) => {
+    const value = values[i];
+    const isValid = value === null ? !isRequired : typeof value === 'number' && Math.abs(value) <= limit;
+    if (!isValid) throw new Error(`${name} cannot be ${JSON.stringify(value).slice(0, 40)}`);
+    row[name] = value;
+  });
+  if (row.t !== null) row.t += originT;
+  return row;
+}
+
+export function unpackRows(type, valueLists, trip) {
+  if (!Array.isArray(valueLists)) throw new Error('its rows are missing');
+  const originT = originOf(trip);
+  return valueLists.map((values) => unpackRow(ROW_COLUMNS[type], values, originT));
+}

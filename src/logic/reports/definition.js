@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { REPORT_SECTIONS } from '../../config/reports.js';
+import { dayField } from '../records/fields.js';
+
+/** What a report asks for. A null `deviceId` is the Unassigned trips, and both days are included. */
+export const reportSchema = z
+  .object({
+    deviceId: z.string().min(1).nullable(),
+    fromDay: dayField,
+    toDay: dayField,
+    sections: z.array(z.enum(Object.keys(REPORT_SECTIONS))).min(1, 'Choose at least one section.'),
+    hasCoordinates: z.boolean(),
+  })
+  .refine(({ fromDay, toDay }) => fromDay <= toDay, {
+    path: ['toDay'],
+    error: 'The last day cannot be before the first.',
+  });
+
+export const reportAsRow = (report) => ({
+  ...report,
+  sections: JSON.stringify(report.sections),
+  hasCoordinates: Number(report.hasCoordinates),
+});
+
+export const reportFromRow = (row) => ({
+  ...row,
+  sections: JSON.parse(row.sections),
+  hasCoordinates: Boolean(row.hasCoordinates),
+});
