@@ -25,7 +25,9 @@ export async function* writeExportFile(entries, exportedAt) {
   for await (const { type, record, rows } of entries) {
     if (type === 'trip') trip = record;
     count += 1;
-    yield lineOf(rows ? { line: type, rows: packRows(type, rows, trip) } : { line: type, ...packRecord(type, record) });
+    yield lineOf(
+      rows ? { line: type, rows: packRows(type, rows, trip) } : { line: type, ...packRecord(type, record) },
+    );
   }
   yield lineOf({ line: 'end', count });
 }
@@ -44,10 +46,14 @@ export const looksLikeExportFile = (opening) => opening.startsWith('{') && openi
 function checkOpeningLine(fields, isOnlyLine) {
   if (!fields && isOnlyLine) throw new Error(CUT_OFF);
   if (fields?.format !== FORMAT || !Number.isInteger(fields.version) || fields.version < 1) {
-    throw new Error('Its first line is not that of a trip export file. It may have been edited or reformatted.');
+    throw new Error(
+      'Its first line is not that of a trip export file. It may have been edited or reformatted.',
+    );
   }
   if (fields.version > VERSION) {
-    throw new Error(`It was made by a newer version of the app (format ${fields.version}). Update the app first.`);
+    throw new Error(
+      `It was made by a newer version of the app (format ${fields.version}). Update the app first.`,
+    );
   }
 }
 
@@ -65,7 +71,9 @@ function entryOf(fields, trip) {
   const isBatch = Object.hasOwn(ROW_COLUMNS, type);
   if (!isBatch && !Object.hasOwn(RECORD_SCHEMAS, type)) throw new Error('it is of an unknown kind');
   if (!trip && (isBatch || type === 'observation')) throw new Error('it comes before any trip');
-  return isBatch ? { type, rows: unpackRows(type, fields.rows, trip) } : { type, record: unpackRecord(type, fields) };
+  return isBatch
+    ? { type, rows: unpackRows(type, fields.rows, trip) }
+    : { type, record: unpackRecord(type, fields) };
 }
 
 function entryAt(lineNumber, fields, trip) {
@@ -85,12 +93,14 @@ export async function* readExportFile(source, opening, onRead) {
   for await (const text of splitLines(readText(source, onRead))) {
     lineNumber += 1;
     if (text.trim() === '') continue;
-    if (hasClosed) throw new Error(`Line ${lineNumber} comes after the closing line. Import each file by itself.`);
+    if (hasClosed)
+      throw new Error(`Line ${lineNumber} comes after the closing line. Import each file by itself.`);
     const fields = parseLine(text);
     if (!hasOpened) {
       hasOpened = true;
     } else if (fields?.line === 'end') {
-      if (fields.count !== count) throw new Error('Lines were lost from it, or added, after it was exported.');
+      if (fields.count !== count)
+        throw new Error('Lines were lost from it, or added, after it was exported.');
       hasClosed = true;
     } else {
       const entry = entryAt(lineNumber, fields, trip);

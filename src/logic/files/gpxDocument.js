@@ -16,7 +16,8 @@ const PARSER_OPTIONS = {
 };
 
 const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
-const DATE_TIME = /^(\d{4})[-/](\d\d)[-/](\d\d)[T ](\d\d:\d\d(?::\d\d(?:[.,]\d+)?)?) ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
+const DATE_TIME =
+  /^(\d{4})[-/](\d\d)[-/](\d\d)[T ](\d\d:\d\d(?::\d\d(?:[.,]\d+)?)?) ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
 const MAX_NUMBER_LENGTH = 40;
 
 const listOf = (nodes) => (nodes === undefined ? [] : [nodes].flat());
@@ -123,7 +124,9 @@ export function parseGpx(text) {
   return {
     name: textOf(gpx.metadata?.name ?? gpx.name),
     tracks: tracks.filter(({ points }) => points.length > 0),
-    waypoints: listOf(gpx.wpt).map((node) => waypointOf(node, tally)).filter(Boolean),
+    waypoints: listOf(gpx.wpt)
+      .map((node) => waypointOf(node, tally))
+      .filter(Boolean),
     tally,
   };
 }

@@ -17,7 +17,13 @@ export const looksLikeGpx = (opening) => opening.startsWith('<') && /<(\w+:)?gpx
 function idOf({ points, figures }) {
   const landmarks = [points[0], points[Math.ceil((points.length - 1) / 3)]];
   const places = landmarks.flatMap(({ lat, lon }) => [lat, lon]).map((degrees) => Math.round(degrees * 1e6));
-  return ['gpx', figures.startedAt ?? 'untimed', points.length, Math.round(figures.distanceM), ...places].join('_');
+  return [
+    'gpx',
+    figures.startedAt ?? 'untimed',
+    points.length,
+    Math.round(figures.distanceM),
+    ...places,
+  ].join('_');
 }
 
 function offsetOf({ utcOffsetMin, figures: { startedAt } }) {
@@ -38,20 +44,25 @@ const tripOf = (route, fallbackTitle) => ({
 
 function check({ tracks, waypoints, tally }) {
   if (tracks.length === 0) {
-    throw new Error(`It holds no route${tally.misplaced > 0 ? ': none of its points has a valid position' : ''}.`);
+    throw new Error(
+      `It holds no route${tally.misplaced > 0 ? ': none of its points has a valid position' : ''}.`,
+    );
   }
   if (tally.mistimed > tally.timed) {
     throw new Error(`Its time “${tally.firstBadTime}” is not in the form 2026-06-30T14:05:00Z.`);
   }
-  if (tracks.length > MAX_GPX_TRACKS) throw new Error(`It holds more than ${numberText(MAX_GPX_TRACKS)} routes.`);
+  if (tracks.length > MAX_GPX_TRACKS)
+    throw new Error(`It holds more than ${numberText(MAX_GPX_TRACKS)} routes.`);
   if (waypoints.length > MAX_GPX_WAYPOINTS) {
     throw new Error(`It holds more than ${numberText(MAX_GPX_WAYPOINTS)} waypoints.`);
   }
 }
 
 function* noticesOf({ misplaced, mistimed }) {
-  if (misplaced > 0) yield { type: 'notice', text: `Left out ${countText(misplaced, 'point')} with no valid position.` };
-  if (mistimed > 0) yield { type: 'notice', text: `Could not read the time of ${countText(mistimed, 'point')}.` };
+  if (misplaced > 0)
+    yield { type: 'notice', text: `Left out ${countText(misplaced, 'point')} with no valid position.` };
+  if (mistimed > 0)
+    yield { type: 'notice', text: `Could not read the time of ${countText(mistimed, 'point')}.` };
 }
 
 /** Each track or route becomes a trip. `originalId` names the trip that this app wrote it from, if any. */
@@ -70,7 +81,9 @@ export async function* readGpx(source, onRead) {
       yield { type: 'observation', record: { id: `${trip.id}_${i}`, ...observation } };
     }
     for (let from = 0; from < route.points.length; from += ROWS_PER_LINE) {
-      onRead(PARSED_FRACTION + ((1 - PARSED_FRACTION) * (index + from / route.points.length)) / routes.length);
+      onRead(
+        PARSED_FRACTION + ((1 - PARSED_FRACTION) * (index + from / route.points.length)) / routes.length,
+      );
       yield { type: 'points', rows: route.points.slice(from, from + ROWS_PER_LINE) };
     }
   }

@@ -35,7 +35,8 @@ export function shareOutWaypoints(waypoints, routes) {
   for (const waypoint of waypoints) {
     const { t } = waypoint;
     const underWay = routes.findIndex(
-      ({ figures: { startedAt, endedAt } }) => t !== null && startedAt !== null && startedAt <= t && t <= endedAt,
+      ({ figures: { startedAt, endedAt } }) =>
+        t !== null && startedAt !== null && startedAt <= t && t <= endedAt,
     );
     shares[underWay >= 0 ? underWay : nearestRoute(landmarks, waypoint)].push(observationOf(waypoint));
   }

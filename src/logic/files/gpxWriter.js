@@ -10,7 +10,11 @@ const OPENING = `<?xml version="1.0" encoding="UTF-8"?>
 const NOT_XML = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
 // The schema's numbers may not have an exponent, which JavaScript gives to those below a millionth.
-const decimalText = (number, decimals) => number.toFixed(decimals).replace(/\.?0+$/, '').replace(/^-0$/, '0');
+const decimalText = (number, decimals) =>
+  number
+    .toFixed(decimals)
+    .replace(/\.?0+$/, '')
+    .replace(/^-0$/, '0');
 
 const DEGREE_DECIMALS = 9;
 const METRE_DECIMALS = 3;
@@ -27,7 +31,12 @@ const heightTag = (altM) => (altM === null ? '' : `<ele>${decimalText(altM, METR
 
 function waypointXml(observation) {
   const { t, category, text } = observation;
-  const tags = [timeTag(t), textTag('name', OBSERVATION_CATEGORIES[category]), textTag('desc', text), textTag('type', category)];
+  const tags = [
+    timeTag(t),
+    textTag('name', OBSERVATION_CATEGORIES[category]),
+    textTag('desc', text),
+    textTag('type', category),
+  ];
   return `  <wpt ${positionAttributes(observation)}>${tags.join('')}</wpt>\n`;
 }
 

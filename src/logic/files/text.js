@@ -46,7 +46,8 @@ export async function* splitLines(pieces) {
     const held = text.endsWith('\r') ? '\r' : '';
     const lines = text.slice(0, text.length - held.length).split(LINE_END);
     rest = lines.pop() + held;
-    if (rest.length > MAX_LINE_LENGTH) throw new Error('It has a line far longer than any that the app writes.');
+    if (rest.length > MAX_LINE_LENGTH)
+      throw new Error('It has a line far longer than any that the app writes.');
     yield* lines;
   }
   yield rest;

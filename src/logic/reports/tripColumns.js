@@ -1,0 +1,85 @@
+import { distanceFigure, gradeFigure, heightFigure, speedFigure, UNIT_SYSTEMS } from '../../utils/units.js';
+import {
+  ampHoursFigure,
+  consumptionRateFigure,
+  energyFigure,
+  midpointFigure,
+  voltsFigure,
+} from '../monitor/figures.js';
+import { averageSpeedMps, tripTitle } from '../records/trip.js';
+import {
+  durationColumn,
+  figureColumn,
+  instantColumn,
+  numberIn,
+  rounded,
+  textColumn,
+  valueColumn,
+} from './columns.js';
+
+const dayAndStart = [valueColumn('Date', (trip) => trip.day), instantColumn('Started', 'startedAt')];
+
+const distanceColumn = (units) =>
+  figureColumn('Distance', UNIT_SYSTEMS[units].long, (trip) => distanceFigure(trip.distanceM, units));
+
+export function rideColumns(units) {
+  const { short, speed } = UNIT_SYSTEMS[units];
+  const forSpreadsheets = ({ text, ...column }) => column;
+  return [
+    ...dayAndStart,
+    textColumn('Title', tripTitle),
+    distanceColumn(units),
+    durationColumn('Duration', 'elapsedSec'),
+    forSpreadsheets(durationColumn('Moving time', 'movingSec')),
+    figureColumn('Average speed', speed, (trip) => speedFigure(averageSpeedMps(trip), units)),
+    figureColumn('Max speed', speed, (trip) => speedFigure(trip.maxSpeedMps, units)),
+    figureColumn('Ascent', short, (trip) => heightFigure(trip.ascentM, units)),
+    forSpreadsheets(figureColumn('Descent', short, (trip) => heightFigure(trip.descentM, units))),
+    figureColumn('Max grade', '%', (trip) => gradeFigure(trip.maxGradePct)),
+  ];
+}
+
+function partialText({ consumedAh, energyWh, consumptionPartial }) {
+  if (consumedAh === null && energyWh === null) return null;
+  return consumptionPartial ? 'yes' : 'no';
+}
+
+export function consumptionColumns(units) {
+  const rateOf = (trip) => consumptionRateFigure(trip, units);
+  const wholeRate = (trip) => numberIn(rateOf({ ...trip, consumptionPartial: false }));
+  return [
+    figureColumn(
+      'Charge used',
+      'Ah',
+      (trip) => ampHoursFigure(trip.consumedAh, trip.consumptionPartial),
+      (trip) => rounded(trip.consumedAh, 2),
+    ),
+    figureColumn(
+      'Energy',
+      'Wh',
+      (trip) => energyFigure(trip.energyWh, trip.consumptionPartial),
+      (trip) => rounded(trip.energyWh, 1),
+    ),
+    figureColumn('Use per distance', `Ah/${UNIT_SYSTEMS[units].long}`, rateOf, wholeRate),
+    valueColumn('Only partly measured', partialText),
+    figureColumn(
+      'Lowest voltage',
+      'V',
+      (trip) => voltsFigure(trip.minVolts),
+      (trip) => rounded(trip.minVolts, 2),
+    ),
+    figureColumn(
+      'Largest midpoint deviation',
+      '%',
+      (trip) => midpointFigure(trip.maxMidpointDevPct),
+      (trip) => rounded(trip.maxMidpointDevPct, 1),
+    ),
+  ];
+}
+
+/** No titles, notes or speeds: those belong to the Trips section, which the rider may have left out. */
+export const batteryUseColumns = (units) => [
+  ...dayAndStart,
+  distanceColumn(units),
+  ...consumptionColumns(units),
+];

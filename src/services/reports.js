@@ -1,0 +1,90 @@
+import { FILE_TYPES } from '../config/files';
+import { fileNameOf } from '../logic/files/wording';
+import { writeReportCsv } from '../logic/reports/csv';
+import { reportAsRow, reportFromRow } from '../logic/reports/definition';
+import { writeReportHtml } from '../logic/reports/html';
+import { buildReport } from '../logic/reports/report';
+import { countRows } from '../logic/reports/steps';
+import { dayAt } from '../utils/dates';
+import { read, write } from './database/database';
+import { deleteRow, insertRow } from './database/rows';
+import { sharePdf, shareText } from './files/share';
+import { newId } from './ids';
+import { getPrefs } from './prefs';
+import { explainingFailure, pacedText } from './transfer/task';
+
+const IN_RANGE = 'deviceId IS ? AND day BETWEEN ? AND ?';
+const TRIPS_IN_RANGE = `${IN_RANGE} AND state = 'saved' AND NOT isDemo`;
+
+/** Saved reports, newest first, each with its `deviceName`. */
+export async function listReports() {
+  const rows = await read((db) =>
+    db.getAllAsync(
+      `SELECT reports.*, name AS deviceName FROM reports LEFT JOIN devices ON devices.id = deviceId
+       ORDER BY reports.createdAt DESC, reports.rowid DESC`,
+    ),
+  );
+  return rows.map(reportFromRow);
+}
+
+/** Saves what the report asks for, not its figures, and resolves to its id. Saving it again adds nothing. */
+export function saveReport(definition) {
+  const row = reportAsRow(definition);
+  return write(async (db) => {
+    const same = await db.getFirstAsync(
+      'SELECT id FROM reports WHERE deviceId IS ? AND fromDay = ? AND toDay = ? AND sections = ? AND hasCoordinates = ?',
+      [row.deviceId, row.fromDay, row.toDay, row.sections, row.hasCoordinates],
+    );
+    if (same) return same.id;
+    const id = newId();
+    await insertRow(db, 'reports', { ...row, id, createdAt: Date.now() });
+    return id;
+  });
+}
+
+export const deleteReport = (id) => write((db) => deleteRow(db, 'reports', id));
+
+/** The records that a report draws on. Those of a section that was not chosen are not even read. */
+export function readReportRecords({ deviceId, fromDay, toDay, sections }) {
+  return read(async (db) => {
+    const device = await db.getFirstAsync('SELECT * FROM devices WHERE id = ?', [deviceId]);
+    if (deviceId !== null && !device) throw new Error('This report’s device has been deleted.');
+    const select = (neededBy, sql) =>
+      neededBy.some((section) => sections.includes(section))
+        ? db.getAllAsync(sql, [deviceId, fromDay, toDay])
+        : [];
+    const history = (table) => `SELECT * FROM ${table} WHERE ${IN_RANGE} ORDER BY day, createdAt`;
+    return {
+      device,
+      trips: await select(
+        ['trips', 'battery'],
+        `SELECT * FROM trips WHERE ${TRIPS_IN_RANGE} ORDER BY day, startedAt`,
+      ),
+      batteryEvents: await select(['battery'], history('batteryEvents')),
+      serviceRecords: await select(['service'], history('serviceRecords')),
+      observations: await select(
+        ['observations'],
+        `SELECT observations.*, utcOffsetMin FROM trips JOIN observations ON tripId = trips.id
+         WHERE ${TRIPS_IN_RANGE} ORDER BY day, startedAt, t`,
+      ),
+    };
+  });
+}
+
+async function share(format, definition, task) {
+  const { units } = await getPrefs();
+  const report = buildReport(definition, await readReportRecords(definition), {
+    units,
+    today: dayAt(Date.now()),
+  });
+  const name = fileNameOf('report', report.fromDay, 'to', report.toDay, report.title);
+  const textOf = (steps) => pacedText(steps, countRows(report), task);
+  if (format === 'csv') return shareText(name, FILE_TYPES.csv, textOf(writeReportCsv(report)));
+  let html = '';
+  for await (const text of textOf(writeReportHtml(report))) html += text;
+  return sharePdf(name, html);
+}
+
+/** Shares a report as 'pdf' or 'csv', in the rider's units. */
+export const exportReport = (format, definition, task = {}) =>
+  explainingFailure(share(format, definition, task));

@@ -1,0 +1,41 @@
+// Long jobs take `{ onProgress, signal }`. `onProgress` gets `{ fraction }`, and an aborted signal stops the job.
+
+const SYSTEM_FULL = /ENOSPC|no space|not enough space|out of space|disk is full|quota/i;
+
+export function checkNotCancelled(signal) {
+  if (signal?.aborted) throw new Error('It was cancelled.');
+}
+
+/** Passes on only changes of a whole percent, so that a screen redraws at most a hundred times. */
+export function progressTeller(onProgress, details) {
+  let toldPct = -1;
+  return (fraction) => {
+    const pct = Math.floor(100 * fraction);
+    if (pct === toldPct) return;
+    toldPct = pct;
+    onProgress?.({ ...details, fraction });
+  };
+}
+
+export const causeOf = ({ message }) =>
+  SYSTEM_FULL.test(message) ? 'There is not enough free storage. Make some room and try again.' : message;
+
+/** Gives an export's failure a message that is ready to show. */
+export const explainingFailure = (exporting) =>
+  exporting.catch((error) => {
+    throw new Error(`Nothing was exported. ${causeOf(error)}`, { cause: error });
+  });
+
+/** The text of a writer's steps, with a pause after each batch of rows for the screen to draw. */
+export async function* pacedText(steps, rowCount, { onProgress, signal }) {
+  const tell = progressTeller(onProgress);
+  let written = 0;
+  for (const { text, rows } of steps) {
+    yield text;
+    if (rows === 0) continue;
+    written += rows;
+    tell(written / rowCount);
+    await new Promise((resolve) => setTimeout(resolve));
+    checkNotCancelled(signal);
+  }
+}
