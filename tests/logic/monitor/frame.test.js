@@ -1,5 +1,5 @@
 import { createCipheriv } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { decodeFrame, encodeFrame, isFromMonitor } from '../../../src/logic/monitor/frame.js';
 
 const KEY = '000102030405060708090a0b0c0d0e0f';

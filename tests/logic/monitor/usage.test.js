@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createUsage, stepUsage, totalUsage, viewUsage } from '../../../src/logic/monitor/usage.js';
 
 const tap = (type, sec) => ({ type, t: sec * 1000 });
