@@ -5,7 +5,7 @@ import { findChromium } from './findBrowser.js';
 
 const UNPACKED = inRoot('.cache/chromium');
 const UNPACKED_LAUNCHER = path.join(UNPACKED, 'launch');
-const DEBIAN_PACKAGES = ['chromium-headless-shell', 'fonts-liberation'];
+const DEBIAN_PACKAGES = ['chromium-headless-shell', 'chromium-common', 'fonts-liberation'];
 
 // The browser's libraries and fonts are unpacked beside it, where the system would not look for them.
 const LAUNCHER_SCRIPT = `#!/bin/sh
