@@ -12,7 +12,6 @@ const historyIn = (table) => ({
         [deviceId],
       ),
     ),
-  get: (id) => read((db) => db.getFirstAsync(`SELECT * FROM ${table} WHERE id = ?`, [id])),
   add: (deviceId, fields) =>
     write((db) => insertRow(db, table, { ...fields, id: newId(), deviceId, createdAt: Date.now() })),
   edit: (id, fields) => write((db) => updateRow(db, table, id, fields)),

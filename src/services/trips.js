@@ -1,4 +1,5 @@
 import { UNASSIGNED } from '../config/devices';
+import { heatLines } from '../logic/activity/heat';
 import { read, write } from './database/database';
 import { updateRow } from './database/rows';
 
@@ -9,7 +10,11 @@ const ORDERS = {
   newest: 'day DESC, startedAt DESC, serial DESC',
   oldest: 'day NULLS LAST, startedAt, serial',
   longest: 'distanceM DESC, serial DESC',
+  shortest: 'distanceM, serial',
+  longestTime: 'elapsedSec DESC, serial DESC',
+  shortestTime: 'elapsedSec NULLS LAST, serial',
   title: 'title COLLATE NOCASE, serial',
+  titleReversed: 'title COLLATE NOCASE DESC, serial DESC',
 };
 
 const asTrip = (row) => ({
@@ -59,26 +64,33 @@ export function getTrip(id) {
   });
 }
 
-/** Changes any of `title`, `notes`, `deviceId` and `folderId`. */
+/** Changes any of `title`, `notes` and `folderId`. */
 export const editTrip = (id, fields) => write((db) => updateRow(db, 'trips', id, fields));
 
-export const deleteTrip = (id) =>
-  write((db) => db.runAsync("DELETE FROM trips WHERE id = ? AND state = 'saved'", [id]));
+export const deleteTrips = (ids) =>
+  write((db) =>
+    db.runAsync("DELETE FROM trips WHERE id IN (SELECT value FROM json_each(?)) AND state = 'saved'", [
+      JSON.stringify(ids),
+    ]),
+  );
+
+export const deleteTrip = (id) => deleteTrips([id]);
 
 // A demo ride is set somewhere else, so it shows on the activity map only until there is a real trip.
 const IS_MAPPED =
   "outline <> '' AND isDemo = NOT EXISTS (SELECT 1 FROM trips WHERE state = 'saved' AND NOT isDemo)";
 
-/** The outlines of the trips that match a filter, their total distance, and whether they are demo rides. */
-export async function listOutlines(filter) {
+/** The trips that match a filter as `{ heat, tripCount, distanceM, isDemo }`. */
+export async function getActivity(filter) {
   const { where, values } = whereOf(filter);
   // One joined string crosses from SQLite far faster than thousands of rows. No outline holds a comma.
-  const { outlines, distanceM, isDemo } = await read((db) =>
+  const { joined, distanceM, isDemo } = await read((db) =>
     db.getFirstAsync(
-      `SELECT group_concat(outline) AS outlines, total(distanceM) AS distanceM, max(isDemo) AS isDemo
+      `SELECT group_concat(outline) AS joined, total(distanceM) AS distanceM, max(isDemo) AS isDemo
        FROM trips WHERE ${where} AND ${IS_MAPPED}`,
       values,
     ),
   );
-  return { outlines: outlines?.split(',') ?? [], distanceM, isDemo: Boolean(isDemo) };
+  const outlines = joined?.split(',') ?? [];
+  return { heat: heatLines(outlines), tripCount: outlines.length, distanceM, isDemo: Boolean(isDemo) };
 }

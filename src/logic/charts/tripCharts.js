@@ -7,7 +7,7 @@ import {
 import { figureText, heightFigure, speedFigure, UNIT_SYSTEMS } from '../../utils/units.js';
 import { wattsFigure } from '../monitor/figures.js';
 
-// A chart is `{ stretches, end, low, high, xUnit, yUnit, summary }` in the rider's units.
+// A chart is `{ stretches, end, low, high, isFromZero, xUnit, yUnit, summary }` in the rider's units.
 // A stretch is a list of `{ x, y }` with no gap in it. A scale's `size` is its unit in the series' own unit.
 
 function stretchesOf({ step, values }, along, up) {
@@ -42,6 +42,7 @@ function chartOf(series, along, up) {
     end: along.end / along.size,
     low: low / up.size,
     high: high / up.size,
+    isFromZero: Boolean(up.isFromZero),
     xUnit: along.unit,
     yUnit: up.unit,
     summary: hasGaps ? `${range}, with gaps where nothing was measured` : range,

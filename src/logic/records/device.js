@@ -37,7 +37,14 @@ export const deviceFormSchema = z.discriminatedUnion('batteryChemistry', [
   }),
 ]);
 
-const NEW_DEVICE = { name: '', type: 'power_chair', batteryChemistry: 'lead_acid', nominalVoltage: 24 };
+export const usualChemistry = (type) => (type === 'manual_chair' ? 'none' : 'lead_acid');
+
+const NEW_DEVICE = {
+  name: '',
+  type: 'power_chair',
+  batteryChemistry: usualChemistry('power_chair'),
+  nominalVoltage: 24,
+};
 
 export const deviceFormValues = ({
   name,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_TITLE_LENGTH } from '../../config/recording.js';
+import { timeText, weekdayText } from '../../utils/dates.js';
 import { noteField, textUpTo } from './fields.js';
 
 export const tripTextSchema = z.object({
@@ -13,3 +14,7 @@ export const tripTitle = ({ title }) => title || 'Untitled trip';
 
 export const tripDeviceText = ({ isDemo, deviceName }) =>
   isDemo ? 'Demo ride' : (deviceName ?? 'Unassigned');
+
+/** When it started, by the clock of the place where it was ridden. */
+export const tripStartText = ({ day, startedAt, utcOffsetMin }) =>
+  day === null ? 'No date' : `${weekdayText(day)}, ${timeText(startedAt, utcOffsetMin)}`;

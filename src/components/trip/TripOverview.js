@@ -1,0 +1,103 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLook } from '../../context/LookContext';
+import { elevationChart, powerChart, speedChart } from '../../logic/charts/tripCharts';
+import { tripStartText } from '../../logic/records/trip';
+import ChartSection from '../charts/ChartSection';
+import Card from '../layout/Card';
+import Section from '../layout/Section';
+import { useSize } from '../layout/useSize';
+import AppText from '../text/AppText';
+import TripBattery, { hasBatteryFigures } from './TripBattery';
+import TripDevice from './TripDevice';
+import TripFigures from './TripFigures';
+import TripObservations from './TripObservations';
+import TripRoute from './TripRoute';
+
+const TWO_COLUMNS_FROM_PX = 660;
+
+function Charts({ trip, units }) {
+  return (
+    <>
+      <ChartSection
+        title="Speed"
+        chart={speedChart(trip, units)}
+        tone="accentInk"
+        missing="This trip has no speeds."
+      />
+      <ChartSection
+        title="Elevation"
+        chart={elevationChart(trip, units)}
+        tone="infoInk"
+        missing="This trip has no altitude that was accurate enough to show."
+      />
+      {hasBatteryFigures(trip) && (
+        <ChartSection
+          title="Power"
+          chart={powerChart(trip)}
+          tone="okInk"
+          missing="This trip has no power readings."
+        />
+      )}
+    </>
+  );
+}
+
+/** All that is known of a saved trip, but for its title. `trip` comes from `getTrip`. */
+export default function TripOverview({ trip, units, mapStyle }) {
+  const { textScale } = useLook();
+  const [size, onLayout] = useSize();
+  const isWide = size !== null && size.width >= TWO_COLUMNS_FROM_PX * textScale;
+  const column = [styles.stack, isWide && { flex: 1 }];
+  const observations = useMemo(
+    () => trip.observations.map((observation, i) => ({ ...observation, number: i + 1 })),
+    [trip.observations],
+  );
+  return (
+    <View onLayout={onLayout} style={styles.stack}>
+      <View style={{ gap: 12 }}>
+        <View style={styles.byline}>
+          <AppText variant="strong">{tripStartText(trip)}</AppText>
+          <TripDevice trip={trip} />
+        </View>
+        <TripRoute runs={trip.runs} observations={observations} units={units} mapStyle={mapStyle} />
+      </View>
+      <View style={[styles.stack, isWide && { flexDirection: 'row' }]}>
+        <View style={column}>
+          <Section title="Summary">
+            <TripFigures trip={trip} units={units} />
+          </Section>
+          {hasBatteryFigures(trip) && <TripBattery trip={trip} units={units} />}
+          {trip.notes ? (
+            <Section title="Notes">
+              <Card>
+                <AppText selectable>{trip.notes}</AppText>
+              </Card>
+            </Section>
+          ) : null}
+          {observations.length > 0 && (
+            <TripObservations observations={observations} utcOffsetMin={trip.utcOffsetMin} />
+          )}
+        </View>
+        <View style={column}>
+          <Charts trip={trip} units={units} />
+        </View>
+      </View>
+      <AppText variant="note" tone="inkSoft">
+        Speed, elevation and grade are estimates. They say nothing about whether a route suits you.
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: 20 },
+  byline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    rowGap: 4,
+  },
+});

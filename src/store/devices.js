@@ -1,0 +1,8 @@
+import { batteryEvents, serviceRecords } from '../services/deviceHistory';
+import { getDevice, listDevices } from '../services/devices';
+import { defineQuery } from './queries';
+
+export const useDevices = defineQuery('devices', listDevices);
+export const useDevice = defineQuery('device', getDevice);
+export const useBatteryEvents = defineQuery('batteryEvents', batteryEvents.list);
+export const useServiceRecords = defineQuery('serviceRecords', serviceRecords.list);
