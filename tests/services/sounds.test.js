@@ -91,7 +91,7 @@ test('neither an unknown sound nor a broken listener reaches the recorder', asyn
 
 test('a player that never reports its end does not block sounds for good', async () => {
   await play('lowBattery');
-  jest.setSystemTime(Date.now() + 4000);
+  jest.advanceTimersByTime(4000);
   await play('pause');
   expect(playingPlayers().map(({ source }) => source)).toEqual(['pause']);
 });
@@ -114,7 +114,7 @@ test('the bell rings with sounds off, once for a double tap, and says when it co
   await changePrefs({ soundsOn: false });
   await Promise.all([service().ringBell(), service().ringBell()]);
   expect(heardSounds()).toEqual(['bell']);
-  jest.setSystemTime(Date.now() + 800);
+  jest.advanceTimersByTime(800);
   await service().ringBell();
   expect(heardSounds()).toEqual(['bell', 'bell']);
   await playFor(2);

@@ -1,5 +1,62 @@
-import Page from '../../components/layout/Page';
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
+import PillButton from '../../components/controls/PillButton';
+import EmptyState from '../../components/layout/EmptyState';
+import Loaded from '../../components/layout/Loaded';
+import Page, { pageBody } from '../../components/layout/Page';
+import Section from '../../components/layout/Section';
+import { importMusic } from '../../services/music/library';
+import { useTracks } from '../../store/music';
+import ImportOutcome from './ImportOutcome';
+import NowPlaying from './NowPlaying';
+import TrackRow from './TrackRow';
 
-export default function MusicScreen() {
-  return <Page title="Music" />;
+const NO_MUSIC = 'No music yet. Import your own audio files, and they will play on while you record.';
+
+export default function MusicScreen({ navigation }) {
+  const query = useTracks();
+  const [isImporting, setIsImporting] = useState(false);
+  const [outcome, setOutcome] = useState(null);
+
+  async function importFiles() {
+    setIsImporting(true);
+    setOutcome(null);
+    try {
+      setOutcome(await importMusic());
+    } finally {
+      setIsImporting(false);
+    }
+  }
+
+  const footer = (
+    <PillButton
+      icon="add"
+      kind={query.data?.length ? 'plain' : 'gold'}
+      label={isImporting ? 'Importing…' : 'Import audio files'}
+      disabled={isImporting}
+      onPress={importFiles}
+    />
+  );
+
+  return (
+    <Page title="Music" onBack={() => navigation.goBack()} scrolls={false} footer={footer}>
+      <Loaded query={query}>
+        {(tracks) => (
+          <FlatList
+            data={tracks}
+            renderItem={({ item }) => <TrackRow track={item} />}
+            contentContainerStyle={[pageBody, { gap: 12 }]}
+            ListHeaderComponent={
+              <View style={{ gap: 16 }}>
+                {tracks.length > 0 && <NowPlaying tracks={tracks} />}
+                {outcome && <ImportOutcome {...outcome} />}
+                {tracks.length > 0 && <Section title="Playlist" />}
+              </View>
+            }
+            ListEmptyComponent={<EmptyState icon="musical-notes-outline" text={NO_MUSIC} />}
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
 }

@@ -1,5 +1,86 @@
+import SwitchRow from '../../components/controls/SwitchRow';
+import Card from '../../components/layout/Card';
 import Page from '../../components/layout/Page';
+import Section from '../../components/layout/Section';
+import AppText from '../../components/text/AppText';
+import { STEEP_RANGE_PCT, VOLUME_RANGE_PCT } from '../../config/sounds';
+import { previewSound } from '../../services/audio/sounds';
+import { changePrefs } from '../../services/prefs';
+import { usePrefs } from '../../store/prefs';
+import BarometerNotice from './BarometerNotice';
+import { NOTICED_KINDS, SLOPE_KIND, STATUS_KINDS } from './kinds';
+import PercentSlider from './PercentSlider';
+import SoundKind from './SoundKind';
 
-export default function SoundsScreen() {
-  return <Page title="Sounds" />;
+async function changeVolume(volumePct) {
+  await changePrefs({ soundVolume: volumePct / 100 });
+  await previewSound('pause');
+}
+
+const Footnote = (props) => <AppText variant="note" tone="inkSoft" {...props} />;
+
+const listKinds = (kinds) => kinds.map((kind) => <SoundKind key={kind.title} {...kind} />);
+
+export default function SoundsScreen({ navigation }) {
+  const { soundsOn, soundVolume, vibrationOn, steepPct } = usePrefs();
+  return (
+    <Page title="Awareness sounds" onBack={() => navigation.goBack()}>
+      <Card isDivided>
+        <SwitchRow
+          icon={soundsOn ? 'volume-high-outline' : 'volume-mute-outline'}
+          title="Play sounds"
+          detail={soundsOn ? 'One tap on Record mutes them' : 'Off: only the bell and previews play'}
+          value={soundsOn}
+          onChange={(isOn) => changePrefs({ soundsOn: isOn })}
+        />
+        <PercentSlider
+          label="Volume"
+          value={Math.round(soundVolume * 100)}
+          {...VOLUME_RANGE_PCT}
+          less={{ label: 'Quieter' }}
+          more={{ label: 'Louder' }}
+          onChange={changeVolume}
+        />
+        <SwitchRow
+          icon="phone-portrait-outline"
+          title="Vibrate"
+          detail="Works with sounds off too"
+          value={vibrationOn}
+          onChange={(isOn) => changePrefs({ vibrationOn: isOn })}
+        />
+      </Card>
+      <Section title="Slopes">
+        <Card isDivided>
+          <SoundKind {...SLOPE_KIND} />
+          <PercentSlider
+            label="Chime from a grade of"
+            value={steepPct}
+            {...STEEP_RANGE_PCT}
+            less={{ label: 'Gentler' }}
+            more={{ label: 'Steeper' }}
+            onChange={(pct) => changePrefs({ steepPct: pct })}
+          />
+        </Card>
+        <Footnote>
+          The chime comes after a slope has begun. It misses short ramps and kerbs, and can miss whole hills,
+          so silence does not mean that the way is level.
+        </Footnote>
+        <BarometerNotice />
+      </Section>
+      <Section title="Your trip">
+        <Card isDivided>{listKinds(STATUS_KINDS)}</Card>
+        <Footnote>
+          With the screen locked, the slope chime and spoken progress still work. “GPS lost” may come late,
+          and low battery waits until the screen is on.
+        </Footnote>
+      </Section>
+      <Section title="To be noticed">
+        <Card isDivided>{listKinds(NOTICED_KINDS)}</Card>
+        <Footnote>
+          Others may not hear these. All sounds are advisory, and are only as loud as the media volume of your
+          phone.
+        </Footnote>
+      </Section>
+    </Page>
+  );
 }

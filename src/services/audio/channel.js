@@ -60,7 +60,7 @@ function follow(playback, { playing, currentTime, didJustFinish, error }) {
 
 // Each sound gets a new player: there is nothing to rewind, and no idle one for a headset's button to replay.
 function begin(cue, volume) {
-  const playback = { cue, volume, startedAt: Date.now(), hasPlayed: false, isSpeaking: false };
+  const playback = { cue, volume, startedAt: performance.now(), hasPlayed: false, isSpeaking: false };
   const options = { updateInterval: STATUS_EVERY_MS, keepAudioSessionActive: isMusicPlaying() };
   Object.assign(
     playback,
@@ -78,23 +78,24 @@ function begin(cue, volume) {
   }
 }
 
-function mayPlay({ sound, rank, isAsked }) {
+function mayPlay({ sound, rank, isAsked }, volume) {
   if (!current) return true;
-  if (sound === current.cue.sound && Date.now() - current.startedAt < SAME_SOUND_GAP_MS) return false;
+  const isSame = sound === current.cue.sound && volume === current.volume;
+  if (isSame && performance.now() - current.startedAt < SAME_SOUND_GAP_MS) return false;
   return isAsked || rank >= current.cue.rank;
 }
 
 export function endOverdueSound() {
   if (!current) return;
   const lengthSec = current.cue.isSpoken ? SPEECH_UNTIL_SEC : LONGEST_SOUND_SEC;
-  if (Date.now() - current.startedAt > (lengthSec + OVERDUE_SEC) * 1000) end(current);
+  if (performance.now() - current.startedAt > (lengthSec + OVERDUE_SEC) * 1000) end(current);
 }
 
 /** Resolves once the sound has started, or has lost to a more important one. One that `isAsked` never loses. */
 export function playCue(cue, volume) {
   return enqueue(async () => {
     endOverdueSound();
-    if (!mayPlay(cue)) return;
+    if (!mayPlay(cue, volume)) return;
     await prepareForSound(cue);
     begin(cue, volume);
   });

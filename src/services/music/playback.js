@@ -94,36 +94,40 @@ function onStatus(status) {
   inTurn(() => track && track === music.track && (isOver ? moveOn(status) : follow()));
 }
 
+// Until the rider chooses, the first track stands ready.
+async function loadIfEmpty() {
+  if (!music.track) await load((await listTracks())[0], false);
+  return music.track !== null;
+}
+
+const withTrack = (command) => byRider(async () => (await loadIfEmpty()) && command());
+
 async function skip(step) {
   const { tracks, index } = await placeInPlaylist();
   await load(tracks[(index + step + tracks.length) % tracks.length], music.isPlaying);
 }
 
 async function seek(sec) {
-  if (!music.track) return;
   // Some files state no length.
   if (sec >= (music.track.durationSec || Infinity)) return skip(1);
-  update({ positionSec: Math.max(0, sec) });
-  await deck.seek(music.positionSec);
+  update({ positionSec: sec });
+  await deck.seek(sec);
   // Android gives up audio focus during a seek, and only play() asks for it again.
   if (music.isPlaying) await play();
 }
 
 export const playTrack = (track) => byRider(() => load(track, true));
 
-export const playMusic = () =>
-  byRider(async () => (music.track ? play() : load((await listTracks())[0], true)));
+export const playMusic = () => withTrack(play);
 
 export const pauseMusic = () => byRider(pause);
 
-export const skipToNext = () => byRider(() => skip(1));
+export const skipToNext = () => withTrack(() => skip(1));
 
 export const skipToPrevious = () =>
-  byRider(() => (music.track && music.positionSec <= RESTART_AFTER_SEC ? skip(-1) : seek(0)));
+  withTrack(() => (music.positionSec <= RESTART_AFTER_SEC ? skip(-1) : seek(0)));
 
-export const seekMusicTo = (sec) => byRider(() => seek(sec));
-
-export const seekMusicBy = (sec) => byRider(() => seek(music.positionSec + sec));
+export const seekMusicTo = (sec) => withTrack(() => seek(sec));
 
 /** Stops a track that is being deleted. */
 export const letGoOfTrack = (id) => byRider(() => music.track?.id === id && unload());
