@@ -1,3 +1,91 @@
 export const MAX_ACCURACY_M = 30;
 export const MAX_RIDER_MPS = 25 / 3.6;
 export const MOVING_MPS = 0.3;
+
+export const VEHICLE = {
+  proofSteps: 3,
+  // Soon after a vehicle, a pace that few mobility devices reach means that it has moved on.
+  briskMps: 4.5,
+  stoppedMps: 1,
+  // A vehicle that stays slow for this long may have been left without a stop being seen.
+  slowSec: 45,
+  // Two fast spells this close together are one journey, with traffic or a stop between them.
+  sameJourneySec: 150,
+  pullAwaySec: 60,
+  // How much faster than the rider's own top speed a stretch must be to look driven.
+  paceRatio: 1.4,
+  // After a stop, Record says "in a vehicle" until the rider has ridden or waited this long.
+  riddenSec: 15,
+  waitedSec: 90,
+};
+
+export const JUMP = {
+  slackM: 4,
+  paceRatio: 1.3,
+  slackMps: 0.7,
+  // Reflections pass within seconds. A position that holds for longer is the true one.
+  holdSec: 12,
+  // Until this many fixes agree, the first of them is as doubtful as the one that contradicts it.
+  trustedFixes: 3,
+};
+
+export const OUTAGE = {
+  minSec: 20,
+  intervalRatio: 4,
+  walkingMps: 1.5,
+  paceRatio: 1.4,
+  maxBridgeM: 1000,
+};
+
+export const SPEED = {
+  windowSec: 4,
+  // Beyond this interval, a fix's speed says little about the time since the one before.
+  sparseSec: 2.5,
+  // Android sends 0 for "unknown", so 0 is believed only this soon after a real reading,
+  zeroTrustSec: 20,
+  // and only while the position advances more slowly than this.
+  zeroDoubtMps: 0.8,
+  // Phones read up to a third low at walking pace. The ratio is learned from the positions.
+  scale: { minMps: 0.5, priorM: 40, memoryM: 600, min: 0.8, max: 1.6 },
+  // A step this much shorter than the pace would give had a rest in it.
+  unbrokenShare: 0.55,
+  staleSec: 6,
+};
+
+export const MOTION = {
+  // Metres that must be covered beyond a crawl to prove a start, as a multiple of the accuracy.
+  measuredProof: { accuracies: 0.35, minM: 1.5, maxM: 6 },
+  inferredProof: { accuracies: 2.5, minM: 10, maxM: 35 },
+  minStartM: 2.5,
+  // No drift reaches this far from a resting place, so the rider has crept there.
+  creep: { accuracies: 4, minM: 20, maxM: 80 },
+  restMemorySec: 240,
+  stopMps: 0.2,
+  stopPaceShare: 0.4,
+  stopProofM: 0.7,
+  maxHeld: 12,
+  stillAfterSec: 5,
+};
+
+export const PACE = { measuredSec: 7, inferredSec: 14, changeMps: 0.6, changeSec: 2 };
+
+export const STRIDE = {
+  minM: 5,
+  minSec: 3,
+  cornerM: 0.6,
+  minCornerLegM: 1.5,
+  maxTrail: 12,
+  // A step may be this much longer than the speed explains. The rest is made up gradually.
+  leashRatio: 1.4,
+  leashMps: 0.4,
+  leashSec: 8,
+  catchUpShare: 0.2,
+  catchUpM: 15,
+};
+
+export const STRAIGHTEN = { accuracies: 0.4, minM: 1, maxM: 5, maxSec: 40, maxPoints: 12 };
+
+// Points stay open to correction until this many newer ones exist.
+export const UNSETTLED_POINTS = 32;
+// A point's grade is worked out again when this many follow it, since more of the slope is then known.
+export const REGRADE_AGES = [2, 6, 14];

@@ -1,41 +1,114 @@
-import { MAX_ACCURACY_M, MAX_RIDER_MPS, MOVING_MPS } from '../../config/track.js';
-import { haversineM } from '../../utils/geo.js';
+// Turns fixes and pressure readings into a trip's points, figures and slope chimes. docs/accuracy.md
+// walks through the stages. The state is plain data of bounded size, and no step changes it in place.
+import { CHIME } from '../../config/height.js';
+import { OUTAGE, SPEED } from '../../config/track.js';
+import { addPressure, barometerHeightAt, forgetPressureBefore } from './barometer.js';
+import { cleanFix, isAccurate } from './fix.js';
+import { createJumps, stepJumps } from './jumps.js';
+import { createMotion, isStill, liveSpeedMps } from './motion.js';
+import { createRoute, keepPoints } from './route.js';
+import { cutSegment, endSegment, extendSegment } from './segment.js';
+import { createSpeed } from './speed.js';
+import { createStrides, tipOf } from './strides.js';
+import { createTerrain } from './terrain.js';
+import { figuresOf } from './totals.js';
+import { countRidden, createVehicle, seemsAboard, stepVehicle } from './vehicle.js';
 
-export const createTrack = () => ({ last: null, segments: 0, distanceM: 0, movingSec: 0, maxSpeedMps: 0 });
+export const createTrack = () => ({
+  pressures: [],
+  vehicle: createVehicle(),
+  jumps: createJumps(),
+  speed: createSpeed(),
+  motion: createMotion(),
+  follower: null,
+  strides: createStrides(),
+  terrain: createTerrain(),
+  route: createRoute(),
+  // The newest fix of any quality, or null after a break.
+  heard: null,
+  shownM: 0,
+});
+
+const resultOf = (track) => ({ track, points: [], sounds: [] });
+const mayBeAboard = ({ vehicle, strides }, t) => seemsAboard(vehicle, t, tipOf(strides)?.movingSec ?? 0);
+
+function liveDistanceM({ route, strides: { trail } }) {
+  const tailM = trail.length > 1 ? trail.at(-1).alongM - trail[0].alongM : 0;
+  return route.totals.distanceM + route.unsettledM + tailM;
+}
+
+const showing = (result, shownM) => ({ ...result, track: { ...result.track, shownM } });
+const showingTotal = (result) => showing(result, result.track.route.totals.distanceM);
+
+function board(track, vehicle, t) {
+  const { route } = track;
+  const ridden = keepPoints(route, countRidden(route.points, track.vehicle, t, route.totals.maxSpeedMps));
+  return showingTotal(cutSegment(resultOf({ ...track, vehicle, jumps: createJumps(), route: ridden })));
+}
+
+function ride(track, fix, steepPct) {
+  const paceMps = track.motion.pace.mps;
+  const riderTopMps = Math.max(paceMps, track.route.totals.maxSpeedMps);
+  const { jumps, fixes, isNewPlace } = stepJumps(track.jumps, fix, { paceMps, riderTopMps });
+  const before = resultOf({ ...track, jumps });
+  const result = fixes.reduce(
+    (soFar, next) => extendSegment(soFar, next, steepPct),
+    isNewPlace ? endSegment(before) : before,
+  );
+  if (mayBeAboard(result.track, fix.t)) return { ...result, sounds: [] };
+  // Straightening shortens the route a little, and the figure on screen should not tick backwards.
+  return showing(result, Math.max(track.shownM, liveDistanceM(result.track)));
+}
+
+function takeFix(before, raw, settings) {
+  if (raw.t <= before.heard?.t) return resultOf(before);
+  const fix = isAccurate(raw) ? cleanFix(raw, barometerHeightAt(before.pressures, raw.t)) : null;
+  const track = { ...before, heard: { t: raw.t }, pressures: forgetPressureBefore(before.pressures, raw.t) };
+  if (!fix) return resultOf(track);
+  const vehicle = stepVehicle(track.vehicle, fix, track.route.totals.maxSpeedMps);
+  if (!vehicle.isAboard) return ride({ ...track, vehicle }, fix, settings?.steepPct ?? CHIME.defaultSteepPct);
+  return track.vehicle.isAboard ? resultOf({ ...track, vehicle }) : board(track, vehicle, fix.t);
+}
+
+function takeBreak(track) {
+  if (track.heard === null) return resultOf(track);
+  return showingTotal(
+    endSegment(resultOf({ ...track, heard: null, vehicle: createVehicle(), jumps: createJumps() })),
+  );
+}
 
 /** Takes a `fix`, a `pressure` or a `break`. The points that it returns are final. */
-export function stepTrack(track, event) {
-  const unchanged = { track, points: [], sounds: [] };
-  if (event.type === 'break') return { ...unchanged, track: { ...track, last: null } };
-  if (event.type !== 'fix' || !(event.accuracyM > 0 && event.accuracyM <= MAX_ACCURACY_M)) return unchanged;
-  const { last } = track;
-  const { t, lat, lon, accuracyM } = event;
-  const [stepM, stepSec] = last ? [haversineM(last, event), (t - last.t) / 1000] : [0, 1];
-  const speedMps = stepM / stepSec;
-  if (speedMps > MAX_RIDER_MPS) return unchanged;
-  const segments = track.segments + (last ? 0 : 1);
-  const point = { t, lat, lon, altM: null, accuracyM, speedMps, gradePct: null, segment: segments - 1 };
-  const next = {
-    last: point,
-    segments,
-    distanceM: track.distanceM + stepM,
-    movingSec: track.movingSec + (speedMps >= MOVING_MPS ? stepSec : 0),
-    maxSpeedMps: Math.max(track.maxSpeedMps, speedMps),
-  };
-  return { track: next, points: [point], sounds: [] };
+export function stepTrack(track, event, settings) {
+  if (event.type === 'fix') return takeFix(track, event, settings);
+  if (event.type === 'break') return takeBreak(track);
+  const pressures = addPressure(track.pressures, event);
+  return resultOf(pressures === track.pressures ? track : { ...track, pressures });
 }
 
 /** The points that were not final yet, and the trip's figures. */
-export function finishTrack({ last, ...totals }) {
-  return { points: [], totals: { ...totals, ascentM: null, descentM: null, maxGradePct: null } };
+export function finishTrack(track) {
+  const ended = endSegment(resultOf(track));
+  return { points: ended.points, totals: figuresOf(ended.track.route.totals) };
 }
 
-export const viewTrack = ({ last, distanceM }) => ({
-  distanceM,
-  speedMps: last?.speedMps ?? null,
-  gradePct: null,
-  notCounting: null,
-});
+/** What Record shows at `t`. `notCounting` is null, 'vehicle', 'weak', 'jump' or 'still'. */
+export function viewTrack(track, t) {
+  const { heard, jumps, motion, vehicle } = track;
+  const blank = { distanceM: track.shownM, speedMps: null, gradePct: null, notCounting: null };
+  if (heard === null) return blank;
+  if (mayBeAboard(track, t)) return { ...blank, notCounting: 'vehicle' };
+  const staleMs = 1000 * Math.max(SPEED.staleSec, 2 * Math.min(jumps.intervalSec ?? 0, OUTAGE.minSec));
+  if (t - heard.t > staleMs) return blank;
+  if (!jumps.last || t - jumps.last.t > staleMs) {
+    return { ...blank, notCounting: vehicle.previous?.t === heard.t ? 'jump' : 'weak' };
+  }
+  return {
+    distanceM: track.shownM,
+    speedMps: liveSpeedMps(motion),
+    gradePct: jumps.last.height ? track.terrain.gradePct : null,
+    notCounting: isStill(motion, t) ? 'still' : null,
+  };
+}
 
 /** The points that may still change, oldest first, for the live map. */
-export const unsettledPoints = () => [];
+export const unsettledPoints = (track) => track.route.points;

@@ -1,0 +1,28 @@
+// The position that the route is drawn through. It copies the fixes' movement while the rider moves, so
+// drift during a rest and small hops are left over as an offset, which is made up gently along the way.
+import { MAX_RIDER_MPS, STRIDE } from '../../config/track.js';
+import { offsetFrom, positionAt } from '../../utils/geo.js';
+import { roundPosition, secondsBetween } from './maths.js';
+
+function shortenedTo(maxM, { x, y }) {
+  const lengthM = Math.hypot(x, y);
+  return lengthM <= maxM ? { x, y } : { x: (x * maxM) / lengthM, y: (y * maxM) / lengthM };
+}
+
+function advance({ position, fix }, move) {
+  const sec = secondsBetween(fix, move);
+  if (move.isLeap || sec > STRIDE.leashSec) return move;
+  const speedMps = Math.max(move.speedMps, move.paceMps);
+  const reachM = Math.min(MAX_RIDER_MPS, STRIDE.leashRatio * speedMps + STRIDE.leashMps) * sec;
+  const copied = positionAt(position, shortenedTo(reachM, offsetFrom(fix, move)));
+  const offset = offsetFrom(copied, move);
+  const catchUpShare = STRIDE.catchUpShare + Math.hypot(offset.x, offset.y) / STRIDE.catchUpM;
+  const catchUpMps = Math.min(catchUpShare * speedMps, MAX_RIDER_MPS - speedMps);
+  return positionAt(copied, shortenedTo(catchUpMps * sec, offset));
+}
+
+export function stepFollower(follower, move) {
+  const fix = { t: move.t, lat: move.lat, lon: move.lon };
+  if (!follower) return { position: roundPosition(move), fix };
+  return { position: move.kind === 'move' ? roundPosition(advance(follower, move)) : follower.position, fix };
+}

@@ -1,0 +1,33 @@
+import { offsetFrom, positionAt } from '../../utils/geo.js';
+
+export const secondsBetween = (earlier, later) => (later.t - earlier.t) / 1000;
+
+export const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
+
+export const sumOf = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
+
+/** The lower of the two middle values when there is no single one. */
+export const median = (values) => [...values].sort((a, b) => a - b)[(values.length - 1) >> 1];
+
+/** Moves `value` a share of the way to `target`, never past it. */
+export const blend = (value, target, share) => value + (target - value) * Math.min(1, share);
+
+/** Keeps the stored state short. Adding 0 turns -0, which JSON does not keep, into 0. */
+export const round = (value, digits) => Math.round(value * 10 ** digits) / 10 ** digits + 0;
+
+export const roundPosition = ({ lat, lon }) => ({ lat: round(lat, 7), lon: round(lon, 7) });
+
+/** A length that grows with a fix's stated accuracy, within limits. */
+export const byAccuracy = ({ accuracies, minM, maxM }, accuracyM) =>
+  clamp(accuracies * accuracyM, minM, maxM);
+
+export function blendPosition(from, to, share) {
+  const { x, y } = offsetFrom(from, to);
+  return positionAt(from, { x: blend(0, x, share), y: blend(0, y, share) });
+}
+
+/** Adds an item to a list of limited length. A full list loses every second item, and keeps its first. */
+export function addThinning(items, item, maxLength) {
+  const kept = items.length < maxLength ? items : items.filter((_, i) => i % 2 === 0);
+  return [...kept, item];
+}

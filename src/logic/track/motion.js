@@ -1,0 +1,114 @@
+// Decides when the rider is moving. Samples that suggest a start or a stop are held until they prove it,
+// and are then passed on or dropped, so waiting for proof loses neither distance nor time.
+import { MOTION, MOVING_MPS } from '../../config/track.js';
+import { haversineM } from '../../utils/geo.js';
+import { blendPosition, byAccuracy, round, roundPosition, secondsBetween, sumOf } from './maths.js';
+import { createPace, stepPace } from './pace.js';
+
+export const createMotion = () => ({
+  isRolling: false,
+  // The last sample that was passed on or given up. The held ones follow it.
+  last: null,
+  held: [],
+  // From 0 to 1: how far the held samples go towards proving a change.
+  proof: 0,
+  pace: createPace(),
+  rest: null,
+});
+
+/** A full list merges its two closest samples, so that it still spans the same time. */
+function addHeld(held, sample) {
+  if (held.length < MOTION.maxHeld) return [...held, sample];
+  const pairSec = (i) => held[i].sec + held[i + 1].sec;
+  let at = 0;
+  for (let i = 1; i < held.length - 1; i += 1) if (pairSec(i) < pairSec(at)) at = i;
+  const merged = { ...held[at + 1], sec: round(pairSec(at), 3) };
+  return [...held.slice(0, at), merged, ...held.slice(at + 2), sample];
+}
+
+function roll(motion, samples, lead = []) {
+  let { pace } = motion;
+  const moves = samples.map((sample) => {
+    pace = stepPace(pace, sample);
+    return { ...sample, kind: 'move', paceMps: pace.mps, movingSec: pace.mps >= MOVING_MPS ? sample.sec : 0 };
+  });
+  return {
+    motion: { ...createMotion(), isRolling: true, last: samples.at(-1), pace },
+    moves: [...lead, ...moves],
+  };
+}
+
+const halt = (sample, kind) => ({ ...sample, kind, paceMps: 0, movingSec: 0 });
+const restAt = (sample) => ({
+  ...createMotion(),
+  last: sample,
+  rest: { since: sample, centre: roundPosition(sample) },
+});
+
+function whileRolling(motion, sample) {
+  const slowShareMps = MOTION.stopPaceShare * motion.pace.mps;
+  const stopMps = Math.max(
+    MOTION.stopMps,
+    sample.isMeasured ? Math.min(MOVING_MPS, slowShareMps) : slowShareMps,
+  );
+  const proof = motion.proof + ((stopMps - sample.speedMps) * sample.sec) / MOTION.stopProofM;
+  const held = addHeld(motion.held, sample);
+  // Setting off again briskly shows that the held samples were a short halt, and not slow riding.
+  const wasHalt = proof <= 0 && motion.proof >= 0.5 && sample.speedMps > 2 * stopMps;
+  if (proof <= 0)
+    return roll(motion, wasHalt ? [...motion.held.map((old) => ({ ...old, sec: 0 })), sample] : held);
+  if (proof < 1) return { motion: { ...motion, held, proof }, moves: [] };
+  return { motion: { ...restAt(motion.last), last: sample }, moves: [halt(motion.last, 'stop')] };
+}
+
+function setOff(motion, held) {
+  // Noise just before the start is slower than the riding that proved it.
+  const slowMps = MOTION.stopPaceShare * held.at(-1).speedMps;
+  const first = held.findIndex((sample) => sample.speedMps >= slowMps);
+  return roll(motion, held.slice(first), [halt(held[first - 1] ?? motion.last, 'start')]);
+}
+
+/** The rider got away too slowly, or with too few signs, for a start to show: join the two places. */
+function creep(motion, held) {
+  const { since } = motion.rest;
+  const arrival = held.length > 1 ? motion.last : held[0];
+  const sec = secondsBetween(since, arrival);
+  const leap = { ...arrival, sec, speedMps: sec > 0 ? haversineM(since, arrival) / sec : 0, isLeap: true };
+  return roll(motion, [leap, ...held.slice(1)], [halt(since, 'start')]);
+}
+
+function whileResting(motion, sample) {
+  const { since, centre } = motion.rest;
+  const proofM = byAccuracy(
+    sample.isMeasured ? MOTION.measuredProof : MOTION.inferredProof,
+    sample.accuracyM,
+  );
+  const proof = Math.min(1, motion.proof + ((sample.speedMps - MOVING_MPS) * sample.sec) / proofM);
+  const held = addHeld(motion.held, sample);
+  if (proof === 1 && haversineM(motion.last, sample) >= Math.max(MOTION.minStartM, proofM))
+    return setOff(motion, held);
+
+  const creepM = byAccuracy(MOTION.creep, Math.max(since.accuracyM, sample.accuracyM));
+  if (haversineM(centre, sample) > creepM) return creep(motion, held);
+
+  const share = secondsBetween(motion.held.at(-1) ?? motion.last, sample) / MOTION.restMemorySec;
+  const rest = { since, centre: roundPosition(blendPosition(centre, sample, share)) };
+  const candidate = proof > 0 ? { held, proof } : { held: [], proof: 0, last: sample };
+  return { motion: { ...motion, ...candidate, rest }, moves: [] };
+}
+
+/** Gives the samples that were ridden, each with a `kind` of 'start', 'move' or 'stop'. */
+export function stepMotion(motion, sample) {
+  if (!motion.last) return { motion: restAt(sample), moves: [] };
+  return motion.isRolling ? whileRolling(motion, sample) : whileResting(motion, sample);
+}
+
+export function liveSpeedMps({ isRolling, held, proof, pace }) {
+  if (isRolling) return proof < 0.5 ? pace.mps : 0;
+  return proof < 0.5
+    ? 0
+    : sumOf(held, (sample) => sample.speedMps * sample.sec) / sumOf(held, (sample) => sample.sec);
+}
+
+export const isStill = ({ rest, proof }, t) =>
+  rest !== null && proof < 0.5 && t - rest.since.t >= MOTION.stillAfterSec * 1000;

@@ -1,0 +1,88 @@
+// The open segment's latest points. They can still be straightened, regraded or taken back; the oldest
+// become final as new ones arrive, and only then count towards the totals.
+import { REGRADE_AGES, UNSETTLED_POINTS } from '../../config/track.js';
+import { haversineM } from '../../utils/geo.js';
+import { sumOf } from './maths.js';
+import { straighten } from './straighten.js';
+import { groundAt } from './terrain.js';
+import { addToTotals, createTotals } from './totals.js';
+
+export const createRoute = (totals = createTotals()) => ({
+  totals,
+  lastFinal: null,
+  points: [],
+  // How many of the newest points are not straightened yet, and the length of all that are not final.
+  openCount: 0,
+  unsettledM: 0,
+});
+
+function measured(route) {
+  const line = route.lastFinal ? [route.lastFinal, ...route.points] : route.points;
+  return {
+    ...route,
+    unsettledM: sumOf(
+      line.slice(1).map((point, i) => haversineM(line[i], point)),
+      (m) => m,
+    ),
+  };
+}
+
+const groundUnder = (point, terrain) => (point.hasHeight ? groundAt(terrain, point.alongM) : null);
+const placedOn = (ground, point) => ({
+  ...point,
+  altM: ground?.altM ?? null,
+  gradePct: ground?.gradePct ?? null,
+});
+
+function straightenEnd(points, openCount, isLast) {
+  const from = Math.max(0, points.length - openCount);
+  const run = straighten(points.slice(from), isLast);
+  return { points: [...points.slice(0, from), ...run.points], openCount: run.openCount };
+}
+
+function settle(route, count, terrain) {
+  let { totals, lastFinal } = route;
+  const finals = route.points.slice(0, count).map((point) => {
+    const ground = groundUnder(point, terrain);
+    totals = addToTotals(totals, lastFinal, point, ground);
+    lastFinal = point;
+    const { movingSec, alongM, hasHeight, ...stored } = placedOn(ground, point);
+    return stored;
+  });
+  return { route: measured({ ...route, totals, lastFinal, points: route.points.slice(count) }), finals };
+}
+
+export function addPoint(route, mark, terrain) {
+  const segment = route.totals.segments - (route.lastFinal ? 1 : 0);
+  const point = { ...mark, altM: null, gradePct: mark.hasHeight ? terrain.gradePct : null, segment };
+  // A stop is only known afterwards, and may fall on the point that was picked last.
+  const isRepeat = route.points.at(-1)?.t === mark.t;
+  const earlier = isRepeat ? route.points.slice(0, -1) : route.points;
+  const { points, openCount } = straightenEnd(
+    [...earlier, point],
+    route.openCount + (isRepeat ? 0 : 1),
+    false,
+  );
+  const regraded = points.map((old, i) =>
+    REGRADE_AGES.includes(points.length - 1 - i) ? placedOn(groundUnder(old, terrain), old) : old,
+  );
+  return settle(
+    { ...route, points: regraded, openCount },
+    Math.max(0, points.length - UNSETTLED_POINTS),
+    terrain,
+  );
+}
+
+export const keepPoints = (route, count) => ({
+  ...route,
+  points: route.points.slice(0, count),
+  openCount: Math.max(0, route.openCount - (route.points.length - count)),
+});
+
+/** Makes every point final. A segment of one point is dropped. */
+export function closeRoute(route, terrain) {
+  if (!route.lastFinal && route.points.length < 2) return { route: createRoute(route.totals), finals: [] };
+  const { points } = straightenEnd(route.points, route.openCount, true);
+  const closed = settle({ ...route, points }, points.length, terrain);
+  return { route: createRoute(closed.route.totals), finals: closed.finals };
+}

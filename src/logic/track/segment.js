@@ -1,0 +1,47 @@
+// Carries believable fixes through the stages that make a segment: speed, motion, position, height, points.
+// Each function takes and gives a step's result so far: `{ track, points, sounds }`.
+import { stepFollower } from './follower.js';
+import { createMotion, stepMotion } from './motion.js';
+import { addPoint, closeRoute } from './route.js';
+import { restartSpeed, stepSpeed } from './speed.js';
+import { createStrides, stepStrides, tipOf } from './strides.js';
+import { restartTerrain, stepTerrain } from './terrain.js';
+
+function addMark(result, mark) {
+  const { route, finals } = addPoint(result.track.route, mark, result.track.terrain);
+  return { ...result, track: { ...result.track, route }, points: [...result.points, ...finals] };
+}
+
+function addMove({ track, points, sounds }, move, steepPct) {
+  const follower = stepFollower(track.follower, move);
+  const { strides, picked } = stepStrides(track.strides, move, follower.position);
+  const ground = stepTerrain(track.terrain, move, tipOf(strides).alongM, steepPct);
+  const moved = { ...track, follower, strides, terrain: ground.terrain };
+  return picked.reduce(addMark, { track: moved, points, sounds: [...sounds, ...ground.sounds] });
+}
+
+export function extendSegment(result, fix, steepPct) {
+  const { speed, sample } = stepSpeed(result.track.speed, fix);
+  const { motion, moves } = stepMotion(result.track.motion, sample);
+  const sensed = { ...result, track: { ...result.track, speed, motion } };
+  return moves.reduce((soFar, move) => addMove(soFar, move, steepPct), sensed);
+}
+
+/** Ends the segment at its last point. */
+export function cutSegment({ track, points, sounds }) {
+  const { route, finals } = closeRoute(track.route, track.terrain);
+  const fresh = {
+    speed: restartSpeed(track.speed),
+    motion: createMotion(),
+    follower: null,
+    strides: createStrides(),
+    terrain: restartTerrain(track.terrain),
+  };
+  return { track: { ...track, ...fresh, route }, points: [...points, ...finals], sounds };
+}
+
+/** Ends the segment where the rider is. */
+export function endSegment(result) {
+  const { trail } = result.track.strides;
+  return cutSegment(trail.length > 1 ? addMark(result, trail.at(-1)) : result);
+}

@@ -1,0 +1,47 @@
+// Picks the points to store: one every few metres, and one at each corner, start and stop.
+import { STRIDE } from '../../config/track.js';
+import { haversineM } from '../../utils/geo.js';
+import { sharpestBend } from './chord.js';
+import { addThinning, round, secondsBetween } from './maths.js';
+
+/** `trail` runs from the last point picked to the rider. `movingSec` and `alongM` count from the segment's start. */
+export const createStrides = () => ({ trail: [] });
+
+function markAt(trail, move, position) {
+  const [anchor, tip] = [trail[0], trail.at(-1)];
+  return {
+    t: move.t,
+    ...position,
+    accuracyM: move.accuracyM,
+    speedMps: round(move.paceMps, 2),
+    movingSec: round((tip?.movingSec ?? 0) + move.movingSec, 2),
+    alongM: anchor ? round(anchor.alongM + haversineM(anchor, position), 2) : 0,
+    hasHeight: move.height !== null,
+  };
+}
+
+function cutAt(trail, index) {
+  const corner = trail[index];
+  const after = trail
+    .slice(index + 1)
+    .map((mark) => ({ ...mark, alongM: round(corner.alongM + haversineM(corner, mark), 2) }));
+  return { strides: { trail: [corner, ...after] }, picked: [corner] };
+}
+
+export function stepStrides(strides, move, position) {
+  const mark = markAt(strides.trail, move, position);
+  const [anchor] = strides.trail;
+  if (move.kind === 'start' && anchor?.t === mark.t) return { strides, picked: [] };
+  if (move.kind !== 'move') return { strides: { trail: [mark] }, picked: [mark] };
+
+  const trail = addThinning(strides.trail, mark, STRIDE.maxTrail);
+  const { index, offM } = sharpestBend(trail);
+  const isCorner = offM > STRIDE.cornerM && haversineM(anchor, trail[index]) >= STRIDE.minCornerLegM;
+  if (isCorner) return cutAt(trail, index);
+  const isFullStride =
+    mark.alongM - anchor.alongM >= STRIDE.minM && secondsBetween(anchor, mark) >= STRIDE.minSec;
+  return isFullStride ? cutAt(trail, trail.length - 1) : { strides: { trail }, picked: [] };
+}
+
+/** Where the rider has got to, or null before the first move. */
+export const tipOf = ({ trail }) => trail.at(-1) ?? null;
