@@ -21,3 +21,5 @@ export const keySchema = z
   .overwrite((text) => text.replace(SPACES, '').toLowerCase())
   .regex(/^[0-9a-f]*$/, 'The key may hold only the digits 0 to 9 and the letters A to F.')
   .length(KEY_LENGTH, { error: describeLength });
+
+export const keyFormSchema = z.object({ key: keySchema });

@@ -66,10 +66,11 @@ export const MONITOR_MESSAGES = {
 export const SCREEN_OFF_NOTE =
   'Battery readings stop while the screen is off. The monitor keeps counting, so trip Ah is still right if the app hears it at the start and at the end.';
 
+const AGE_UNITS = Object.entries({ days: 86_400, h: 3600, min: 60 });
+
 export function ageText(ageSec) {
-  if (ageSec < 120) return `${ageSec} s ago`;
-  const minutes = Math.floor(ageSec / 60);
-  return minutes < 120 ? `${minutes} min ago` : `${Math.floor(minutes / 60)} h ago`;
+  const [unit, unitSec] = AGE_UNITS.find(([, seconds]) => ageSec >= 2 * seconds) ?? ['s', 1];
+  return `${Math.max(0, Math.floor(ageSec / unitSec))} ${unit} ago`;
 }
 
 /** The badge for a link's view. */

@@ -8,7 +8,7 @@ import {
 
 export const modelName = (productId) => MODEL_NAMES[productId] ?? 'Victron device';
 
-export function signalName(rssi) {
+function signalName(rssi) {
   // iOS reports an unknown strength as 127.
   if (!(rssi < 0)) return 'Signal unknown';
   if (rssi >= STRONG_SIGNAL_DBM) return 'Strong signal';
@@ -35,5 +35,7 @@ export function noteMonitor(known, { address, name, rssi }, { result, productId 
 }
 
 export const monitorName = ({ name, productId }) => name ?? modelName(productId);
+
+export const monitorDetail = ({ productId, rssi }) => `${modelName(productId)} · ${signalName(rssi)}`;
 
 export const isInRange = ({ heardT }, t) => t - heardT <= OUT_OF_RANGE_AFTER_MS;

@@ -114,8 +114,7 @@ export const bleSource = {
   },
   async askPermission() {
     if (await mayScan()) return;
-    await askToScan();
-    await restart();
+    await askToScan().then(restart, failWith);
   },
   standIn: null,
 };

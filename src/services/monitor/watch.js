@@ -4,16 +4,15 @@ import { isInRange, noteMonitor } from '../../logic/monitor/nearby';
 import { createTrial, stepTrial, viewTrial } from '../../logic/monitor/trial';
 import { findMonitorKey } from './links';
 import { joinScan } from './scan';
-import { monitorSource } from './source';
 
-/** Joins the scan, and reports `describe(t)` once a second however many advertisements come. */
+/** Joins the scan, and once a second reports `{ t, trouble, hasWaited }` with what `describe(t)` adds. */
 function watch({ onAdvert, describe }, onChange) {
   let trouble = null;
   let listeningSinceT = Date.now();
   function report() {
     const t = Date.now();
     const hasWaited = !trouble && t - listeningSinceT >= NOTHING_HEARD_AFTER_MS;
-    onChange({ trouble, hasWaited, ...describe(t) });
+    onChange({ t, trouble, hasWaited, ...describe(t) });
   }
   const timer = setInterval(report, READING_INTERVAL_MS);
   const leave = joinScan({
@@ -30,7 +29,7 @@ function watch({ onAdvert, describe }, onChange) {
   };
 }
 
-/** Reports `{ trouble, hasWaited, monitors }`. They stay in the order first heard, so no row moves under a finger. */
+/** Reports the `monitors` in range in the order first heard, so that no row moves under a finger. */
 export function watchNearbyMonitors(onChange) {
   const monitors = new Map();
   function onAdvert(advert) {
@@ -42,7 +41,7 @@ export function watchNearbyMonitors(onChange) {
   return watch({ onAdvert, describe }, onChange);
 }
 
-/** Reports how a key fares with a monitor's frames: `viewTrial`, with `trouble` and `hasWaited`. */
+/** Reports how a key fares with a monitor's frames: see `viewTrial`. */
 export function watchKeyTrial(address, keyHex, onChange) {
   let trial = createTrial();
   function onAdvert(advert) {
@@ -65,5 +64,3 @@ export function watchLinkedMonitor({ deviceId, bleAddress }, onChange) {
     stop?.();
   };
 }
-
-export const askScanPermission = () => monitorSource.askPermission();
