@@ -40,7 +40,9 @@ function measure(from, to, touchesPause) {
   const mayHideCharger = isGap && touchesPause;
   const explainedAh = mayHideCharger ? 0 : Math.max(0, meanAmps ?? 0) * hours;
   const { usedAh: byCounterAh, isReset } = counterChangeAh(from, to, explainedAh);
-  const byCurrentAh = isGap || meanAmps === null ? null : -meanAmps * hours;
+  const drawnAh = isGap || meanAmps === null ? null : -meanAmps * hours;
+  // A count far ahead of the current means that more time passed than the phone's clock says.
+  const byCurrentAh = byCounterAh > Math.max(0, drawnAh) + RESET_SLACK_AH ? null : drawnAh;
   const integratedAh = byCurrentAh ?? byCounterAh;
   const meanVolts = meanOf(from.volts, to.volts) ?? to.volts ?? 0;
   const hasBegunCharging = mayHideCharger && to.amps > 0 && from.amps <= 0;
@@ -49,7 +51,8 @@ function measure(from, to, touchesPause) {
     byCurrentAh,
     countedAh: byCounterAh ?? byCurrentAh ?? 0,
     integratedAh: integratedAh ?? 0,
-    energyWh: isGap || meanWatts === null ? (integratedAh ?? 0) * meanVolts : meanWatts * hours,
+    energyWh:
+      byCurrentAh === null || meanWatts === null ? (integratedAh ?? 0) * meanVolts : meanWatts * hours,
     unmeasuredMs: integratedAh === null || hasBegunCharging ? spanMs : 0,
   };
 }

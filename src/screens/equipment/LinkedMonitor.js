@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import ListRow from '../../components/controls/ListRow';
 import PillButton from '../../components/controls/PillButton';
 import SwitchRow from '../../components/controls/SwitchRow';

@@ -45,6 +45,10 @@ test('a gap is bridged by the counter, at the mean voltage', () => {
   expect(ride(events)).toMatchObject({ consumedAh: 2, energyWh: 50, consumptionPartial: false });
 });
 
+test('a clock that is set back loses neither charge nor energy', () => {
+  expect(ride(reading(0), reading(1, { consumedAh: -3.5 }))).toMatchObject({ consumedAh: 2.5, energyWh: 60 });
+});
+
 test('peak power, lowest voltage and largest deviation ignore what is missing', () => {
   const events = [
     reading(0, { amps: 9, midpointDevPct: 0.5 }),
