@@ -59,3 +59,13 @@ export const deviceFormValues = ({
   nominalVoltage: typedNumberText(nominalVoltage),
   capacityAh: typedNumberText(capacityAh),
 });
+
+/** Such as "Gel, 24 V, 50 Ah". */
+export const batteryText = ({ batteryChemistry, nominalVoltage, capacityAh }) =>
+  [
+    BATTERY_CHEMISTRIES[batteryChemistry],
+    nominalVoltage && `${nominalVoltage}\u00a0V`,
+    capacityAh && `${capacityAh}\u00a0Ah`,
+  ]
+    .filter(Boolean)
+    .join(', ');

@@ -23,6 +23,16 @@ export function addToSeries(series, pairs) {
   return { binWidth, bins };
 }
 
+/** Pairs on the straight line between two others, enough to leave no bin between them empty. */
+export function pairsBetween([fromX, fromValue], [toX, toValue], finestBinWidth) {
+  if (!Number.isFinite(fromValue) || !Number.isFinite(toValue)) return [];
+  const count = Math.ceil((toX - fromX) / Math.max(finestBinWidth, toX / MAX_SERIES_BINS));
+  return Array.from({ length: Math.max(0, count - 1) }, (_, i) => {
+    const share = (i + 1) / count;
+    return [fromX + share * (toX - fromX), fromValue + share * (toValue - fromValue)];
+  });
+}
+
 /** `{ step, values }`, where `values[i]` is the mean from `i × step` to the next step, or null. */
 export const finishSeries = ({ binWidth, bins }) => ({
   step: binWidth,

@@ -7,7 +7,7 @@ import {
 } from '../../config/sketch.js';
 import { haversineM } from '../../utils/geo.js';
 import { createRoute, extendRoute, fitRoute, runsOf, wholeSegments } from './route.js';
-import { addToSeries, createSeries, finishSeries } from './series.js';
+import { addToSeries, createSeries, finishSeries, pairsBetween } from './series.js';
 
 // A sketch is all that screens draw of a trip. It grows with the ride and has a bounded size,
 // so that neither Save nor a screen reads the trip's points.
@@ -26,7 +26,13 @@ function addBatch(sketch, points) {
     last = point;
     return distanceM;
   });
-  const along = (field) => points.map((point, i) => [distancesM[i], point[field]]);
+  // Points far apart, as in a planned route, are not a gap. Only an unknown value is.
+  const along = (field) =>
+    points.flatMap((point, i) => {
+      const from = [distancesM[i - 1] ?? sketch.distanceM, (points[i - 1] ?? sketch.last)?.[field]];
+      const to = [distancesM[i], point[field]];
+      return [...pairsBetween(from, to, FINEST_DISTANCE_BIN_M), to];
+    });
   return {
     route: extendRoute(sketch.route, runsOf(points, sketch.last)),
     speed: addToSeries(sketch.speed, along('speedMps')),

@@ -1,5 +1,65 @@
+import ListRow from '../../components/controls/ListRow';
+import Card from '../../components/layout/Card';
+import EmptyState from '../../components/layout/EmptyState';
+import Loaded from '../../components/layout/Loaded';
 import Page from '../../components/layout/Page';
+import FigureGrid from '../../components/text/FigureGrid';
+import { DEVICE_TYPES } from '../../config/devices';
+import { batteryText, hasBattery } from '../../logic/records/device';
+import { useDevice } from '../../store/devices';
+import { usePrefs } from '../../store/prefs';
+import { distanceFigure } from '../../utils/units';
+import DeleteDeviceButton from './DeleteDeviceButton';
+import DeviceCard from './DeviceCard';
+import DeviceHistory from './DeviceHistory';
 
-export default function DeviceDetailScreen() {
-  return <Page title="DeviceDetail" />;
+function DeviceDetail({ device, navigation }) {
+  const { units } = usePrefs();
+  const totals = [
+    { label: 'Trips', value: String(device.tripCount) },
+    { label: 'Distance', tone: 'accentInk', ...distanceFigure(device.distanceM, units) },
+  ];
+  const isLinked = device.monitorName !== null;
+  return (
+    <>
+      <DeviceCard device={device} row={{ title: DEVICE_TYPES[device.type], detail: batteryText(device) }}>
+        <FigureGrid figures={totals} minCellWidth={110} />
+      </DeviceCard>
+      {(hasBattery(device) || isLinked) && (
+        <Card isDivided>
+          <ListRow
+            icon="bluetooth-outline"
+            title="Connected equipment"
+            detail={isLinked ? `Linked to ${device.monitorName}` : 'No battery monitor linked'}
+            onPress={() => navigation.navigate('ConnectedEquipment', { deviceId: device.id })}
+          />
+        </Card>
+      )}
+      <DeviceHistory device={device} navigation={navigation} />
+      <DeleteDeviceButton device={device} onDeleted={() => navigation.goBack()} />
+    </>
+  );
+}
+
+export default function DeviceDetailScreen({ navigation, route }) {
+  const query = useDevice(route.params.deviceId);
+  const device = query.data;
+  const edit = {
+    icon: 'create-outline',
+    label: 'Edit device',
+    onPress: () => navigation.navigate('DeviceForm', { device }),
+  };
+  return (
+    <Page title={device?.name ?? 'Device'} onBack={() => navigation.goBack()} actions={device ? [edit] : []}>
+      <Loaded query={query}>
+        {() =>
+          device ? (
+            <DeviceDetail device={device} navigation={navigation} />
+          ) : (
+            <EmptyState icon="trash-outline" text="This device has been deleted." />
+          )
+        }
+      </Loaded>
+    </Page>
+  );
 }

@@ -1,5 +1,64 @@
+import PillButton from '../../components/controls/PillButton';
+import EmptyState from '../../components/layout/EmptyState';
+import Loaded from '../../components/layout/Loaded';
 import Page from '../../components/layout/Page';
+import TripOverview from '../../components/trip/TripOverview';
+import { tripTitle } from '../../logic/records/trip';
+import { usePrefs } from '../../store/prefs';
+import { useTrip } from '../../store/trips';
+import { useAskToDeleteTrip } from './useAskToDeleteTrip';
 
-export default function TripDetailScreen() {
-  return <Page title="TripDetail" />;
+function TripActions({ trip, navigation }) {
+  const askToDelete = useAskToDeleteTrip();
+  const { deviceId, day, isDemo } = trip;
+  // A report covers real trips between two dates.
+  const fitsReport = !isDemo && day !== null;
+
+  async function remove() {
+    if (await askToDelete(trip)) navigation.goBack();
+  }
+
+  return (
+    <>
+      {fitsReport && (
+        <PillButton
+          icon="document-text-outline"
+          label="Add to report"
+          onPress={() => navigation.navigate('NewReport', { deviceId, fromDay: day, toDay: day })}
+        />
+      )}
+      <PillButton kind="danger" icon="trash-outline" label="Delete trip" onPress={remove} />
+    </>
+  );
+}
+
+export default function TripDetailScreen({ navigation, route }) {
+  const { units, mapStyle } = usePrefs();
+  const query = useTrip(route.params.tripId);
+  const trip = query.data;
+  const edit = {
+    icon: 'create-outline',
+    label: 'Edit title and notes',
+    onPress: () => navigation.navigate('TripEdit', { tripId: trip.id, title: trip.title, notes: trip.notes }),
+  };
+  return (
+    <Page
+      title={trip ? tripTitle(trip) : 'Trip'}
+      onBack={() => navigation.goBack()}
+      actions={trip ? [edit] : []}
+    >
+      <Loaded query={query}>
+        {() =>
+          trip ? (
+            <>
+              <TripOverview trip={trip} units={units} mapStyle={mapStyle} />
+              <TripActions trip={trip} navigation={navigation} />
+            </>
+          ) : (
+            <EmptyState icon="trash-outline" text="This trip has been deleted." />
+          )
+        }
+      </Loaded>
+    </Page>
+  );
 }

@@ -1,0 +1,27 @@
+import { BATTERY_EVENT_KINDS, SERVICE_CATEGORIES } from '../../config/devices';
+import { dayText } from '../../utils/dates';
+
+const EVENT_ICONS = {
+  charge: 'battery-charging-outline',
+  replace: 'swap-horizontal-outline',
+  test: 'pulse-outline',
+};
+
+const joined = (parts) => parts.filter(Boolean).join(' · ');
+
+export const batteryEventRow = ({ kind, day, restingVoltage }) => ({
+  icon: EVENT_ICONS[kind],
+  title: BATTERY_EVENT_KINDS[kind],
+  detail: joined([dayText(day), restingVoltage !== null && `${restingVoltage} V at rest`]),
+});
+
+export const serviceRecordRow = ({ category, day, provider, cost, nextDueDay }) => ({
+  icon: 'construct-outline',
+  title: SERVICE_CATEGORIES[category],
+  detail: joined([
+    dayText(day),
+    provider,
+    cost !== null && `Cost ${cost.toFixed(2)}`,
+    nextDueDay && `Next due ${dayText(nextDueDay)}`,
+  ]),
+});

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLook } from '../../context/LookContext';
+import { filterText, NO_FILTER } from '../../logic/records/tripFilter';
+import { RADII } from '../../styles/tokens';
+import PillButton from '../controls/PillButton';
+import SquareButton from '../controls/SquareButton';
+import AppText from '../text/AppText';
+import TripFilterSheet from './TripFilterSheet';
+
+/** The Filter button with its `children` beside it, over the filter that is in force. */
+export default function TripFilterBar({ filter, devices, onChange, children }) {
+  const { colors } = useLook();
+  const [isOpen, setIsOpen] = useState(false);
+  const text = filterText(filter, devices);
+
+  function apply(next) {
+    setIsOpen(false);
+    onChange(next);
+  }
+
+  return (
+    <View style={{ gap: 12 }}>
+      <View style={styles.buttons}>
+        <PillButton
+          icon="funnel-outline"
+          label="Filter"
+          onPress={() => setIsOpen(true)}
+          style={{ flexGrow: 1 }}
+        />
+        {children}
+      </View>
+      {text ? (
+        <View style={[styles.inForce, { backgroundColor: colors.accentTint }]}>
+          <AppText variant="strong" tone="accentInk" style={{ flex: 1 }}>
+            {text}
+          </AppText>
+          <SquareButton icon="close" label="Clear filter" onPress={() => onChange(NO_FILTER)} />
+        </View>
+      ) : null}
+      {isOpen && (
+        <TripFilterSheet filter={filter} devices={devices} onApply={apply} onClose={() => setIsOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
+  inForce: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 6,
+    paddingLeft: 16,
+    borderRadius: RADII.card,
+  },
+});
