@@ -4,16 +4,18 @@ export const MOVING_MPS = 0.3;
 
 export const VEHICLE = {
   proofSteps: 3,
-  // Soon after a vehicle, a pace that few mobility devices reach means that it has moved on.
-  briskMps: 4.5,
   stoppedMps: 1,
-  // A vehicle that stays slow for this long may have been left without a stop being seen.
-  slowSec: 45,
-  // Two fast spells this close together are one journey, with traffic or a stop between them.
-  sameJourneySec: 150,
+  // For this long after a vehicle passed the limit, a pace well above the rider's own is the vehicle in traffic.
+  trafficSec: 240,
+  paceRatio: 1.6,
+  crawlMps: 2.5,
+  // Until this much has been ridden the rider's pace is unknown, and one that few devices reach stands in.
+  knownPaceM: 50,
+  briskMps: 4.5,
+  cruiseSec: 45,
+  // Nobody leaves one vehicle, rides somewhere and leaves on another within this time.
+  sameJourneySec: 100,
   pullAwaySec: 60,
-  // How much faster than the rider's own top speed a stretch must be to look driven.
-  paceRatio: 1.4,
   // After a stop, Record says "in a vehicle" until the rider has ridden or waited this long.
   riddenSec: 15,
   waitedSec: 90,
@@ -37,26 +39,38 @@ export const OUTAGE = {
   maxBridgeM: 1000,
 };
 
+export const JITTER = { swerves: 21, minSwerves: 5, calmSwerveM: 0.5, slackPerSwerve: 4 };
+
 export const SPEED = {
   windowSec: 4,
+  maxFixes: 9,
+  spikeFixes: 3,
   // Beyond this interval, a fix's speed says little about the time since the one before.
   sparseSec: 2.5,
   // Android sends 0 for "unknown", so 0 is believed only this soon after a real reading,
   zeroTrustSec: 20,
   // and only while the position advances more slowly than this.
-  zeroDoubtMps: 0.8,
-  // Phones read up to a third low at walking pace. The ratio is learned from the positions.
-  scale: { minMps: 0.5, priorM: 40, memoryM: 600, min: 0.8, max: 1.6 },
+  zeroDoubtMps: 0.5,
   // A step this much shorter than the pace would give had a rest in it.
   unbrokenShare: 0.55,
   staleSec: 6,
+};
+
+export const SPEED_SCALE = {
+  minMps: 0.6,
+  maxDisagreement: 2.2,
+  priorM: 40,
+  memoryM: 600,
+  minRatio: 0.8,
+  maxRatio: 1.6,
 };
 
 export const MOTION = {
   // Metres that must be covered beyond a crawl to prove a start, as a multiple of the accuracy.
   measuredProof: { accuracies: 0.35, minM: 1.5, maxM: 6 },
   inferredProof: { accuracies: 2.5, minM: 10, maxM: 35 },
-  minStartM: 2.5,
+  maxProofPerStep: 0.45,
+  minStartM: 2,
   // No drift reaches this far from a resting place, so the rider has crept there.
   creep: { accuracies: 4, minM: 20, maxM: 80 },
   restMemorySec: 240,
@@ -73,7 +87,6 @@ export const STRIDE = {
   minM: 5,
   minSec: 3,
   cornerM: 0.6,
-  minCornerLegM: 1.5,
   maxTrail: 12,
   // A step may be this much longer than the speed explains. The rest is made up gradually.
   leashRatio: 1.4,

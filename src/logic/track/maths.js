@@ -1,6 +1,8 @@
-import { offsetFrom, positionAt } from '../../utils/geo.js';
+import { haversineM, offsetFrom, positionAt } from '../../utils/geo.js';
 
 export const secondsBetween = (earlier, later) => (later.t - earlier.t) / 1000;
+
+export const speedBetween = (earlier, later) => haversineM(earlier, later) / secondsBetween(earlier, later);
 
 export const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
 

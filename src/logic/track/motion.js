@@ -1,6 +1,6 @@
 // Decides when the rider is moving. Samples that suggest a start or a stop are held until they prove it,
 // and are then passed on or dropped, so waiting for proof loses neither distance nor time.
-import { MOTION, MOVING_MPS } from '../../config/track.js';
+import { MOTION, MOVING_MPS, OUTAGE } from '../../config/track.js';
 import { haversineM } from '../../utils/geo.js';
 import { blendPosition, byAccuracy, round, roundPosition, secondsBetween, sumOf } from './maths.js';
 import { createPace, stepPace } from './pace.js';
@@ -29,8 +29,10 @@ function addHeld(held, sample) {
 function roll(motion, samples, lead = []) {
   let { pace } = motion;
   const moves = samples.map((sample) => {
+    const isHalted = sample.speedMps < Math.min(MOVING_MPS, MOTION.stopPaceShare * motion.pace.mps);
     pace = stepPace(pace, sample);
-    return { ...sample, kind: 'move', paceMps: pace.mps, movingSec: pace.mps >= MOVING_MPS ? sample.sec : 0 };
+    const isMoving = pace.mps >= MOVING_MPS && !isHalted;
+    return { ...sample, kind: 'move', paceMps: pace.mps, movingSec: isMoving ? sample.sec : 0 };
   });
   return {
     motion: { ...createMotion(), isRolling: true, last: samples.at(-1), pace },
@@ -53,10 +55,7 @@ function whileRolling(motion, sample) {
   );
   const proof = motion.proof + ((stopMps - sample.speedMps) * sample.sec) / MOTION.stopProofM;
   const held = addHeld(motion.held, sample);
-  // Setting off again briskly shows that the held samples were a short halt, and not slow riding.
-  const wasHalt = proof <= 0 && motion.proof >= 0.5 && sample.speedMps > 2 * stopMps;
-  if (proof <= 0)
-    return roll(motion, wasHalt ? [...motion.held.map((old) => ({ ...old, sec: 0 })), sample] : held);
+  if (proof <= 0) return roll(motion, held);
   if (proof < 1) return { motion: { ...motion, held, proof }, moves: [] };
   return { motion: { ...restAt(motion.last), last: sample }, moves: [halt(motion.last, 'stop')] };
 }
@@ -83,15 +82,21 @@ function whileResting(motion, sample) {
     sample.isMeasured ? MOTION.measuredProof : MOTION.inferredProof,
     sample.accuracyM,
   );
-  const proof = Math.min(1, motion.proof + ((sample.speedMps - MOVING_MPS) * sample.sec) / proofM);
+  const previous = motion.held.at(-1) ?? motion.last;
+  const stepSec = secondsBetween(previous, sample);
+  // One step can be a reflection, so it proves nothing alone, unless it is a long one.
+  const isLongStep = stepSec >= OUTAGE.minSec;
+  const gain = ((sample.speedMps - MOVING_MPS) * sample.sec) / proofM;
+  const proof = Math.min(1, motion.proof + (isLongStep ? gain : Math.min(gain, MOTION.maxProofPerStep)));
   const held = addHeld(motion.held, sample);
   if (proof === 1 && haversineM(motion.last, sample) >= Math.max(MOTION.minStartM, proofM))
     return setOff(motion, held);
 
   const creepM = byAccuracy(MOTION.creep, Math.max(since.accuracyM, sample.accuracyM));
-  if (haversineM(centre, sample) > creepM) return creep(motion, held);
+  const isAway = (place) => haversineM(centre, place) > creepM;
+  if (isAway(sample) && (isLongStep || isAway(previous))) return creep(motion, held);
 
-  const share = secondsBetween(motion.held.at(-1) ?? motion.last, sample) / MOTION.restMemorySec;
+  const share = stepSec / MOTION.restMemorySec;
   const rest = { since, centre: roundPosition(blendPosition(centre, sample, share)) };
   const candidate = proof > 0 ? { held, proof } : { held: [], proof: 0, last: sample };
   return { motion: { ...motion, ...candidate, rest }, moves: [] };

@@ -1,6 +1,7 @@
 // Carries believable fixes through the stages that make a segment: speed, motion, position, height, points.
 // Each function takes and gives a step's result so far: `{ track, points, sounds }`.
 import { stepFollower } from './follower.js';
+import { restartJitter, stepJitter } from './jitter.js';
 import { createMotion, stepMotion } from './motion.js';
 import { addPoint, closeRoute } from './route.js';
 import { restartSpeed, stepSpeed } from './speed.js';
@@ -21,9 +22,10 @@ function addMove({ track, points, sounds }, move, steepPct) {
 }
 
 export function extendSegment(result, fix, steepPct) {
-  const { speed, sample } = stepSpeed(result.track.speed, fix);
+  const { jitter, fix: steadied } = stepJitter(result.track.jitter, fix);
+  const { speed, sample } = stepSpeed(result.track.speed, steadied);
   const { motion, moves } = stepMotion(result.track.motion, sample);
-  const sensed = { ...result, track: { ...result.track, speed, motion } };
+  const sensed = { ...result, track: { ...result.track, jitter, speed, motion } };
   return moves.reduce((soFar, move) => addMove(soFar, move, steepPct), sensed);
 }
 
@@ -31,6 +33,7 @@ export function extendSegment(result, fix, steepPct) {
 export function cutSegment({ track, points, sounds }) {
   const { route, finals } = closeRoute(track.route, track.terrain);
   const fresh = {
+    jitter: restartJitter(track.jitter),
     speed: restartSpeed(track.speed),
     motion: createMotion(),
     follower: null,

@@ -36,8 +36,7 @@ export function stepStrides(strides, move, position) {
 
   const trail = addThinning(strides.trail, mark, STRIDE.maxTrail);
   const { index, offM } = sharpestBend(trail);
-  const isCorner = offM > STRIDE.cornerM && haversineM(anchor, trail[index]) >= STRIDE.minCornerLegM;
-  if (isCorner) return cutAt(trail, index);
+  if (offM > STRIDE.cornerM) return cutAt(trail, index);
   const isFullStride =
     mark.alongM - anchor.alongM >= STRIDE.minM && secondsBetween(anchor, mark) >= STRIDE.minSec;
   return isFullStride ? cutAt(trail, trail.length - 1) : { strides: { trail }, picked: [] };

@@ -4,6 +4,7 @@ import { CHIME } from '../../config/height.js';
 import { OUTAGE, SPEED } from '../../config/track.js';
 import { addPressure, barometerHeightAt, forgetPressureBefore } from './barometer.js';
 import { cleanFix, isAccurate } from './fix.js';
+import { createJitter } from './jitter.js';
 import { createJumps, stepJumps } from './jumps.js';
 import { createMotion, isStill, liveSpeedMps } from './motion.js';
 import { createRoute, keepPoints } from './route.js';
@@ -18,6 +19,7 @@ export const createTrack = () => ({
   pressures: [],
   vehicle: createVehicle(),
   jumps: createJumps(),
+  jitter: createJitter(),
   speed: createSpeed(),
   motion: createMotion(),
   follower: null,
@@ -42,7 +44,7 @@ const showingTotal = (result) => showing(result, result.track.route.totals.dista
 
 function board(track, vehicle, t) {
   const { route } = track;
-  const ridden = keepPoints(route, countRidden(route.points, track.vehicle, t, route.totals.maxSpeedMps));
+  const ridden = keepPoints(route, countRidden(route, track.vehicle, t));
   return showingTotal(cutSegment(resultOf({ ...track, vehicle, jumps: createJumps(), route: ridden })));
 }
 
@@ -65,7 +67,7 @@ function takeFix(before, raw, settings) {
   const fix = isAccurate(raw) ? cleanFix(raw, barometerHeightAt(before.pressures, raw.t)) : null;
   const track = { ...before, heard: { t: raw.t }, pressures: forgetPressureBefore(before.pressures, raw.t) };
   if (!fix) return resultOf(track);
-  const vehicle = stepVehicle(track.vehicle, fix, track.route.totals.maxSpeedMps);
+  const vehicle = stepVehicle(track.vehicle, fix, track.route.totals);
   if (!vehicle.isAboard) return ride({ ...track, vehicle }, fix, settings?.steepPct ?? CHIME.defaultSteepPct);
   return track.vehicle.isAboard ? resultOf({ ...track, vehicle }) : board(track, vehicle, fix.t);
 }

@@ -1,69 +1,79 @@
 // Tells when the rider is aboard a bus, train or car, and how much of what was recorded belongs to it.
 import { MAX_RIDER_MPS, SPEED, VEHICLE } from '../../config/track.js';
-import { haversineM } from '../../utils/geo.js';
-import { secondsBetween } from './maths.js';
+import { secondsBetween, speedBetween } from './maths.js';
 
 export const createVehicle = () => ({
   previous: null,
-  fastSteps: 0,
-  fastFrom: null,
+  // The present spell of steps that are too fast for the rider.
+  spell: null,
   isAboard: false,
-  lastFastT: null,
+  lastAboardT: null,
+  lastOverLimitT: null,
 });
 
-const speedBetween = (from, to) => haversineM(from, to) / secondsBetween(from, to);
-const secondsSinceFast = ({ lastFastT }, t) => (lastFastT === null ? Infinity : (t - lastFastT) / 1000);
-const isSameJourney = (vehicle, t) => secondsSinceFast(vehicle, t) < VEHICLE.sameJourneySec;
+const secondsSince = (earlierT, t) => (earlierT === null ? Infinity : (t - earlierT) / 1000);
 
-export function stepVehicle(vehicle, fix, riderTopMps) {
-  const { previous } = vehicle;
-  const here = { t: fix.t, lat: fix.lat, lon: fix.lon };
-  if (!previous) return { ...vehicle, previous: here };
+/** The speed from which movement next to a known vehicle journey is taken to be the vehicle's. */
+function drivenMps({ distanceM, maxSpeedMps }) {
+  if (distanceM < VEHICLE.knownPaceM) return VEHICLE.briskMps;
+  return Math.min(MAX_RIDER_MPS, Math.max(VEHICLE.crawlMps, VEHICLE.paceRatio * maxSpeedMps));
+}
 
-  const briskMps = Math.min(MAX_RIDER_MPS, Math.max(VEHICLE.briskMps, VEHICLE.paceRatio * riderTopMps));
-  const limitMps = isSameJourney(vehicle, fix.t) ? briskMps : MAX_RIDER_MPS;
-  const impliedMps = speedBetween(previous, fix);
-  const isMeasured = fix.reportedMps > 0;
-  const speedMps = isMeasured ? fix.reportedMps : impliedMps;
+function extendSpell({ spell, previous }, fix) {
+  // A measured speed after a long step stands for more than one reading.
+  const weight = fix.reportedMps > 0 && secondsBetween(previous, fix) > SPEED.sparseSec ? 2 : 1;
+  return { from: spell?.from ?? previous, steps: (spell?.steps ?? 0) + weight };
+}
+
+export function stepVehicle(vehicle, fix, totals) {
+  const previous = { t: fix.t, lat: fix.lat, lon: fix.lon };
+  if (!vehicle.previous) return { ...vehicle, previous };
+  const impliedMps = speedBetween(vehicle.previous, fix);
+  const speedMps = fix.reportedMps > 0 ? fix.reportedMps : impliedMps;
+  const calmSec = secondsSince(vehicle.lastOverLimitT, fix.t);
+  const limitMps = calmSec < VEHICLE.trafficSec ? drivenMps(totals) : MAX_RIDER_MPS;
 
   // Speed and position must agree, and keep going one way: a spike or a reflection does neither.
-  const isFast = speedMps > limitMps && impliedMps > limitMps / 2;
-  const fastFrom = isFast ? (vehicle.fastFrom ?? previous) : null;
-  const stepWeight = isMeasured && secondsBetween(previous, fix) > SPEED.sparseSec ? 2 : 1;
-  const fastSteps = isFast ? vehicle.fastSteps + stepWeight : 0;
-  const next = { ...vehicle, previous: here, fastFrom, fastSteps };
-  if (fastSteps >= VEHICLE.proofSteps && speedBetween(fastFrom, fix) > limitMps / 2) {
-    return { ...next, isAboard: true, lastFastT: fix.t };
+  const spell = speedMps > limitMps && impliedMps > limitMps / 2 ? extendSpell(vehicle, fix) : null;
+  const next = { ...vehicle, previous, spell };
+  const isProven = spell?.steps >= VEHICLE.proofSteps && speedBetween(spell.from, fix) > limitMps / 2;
+  if (!isProven) {
+    const mayHaveLeft =
+      speedMps < VEHICLE.stoppedMps || secondsSince(vehicle.lastAboardT, fix.t) > VEHICLE.cruiseSec;
+    return { ...next, isAboard: vehicle.isAboard && !mayHaveLeft };
   }
-  const mayHaveLeft = speedMps < VEHICLE.stoppedMps || secondsSinceFast(vehicle, fix.t) > VEHICLE.slowSec;
-  return { ...next, isAboard: vehicle.isAboard && (isFast || !mayHaveLeft) };
+  if (speedMps > MAX_RIDER_MPS) return { ...next, isAboard: true, lastAboardT: fix.t, lastOverLimitT: fix.t };
+  // Traffic stops and starts. A long cruise under the limit is the rider, going faster than before.
+  const isCruising = Math.min(calmSec, secondsBetween(spell.from, fix)) > VEHICLE.cruiseSec;
+  if (isCruising) return { ...next, spell: null, isAboard: false, lastOverLimitT: null };
+  return { ...next, isAboard: true, lastAboardT: fix.t };
 }
 
 /** Whether the rider is aboard, or may still be because the vehicle has only just stopped. */
-export const seemsAboard = (vehicle, t, riddenSec) =>
-  vehicle.isAboard || (secondsSinceFast(vehicle, t) < VEHICLE.waitedSec && riddenSec < VEHICLE.riddenSec);
+export const seemsAboard = ({ isAboard, lastAboardT }, t, riddenSec) =>
+  isAboard || (secondsSince(lastAboardT, t) < VEHICLE.waitedSec && riddenSec < VEHICLE.riddenSec);
+
+/** Where the hop that holds the point before `end` began. A hop runs from a start to a stop. */
+const hopStart = (points, end) =>
+  Math.max(
+    0,
+    points.slice(0, end - 1).findLastIndex((point) => point.speedMps === 0),
+  );
 
 /**
  * A vehicle pulls away and crawls at a rider's pace, so it is known only afterwards. Gives how many of the
- * latest points were ridden, for a vehicle that was recognised at `t`.
+ * unsettled points were ridden, once a vehicle is recognised at `t`.
  */
-export function countRidden(points, vehicleBefore, t, riderTopMps) {
-  if (isSameJourney(vehicleBefore, t))
-    return points.filter((point) => point.t <= vehicleBefore.lastFastT).length;
-  const drivenMps = riderTopMps > 0 ? VEHICLE.paceRatio * riderTopMps : VEHICLE.briskMps;
-  const looksDriven = (point) => point.speedMps > drivenMps;
-  const restBefore = (end) => points.slice(0, end).findLastIndex((point) => point.speedMps === 0);
+export function countRidden({ points, totals }, { lastAboardT }, t) {
+  if (secondsSince(lastAboardT, t) < VEHICLE.sameJourneySec)
+    return points.filter((point) => point.t <= lastAboardT).length;
+  const looksDriven = (point) => point.speedMps > drivenMps(totals);
+  const lastHalt = points.findLastIndex((point) => point.speedMps === 0);
+  const hasPulledAway = lastHalt >= 0 && secondsSince(points[lastHalt].t, t) <= VEHICLE.pullAwaySec;
+  if (!hasPulledAway) return points.findLastIndex((point) => !looksDriven(point)) + 1;
 
-  let count = restBefore(points.length) + 1;
-  const hasPulledAway = count < points.length && t - points[count].t <= VEHICLE.pullAwaySec * 1000;
-  if (count < points.length && !hasPulledAway)
-    count = points.findLastIndex((point) => !looksDriven(point)) + 1;
-
-  // Earlier hops through traffic, each from one halt to the next.
-  while (count > 0) {
-    const hopStart = restBefore(count - 1) + 1;
-    if (!points.slice(hopStart, count).some(looksDriven)) break;
-    count = hopStart;
-  }
+  let count = points.slice(0, lastHalt + 1).findLastIndex((point) => point.speedMps > 0) + 2;
+  while (count > 1 && points.slice(hopStart(points, count), count).some(looksDriven))
+    count = hopStart(points, count);
   return count;
 }
