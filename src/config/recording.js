@@ -4,7 +4,9 @@ export const GPS_LOST_AFTER_MS = 15_000;
 export const MOVED_OFF_M = 25;
 export const MOVED_OFF_FIXES = 3;
 
-// After a restart, a newer fix than this shows that recording went on without the screen.
+export const HEARTBEAT_MS = 5000;
+
+// After a restart, a newer commit than this shows that recording went on without the screen.
 export const STILL_RECORDING_MS = 15_000;
 
 // A fix stamped this far ahead of the phone's clock would make every later fix look out of order.
@@ -20,3 +22,5 @@ export const OBSERVATION_CATEGORIES = {
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 4000;
+
+export const DEMO_SPEED_UP = 5;

@@ -1,4 +1,5 @@
 import { storedItems } from '../doubles/packages/@react-native-async-storage/async-storage';
+import { keychain } from '../doubles/packages/expo-secure-store';
 import { wipeFiles } from '../doubles/packages/expo-file-system';
 import { wipeDisk } from '../doubles/expoSqlite';
 
@@ -8,6 +9,7 @@ export const killApp = () => jest.resetModules();
 export function freshInstall() {
   wipeDisk();
   wipeFiles();
+  keychain.items.clear();
   storedItems.clear();
   killApp();
 }

@@ -41,14 +41,14 @@ export const onStop = movingTimeline(stopTimeline);
 /** The app was opened with a trip still open. Unless fixes kept arriving, it paused when the app last ran. */
 export function onRestart(state, { t, lastRanT, isSourceRunning }) {
   const keptRecording = isSourceRunning && t - lastRanT <= STILL_RECORDING_MS;
-  return keptRecording ? { state } : onPause(state, { type: 'pause', t: lastRanT });
+  const wasCutOff = state.timeline?.phase === 'recording' && !keptRecording;
+  return wasCutOff ? onPause(state, { type: 'pause', t: lastRanT }) : { state };
 }
 
-export function onObservation(state, { t, id, category, text }) {
+export function onObservation(state, { t, id, category, text, position = state.gps.position }) {
   if (!state.trip) return { state };
-  const { position } = state.gps;
   const observation = { id, t, lat: position?.lat ?? null, lon: position?.lon ?? null, category, text };
-  const pins = position ? [...state.pins, { id, category, ...position }] : state.pins;
+  const pins = position ? [...state.pins, { id, ...position }] : state.pins;
   return { state: { ...state, pins }, observations: [observation] };
 }
 

@@ -6,7 +6,8 @@ export const elapsedMs = ({ phase, sinceT, earlierMs }, t) =>
   earlierMs + (phase === 'recording' ? Math.max(0, t - sinceT) : 0);
 
 export function pauseTimeline(timeline, t) {
-  if (timeline.phase !== 'recording') return timeline;
+  if (timeline.phase === 'paused') return timeline;
+  if (timeline.phase === 'stopped') return { ...timeline, phase: 'paused' };
   const fromT = Math.max(t, timeline.sinceT);
   return {
     phase: 'paused',

@@ -1,4 +1,5 @@
 import { DEFAULT_PREFS } from '../../config/prefs';
+import { HEARTBEAT_MS } from '../../config/recording';
 import { closeRecording, finishRecording } from '../../logic/recorder/finish';
 import { stepRecorder } from '../../logic/recorder/step';
 import { createListeners } from '../../utils/listeners';
@@ -31,10 +32,17 @@ function inTurn(job) {
   });
 }
 
+function hasNews({ state, stored, rows, lastRanT }, t) {
+  // With no fixes, the time itself is worth keeping: a restart pauses the trip at the last commit.
+  const isOverdue = state.timeline.phase === 'recording' && t - lastRanT >= HEARTBEAT_MS;
+  const hasRows = Object.values(rows).some((list) => list.length > 0);
+  return isOverdue || hasRows || Object.keys(state).some((name) => state[name] !== stored[name]);
+}
+
 async function commit() {
-  const { state, stored } = session;
-  if (!state.trip || Object.keys(state).every((name) => state[name] === stored[name])) return;
+  const { state } = session;
   const t = now();
+  if (!state.trip || !hasNews(session, t)) return;
   try {
     await writeQuietly((db) => storeProgress(db, session, t));
     session = sessionAt(state, t);

@@ -1,0 +1,49 @@
+import { AppState } from 'react-native';
+import { viewGps } from '../logic/recorder/gps';
+import { keepOutOfCloudBackup } from './backup';
+import { now } from './clock';
+import { setScreenKeptOn } from './keepAwake';
+import { startMonitorFeed } from './monitor/feed';
+import { getPrefs } from './prefs';
+import { checkSources, reopenTrip } from './recorder/controls';
+import { getRecorder, record } from './recorder/recorder';
+
+const TICK_MS = 1000;
+
+let ticker = null;
+let isKeptOn = false;
+
+function keepScreenOn(isWanted) {
+  if (isWanted !== isKeptOn) setScreenKeptOn(isWanted);
+  isKeptOn = isWanted;
+}
+
+async function tick() {
+  await record([{ type: 'tick', t: now() }]);
+  const { trip, gps } = (await getRecorder()).state;
+  keepScreenOn(Boolean(trip) && (await getPrefs()).keepScreenOn);
+  // Location can be switched off from the notification shade, without the app ever leaving the front.
+  if (trip && viewGps(gps, now()).gps !== 'good') await checkSources();
+}
+
+async function followAppState(appState) {
+  const isOn = appState !== 'background';
+  clearInterval(ticker);
+  if (isOn) ticker = setInterval(tick, TICK_MS);
+  else keepScreenOn(false);
+  await record([{ type: 'screen', t: now(), isOn }]);
+  if (isOn) await checkSources();
+}
+
+let started = false;
+
+/** Starts all that runs while the app has a screen. */
+export async function startForeground() {
+  await reopenTrip();
+  if (started) return;
+  await keepOutOfCloudBackup();
+  started = true;
+  AppState.addEventListener('change', followAppState);
+  await followAppState(AppState.currentState);
+  startMonitorFeed();
+}

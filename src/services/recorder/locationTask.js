@@ -1,0 +1,18 @@
+import { AppState } from 'react-native';
+import { fixesOf } from '../../logic/recorder/fixes';
+import { withElevation } from '../elevationSource';
+import { receiveLocations } from '../location/updates';
+import { checkSources, reopenTrip } from './controls';
+import { getRecorder, record } from './recorder';
+
+// This can run with no React tree, in a runtime that ends soon after it returns: every write is awaited.
+receiveLocations(async (locations) => {
+  const isInFront = AppState.currentState !== 'background';
+  // As the app opens, a fix can come before the screen does, and would hide how long the trip lay dead.
+  if (isInFront) await reopenTrip();
+  const t = Date.now();
+  const fixes = await withElevation(fixesOf(locations, t));
+  await record(isInFront ? fixes : [{ type: 'screen', t, isOn: false }, ...fixes]);
+  // The task's registration outlives a kill that came just after Save.
+  if (!(await getRecorder()).state.trip) await checkSources();
+});

@@ -1,0 +1,2 @@
+// No page may open the browser's settings.
+export const openSystemSettings = async () => false;
