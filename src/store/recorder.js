@@ -1,9 +1,11 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { useSyncExternalStore } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { createRecorder } from '../logic/recorder/state';
 import { viewRecorder } from '../logic/recorder/view';
 import { runsOf } from '../logic/sketch/route';
 import { unsettledPoints } from '../logic/track/track';
+import { getLocationTrouble, onLocationTroubleChange } from '../services/recorder/sources';
 
 // SQLite holds the recording. This is what Record draws of it.
 export function mirrorOf({ state, writeError }, t) {
@@ -45,3 +47,5 @@ export const selectRider = createSelector(
   [({ position }) => position, ({ headingDeg }) => headingDeg],
   (position, headingDeg) => position && { position, headingDeg },
 );
+
+export const useLocationTrouble = () => useSyncExternalStore(onLocationTroubleChange, getLocationTrouble);

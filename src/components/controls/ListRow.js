@@ -1,11 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '../../context/LookContext';
-import { RADII } from '../../styles/tokens';
+import { CROWDED_TEXT_SCALE, RADII } from '../../styles/tokens';
 import AppText from '../text/AppText';
 import Icon from '../text/Icon';
 import Tappable from './Tappable';
-
-const ROOMY_TEXT_SCALE = 1.4;
 
 /** A row of a card. With `onPress` it is a button, and ends in a chevron unless it has its own `trailing`. */
 export default function ListRow({ icon, title, detail, trailing, children, style, onPress, ...props }) {
@@ -13,7 +11,7 @@ export default function ListRow({ icon, title, detail, trailing, children, style
   const Row = onPress ? Tappable : View;
   return (
     <Row style={[styles.row, style]} {...(onPress && { onPress })} {...props}>
-      {icon && textScale < ROOMY_TEXT_SCALE && (
+      {icon && textScale < CROWDED_TEXT_SCALE && (
         <View style={[styles.tile, { backgroundColor: colors.accentTint }]}>
           <Icon name={icon} tone="accentInk" />
         </View>

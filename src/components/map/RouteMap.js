@@ -10,7 +10,8 @@ import { casingStroke, gradeStrokes, heatStrokes } from './strokes';
 import { useCamera } from './useCamera';
 
 const NONE = [];
-const MIN_HEIGHT_FOR_BUTTONS = 150;
+const UNCOVERED = { top: 0, bottom: 0 };
+const MIN_HEIGHT_FOR_BUTTONS = 110;
 
 function marksOf(runs, pins, rider) {
   const start = runs[0]?.positions[0];
@@ -27,10 +28,10 @@ const useRouteLayers = (runs) => useMemo(() => [[casingStroke(runs)], gradeStrok
 
 /**
  * Draws a route's `runs` by grade, with `pins`, or the `heat` of many routes. Given a `rider` it follows them,
- * and `newestRuns` is the part that still changes. `bottomInset` is how much of its lower edge is covered.
+ * and `newestRuns` is the part that still changes. `insets` is how much of its top and bottom is covered.
  */
 function RouteMap(props) {
-  const { label, units, mapStyle, rider, legend, style, bottomInset = 0 } = props;
+  const { label, units, mapStyle, rider, legend, style, insets = UNCOVERED } = props;
   const { runs = NONE, newestRuns = NONE, heat = NONE, pins = NONE } = props;
   const { colors } = useLook();
   const [size, onLayout] = useSize();
@@ -57,8 +58,8 @@ function RouteMap(props) {
           />
         </View>
       )}
-      {view.camera && size.height - bottomInset >= MIN_HEIGHT_FOR_BUTTONS && (
-        <View style={[styles.foot, { bottom: bottomInset + 10 }]}>
+      {view.camera && size.height - insets.top - insets.bottom >= MIN_HEIGHT_FOR_BUTTONS && (
+        <View style={[styles.foot, { bottom: insets.bottom + 10 }]}>
           <View style={styles.keys}>
             {!hasStreetMap && <ScaleBar camera={view.camera} units={units} />}
             {legend}

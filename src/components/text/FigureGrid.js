@@ -5,8 +5,8 @@ import Figure from './Figure';
 
 const GAP = 12;
 
-/** Figures in as many of `columns` as the width and the rider's text size allow. */
-export default function FigureGrid({ figures, columns = 2, minCellWidth = 84, variant }) {
+/** Figures in as many of `columns` as the width and the rider's text size allow. `lastCell` is any view. */
+export default function FigureGrid({ figures, columns = 2, minCellWidth = 84, variant, lastCell }) {
   const { textScale } = useLook();
   const [size, onLayout] = useSize();
   const roomFor = size
@@ -14,13 +14,15 @@ export default function FigureGrid({ figures, columns = 2, minCellWidth = 84, va
     : columns;
   const count = Math.max(1, Math.min(columns, roomFor));
   const width = size ? size.width / count - (count > 1 ? GAP / 2 : 0) : undefined;
+  const cell = { width: `${Math.floor(1000 / count) / 10}%` };
   return (
     <View onLayout={onLayout} style={{ flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP }}>
       {figures.map((figure) => (
-        <View key={figure.label} style={{ width: `${Math.floor(1000 / count) / 10}%` }}>
+        <View key={figure.label} style={cell}>
           <Figure variant={variant} width={width} {...figure} />
         </View>
       ))}
+      {lastCell && <View style={{ flexGrow: 1, minWidth: cell.width, flexBasis: 0 }}>{lastCell}</View>}
     </View>
   );
 }

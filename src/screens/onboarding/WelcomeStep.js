@@ -1,0 +1,27 @@
+import { Image, View } from 'react-native';
+import icon from '../../../assets/icons/icon.png';
+import PillButton from '../../components/controls/PillButton';
+import Page from '../../components/layout/Page';
+import AppText from '../../components/text/AppText';
+import Disclaimer from '../../components/text/Disclaimer';
+import { UNIT_CHOICES } from '../../config/prefs';
+import { RADII } from '../../styles/tokens';
+import PrefChoice from '../settings/PrefChoice';
+
+export default function WelcomeStep({ onAccept }) {
+  return (
+    <Page
+      title="Wheelchair Trip Tracker"
+      footer={<PillButton isMain kind="gold" label="I understand" onPress={onAccept} />}
+    >
+      <View style={{ flexDirection: 'row', alignItems: 'center', gap: 16 }}>
+        <Image source={icon} aria-hidden style={{ width: 72, height: 72, borderRadius: RADII.card }} />
+        <AppText tone="inkSoft">
+          Your trips, your battery and your service records. No account, and they stay with you.
+        </AppText>
+      </View>
+      <Disclaimer />
+      <PrefChoice name="units" label="Units" options={UNIT_CHOICES} />
+    </Page>
+  );
+}

@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import { useSize } from '../../components/layout/useSize';
+import GradeLegend from '../../components/map/GradeLegend';
+import RouteMap from '../../components/map/RouteMap';
+import AppText from '../../components/text/AppText';
+import Icon from '../../components/text/Icon';
+import { useLook } from '../../context/LookContext';
+import { recordsInBackground } from '../../services/location/updates';
+import { usePrefs } from '../../store/prefs';
+import { selectNewestRuns, selectRider, useRecorder } from '../../store/recorder';
+
+const LEGEND = <GradeLegend />;
+const MIN_HEIGHT_FOR_WORDS = 150;
+
+const BROWSER_LIMITS =
+  'In a browser, a trip records only while this page is in front, and no real battery monitor can be heard.';
+
+function NoPosition({ insets }) {
+  const { colors, textScale } = useLook();
+  const [size, onLayout] = useSize();
+  return (
+    <View
+      style={{
+        flex: 1,
+        backgroundColor: colors.mapBlank,
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+      }}
+    >
+      <View onLayout={onLayout} style={styles.centre}>
+        {size?.height >= MIN_HEIGHT_FOR_WORDS * textScale ** 2 && (
+          <>
+            <Icon name="navigate-circle-outline" size={48} tone="accentInk" />
+            <AppText variant="strong" style={styles.words}>
+              Your route will be drawn here
+            </AppText>
+            {!recordsInBackground && (
+              <AppText variant="note" tone="inkSoft" style={styles.words}>
+                {BROWSER_LIMITS}
+              </AppText>
+            )}
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** `insets` is how much of its top and bottom is covered. */
+export default function LiveMap({ insets }) {
+  const { units, mapStyle } = usePrefs();
+  const tripId = useRecorder(({ trip }) => trip?.id);
+  const runs = useRecorder(({ sketch }) => sketch?.route.runs);
+  const pins = useRecorder((recorder) => recorder.pins ?? undefined);
+  const newestRuns = useRecorder(selectNewestRuns);
+  const rider = useRecorder(selectRider);
+  if (!rider) return <NoPosition insets={insets} />;
+  return (
+    <RouteMap
+      key={tripId}
+      label="Live map"
+      legend={tripId ? LEGEND : null}
+      style={styles.fill}
+      {...{ runs, newestRuns, pins, rider, units, mapStyle, insets }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 8, paddingHorizontal: 28 },
+  words: { maxWidth: 340, textAlign: 'center' },
+});

@@ -1,0 +1,28 @@
+import PillButton from '../../components/controls/PillButton';
+import Sheet from '../../components/layout/Sheet';
+import AppText from '../../components/text/AppText';
+import { useOpenSettings } from '../useOpenSettings';
+import { LOCATION_TROUBLES } from './locationTroubles';
+
+export default function LocationSheet({ trouble, onRetry, onClose }) {
+  const { title, text, canAsk, settingsPage } = LOCATION_TROUBLES[trouble];
+  const openSettings = useOpenSettings();
+  const buttons = (
+    <>
+      <PillButton
+        isMain
+        kind="gold"
+        icon="settings-outline"
+        label="Open settings"
+        onPress={() => openSettings(settingsPage)}
+      />
+      <PillButton label={canAsk ? 'Ask me again' : 'Try again'} onPress={onRetry} />
+      <PillButton label="Not now" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={buttons}>
+      <AppText tone="inkSoft">{text}</AppText>
+    </Sheet>
+  );
+}

@@ -1,0 +1,74 @@
+import ChoiceGroup from '../../components/controls/ChoiceGroup';
+import PillButton from '../../components/controls/PillButton';
+import FormField from '../../components/forms/FormField';
+import TextField from '../../components/forms/TextField';
+import { useCheckedForm } from '../../components/forms/useCheckedForm';
+import Sheet from '../../components/layout/Sheet';
+import Notice from '../../components/text/Notice';
+import { useDialogs } from '../../context/DialogContext';
+import { saveFormSchema } from '../../logic/recorder/forms';
+import { suggestedTitle } from '../../logic/recorder/title';
+import { discardTrip, pauseTrip, resumeTrip, saveTrip } from '../../services/recorder/controls';
+import { useDevices } from '../../store/devices';
+import { useShownMonitor } from '../../store/power';
+import { useRecorderView } from '../../store/recorder';
+import TripSoFar from './TripSoFar';
+
+const DISCARD = {
+  title: 'Discard this trip?',
+  text: 'Its route and observations will be deleted. This cannot be undone.',
+  action: 'Discard trip',
+  cancel: 'Keep it',
+};
+
+function LastReadingNotice() {
+  const { isLinked } = useShownMonitor();
+  const { isAwaitingLastReading } = useRecorderView('isAwaitingLastReading');
+  const text =
+    'Listening for a last battery reading. If you save before it comes, the trip’s use is marked “at least”.';
+  return isLinked && isAwaitingLastReading ? <Notice icon="bluetooth" text={text} /> : null;
+}
+
+export default function SaveSheet({ trip, onSaved }) {
+  const dialogs = useDialogs();
+  const { data: devices = [] } = useDevices();
+  const { control, handleSubmit } = useCheckedForm(saveFormSchema, {
+    title: suggestedTitle(trip),
+    deviceId: trip.deviceId,
+  });
+  const options = [
+    ...devices.map(({ id, name }) => ({ value: id, label: name })),
+    { value: null, label: 'Unassigned' },
+  ];
+
+  const save = handleSubmit(async ({ title, deviceId }) => {
+    const tripId = await saveTrip({ title: title || suggestedTitle(trip), deviceId }).catch((error) => {
+      throw new Error(
+        `The trip is not saved yet, and is still open. Free some storage and try again. (${error.message})`,
+      );
+    });
+    if (tripId) onSaved(tripId);
+  });
+
+  async function discard() {
+    if (await dialogs.confirm(DISCARD)) await discardTrip();
+  }
+
+  const buttons = (
+    <>
+      <PillButton isMain kind="gold" icon="checkmark" label="Save" onPress={save} />
+      <PillButton icon="play" label="Keep recording" onPress={resumeTrip} />
+      <PillButton kind="danger" icon="trash-outline" label="Discard" onPress={discard} />
+    </>
+  );
+  return (
+    <Sheet title="Save this trip" onClose={pauseTrip} footer={buttons}>
+      <TripSoFar />
+      <LastReadingNotice />
+      <TextField control={control} name="title" label="Title" selectTextOnFocus />
+      {!trip.isDemo && devices.length > 0 && (
+        <FormField as={ChoiceGroup} control={control} name="deviceId" label="Device" options={options} />
+      )}
+    </Sheet>
+  );
+}
