@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import PillButton from '../../components/controls/PillButton';
 import EmptyState from '../../components/layout/EmptyState';
@@ -15,6 +15,7 @@ const NO_MUSIC = 'No music yet. Import your own audio files, and they will play 
 
 export default function MusicScreen({ navigation }) {
   const query = useTracks();
+  const list = useRef(null);
   const [isImporting, setIsImporting] = useState(false);
   const [outcome, setOutcome] = useState(null);
 
@@ -23,6 +24,8 @@ export default function MusicScreen({ navigation }) {
     setOutcome(null);
     try {
       setOutcome(await importMusic());
+      // The outcome stands above the playlist.
+      list.current?.scrollToOffset({ offset: 0, animated: false });
     } finally {
       setIsImporting(false);
     }
@@ -43,6 +46,7 @@ export default function MusicScreen({ navigation }) {
       <Loaded query={query}>
         {(tracks) => (
           <FlatList
+            ref={list}
             data={tracks}
             renderItem={({ item }) => <TrackRow track={item} />}
             contentContainerStyle={[pageBody, { gap: 12 }]}

@@ -1,13 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import PillButton from '../../components/controls/PillButton';
 import SwitchRow from '../../components/controls/SwitchRow';
+import { useLook } from '../../context/LookContext';
 import { SOUNDS } from '../../logic/sounds/catalogue';
 import { previewSound } from '../../services/audio/sounds';
 import { changePrefs } from '../../services/prefs';
 import { usePrefs } from '../../store/prefs';
 
+const PREVIEW_WIDTH = 124;
+
 /** One kind of sound: its switch, and a button to hear each of its sounds. */
 export default function SoundKind({ previews, ...row }) {
+  const { textScale } = useLook();
   const sounds = Object.keys(previews);
   const { pref } = SOUNDS[sounds[0]];
   return (
@@ -21,7 +25,7 @@ export default function SoundKind({ previews, ...row }) {
             label={previews[sound]}
             aria-label={`${previews[sound]}: hear ${row.title}`}
             onPress={() => previewSound(sound)}
-            style={styles.preview}
+            style={{ flexGrow: 1, flexBasis: PREVIEW_WIDTH * textScale }}
           />
         ))}
       </View>
@@ -32,5 +36,4 @@ export default function SoundKind({ previews, ...row }) {
 const styles = StyleSheet.create({
   kind: { gap: 10, paddingBottom: 6 },
   previews: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  preview: { flexGrow: 1, minWidth: '40%' },
 });

@@ -13,7 +13,7 @@ export const STATUS_KINDS = [
   {
     icon: 'radio-button-on',
     title: 'Trip controls',
-    detail: 'So you know that your tap landed',
+    detail: 'A sound for each button on Record',
     previews: { start: 'Start', pause: 'Pause', resume: 'Resume', stop: 'Stop' },
   },
   {
