@@ -27,20 +27,24 @@ export async function listReports() {
   return rows.map(reportFromRow);
 }
 
-/** Saves what the report asks for, not its figures, and resolves to its id. Saving it again adds nothing. */
-export function saveReport(definition) {
-  const row = reportAsRow(definition);
-  return write(async (db) => {
-    const same = await db.getFirstAsync(
-      'SELECT id FROM reports WHERE deviceId IS ? AND fromDay = ? AND toDay = ? AND sections = ? AND hasCoordinates = ?',
-      [row.deviceId, row.fromDay, row.toDay, row.sections, row.hasCoordinates],
-    );
-    if (same) return same.id;
-    const id = newId();
-    await insertRow(db, 'reports', { ...row, id, createdAt: Date.now() });
-    return id;
-  });
+async function savedIdOf(db, definition) {
+  const { deviceId, fromDay, toDay, sections, hasCoordinates } = reportAsRow(definition);
+  const saved = await db.getFirstAsync(
+    'SELECT id FROM reports WHERE deviceId IS ? AND fromDay = ? AND toDay = ? AND sections = ? AND hasCoordinates = ?',
+    [deviceId, fromDay, toDay, sections, hasCoordinates],
+  );
+  return saved?.id ?? null;
 }
+
+/** The id of the saved report that asks for just the same, or null. */
+export const findSavedReport = (definition) => read((db) => savedIdOf(db, definition));
+
+/** Saves what the report asks for, not its figures. Saving it again adds nothing. */
+export const saveReport = (definition) =>
+  write(async (db) => {
+    if (await savedIdOf(db, definition)) return;
+    await insertRow(db, 'reports', { ...reportAsRow(definition), id: newId(), createdAt: Date.now() });
+  });
 
 export const deleteReport = (id) => write((db) => deleteRow(db, 'reports', id));
 

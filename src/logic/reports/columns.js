@@ -32,12 +32,14 @@ function isoText(t, utcOffsetMin) {
   return `${dayAt(t, utcOffsetMin)}T${timeText(t, utcOffsetMin)}:${seconds}${offsetText(utcOffsetMin)}`;
 }
 
+export const momentText = (t, utcOffsetMin) =>
+ t === null ? DASH : `${dayText(dayAt(t, utcOffsetMin))}, ${timeText(t, utcOffsetMin)}`;
+
 /** An instant on the clock of the place where it happened. The record carries its `utcOffsetMin`. */
 export const instantColumn = (heading, field) => ({
   isWhen: true,
   heading,
-  text: ({ [field]: t, utcOffsetMin }) =>
-    t === null ? DASH : `${dayText(dayAt(t, utcOffsetMin))}, ${timeText(t, utcOffsetMin)}`,
+  text: ({ [field]: t, utcOffsetMin }) => momentText(t, utcOffsetMin),
   value: ({ [field]: t, utcOffsetMin }) => (t === null ? null : isoText(t, utcOffsetMin)),
 });
 
@@ -64,4 +66,7 @@ export const durationColumn = (heading, field) =>
     (record) => record[field],
   );
 
-export const readableColumns = (columns) => columns.filter(({ text }) => text);
+export const readableColumns = (columns) => ({
+  cells: columns.filter(({ text, isNote }) => text && !isNote),
+  notes: columns.filter(({ isNote }) => isNote),
+});

@@ -2,13 +2,15 @@ import { z } from 'zod';
 import { REPORT_SECTIONS } from '../../config/reports.js';
 import { dayField } from '../records/fields.js';
 
+const SECTION_KEYS = Object.keys(REPORT_SECTIONS);
+
 /** What a report asks for. A null `deviceId` is the Unassigned trips, and both days are included. */
 export const reportSchema = z
   .object({
     deviceId: z.string().min(1).nullable(),
     fromDay: dayField,
     toDay: dayField,
-    sections: z.array(z.enum(Object.keys(REPORT_SECTIONS))).min(1, 'Choose at least one section.'),
+    sections: z.array(z.enum(SECTION_KEYS)).min(1, 'Choose at least one section.').transform((chosen) => SECTION_KEYS.filter((key) => chosen.includes(key))),
     hasCoordinates: z.boolean(),
   })
   .refine(({ fromDay, toDay }) => fromDay <= toDay, {

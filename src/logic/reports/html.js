@@ -1,8 +1,9 @@
 import escapeHtml from 'escape-html';
 import { dayText } from '../../utils/dates.js';
+import { figureText } from '../../utils/units.js';
 import { readableColumns } from './columns.js';
 import { PAGE_STYLE } from './pageStyle.js';
-import { periodText } from './report.js';
+import { periodText, subtitleText } from './report.js';
 import { recordSteps, textStep } from './steps.js';
 
 // All text reaches the page through this one function.
@@ -33,8 +34,7 @@ function* tableSteps({ title, columns, records, emptyText, note }) {
     yield textStep(element('p', emptyText, ASIDE));
     return;
   }
-  const cells = readableColumns(columns).filter(({ isNote }) => !isNote);
-  const notes = columns.filter(({ isNote }) => isNote);
+  const { cells, notes } = readableColumns(columns);
   const headings = cells.map((column) => element('th', column.heading, classOf(column))).join('');
   yield textStep(`<table><thead><tr>${headings}</tr></thead>`);
   yield* recordSteps(records, (slice) => slice.map((record) => recordHtml(record, cells, notes)).join('\n'));
@@ -42,7 +42,7 @@ function* tableSteps({ title, columns, records, emptyText, note }) {
 }
 
 function sectionOpening({ title, summary, totals }) {
-  const terms = totals.map(({ label, text }) => `<div>${element('dt', label)}${element('dd', text)}</div>`);
+  const terms = totals.map((total) => `<div>${element('dt', total.label)}${element('dd', figureText(total))}</div>`);
   return (
     element('h2', title) +
     optional('p', summary, ' class="summary"') +
@@ -51,12 +51,12 @@ function sectionOpening({ title, summary, totals }) {
 }
 
 export function* writeReportHtml(report) {
-  const { title, deviceType, madeDay, caution, sections } = report;
+  const { title, madeDay, caution, sections } = report;
   yield textStep(`<!DOCTYPE html>
 <html lang="en-GB"><head><meta charset="utf-8">${element('title', `${title}, ${periodText(report)}`)}
 <style>${PAGE_STYLE}</style></head><body>
 <header><p class="brand">Mobility device report</p>${element('h1', title)}
-${element('p', [deviceType, periodText(report)].filter(Boolean).join(' · '))}</header>`);
+${element('p', subtitleText(report))}</header>`);
   for (const section of sections) {
     yield textStep(sectionOpening(section));
     for (const table of section.tables) yield* tableSteps(table);

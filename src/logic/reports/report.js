@@ -78,8 +78,7 @@ const SECTION_BUILDERS = {
 export const periodText = ({ fromDay, toDay }) =>
   fromDay === toDay ? dayText(fromDay) : `${dayText(fromDay)} to ${dayText(toDay)}`;
 
-export const chosenSections = ({ sections }) =>
-  Object.keys(REPORT_SECTIONS).filter((key) => sections.includes(key));
+export const subtitleText = (report) => [report.deviceType, periodText(report)].filter(Boolean).join(' · ');
 
 /**
  * What the preview, the PDF and the CSV all draw from. Its tables hold records and columns rather than text,
@@ -95,7 +94,7 @@ export function buildReport(definition, records, { units, today }) {
     toDay,
     madeDay: today,
     caution: CAUTION,
-    sections: chosenSections(definition).map((key) => ({
+    sections: definition.sections.map((key) => ({
       title: REPORT_SECTIONS[key],
       ...SECTION_BUILDERS[key](records, { units, hasCoordinates }),
     })),

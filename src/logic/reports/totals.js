@@ -1,5 +1,3 @@
-import { figureText } from '../../utils/units.js';
-
 const knownValues = (records, field) =>
   records.map((record) => record[field]).filter((value) => value !== null);
 
@@ -13,4 +11,4 @@ export const sumOf = combine((a, b) => a + b);
 export const lowestOf = combine((a, b) => Math.min(a, b));
 export const largestOf = combine((a, b) => (Math.abs(b) > Math.abs(a) ? b : a));
 
-export const total = (label, figure) => ({ label, text: figureText(figure) });
+export const total = (label, figure) => ({ label, ...figure });

@@ -1,5 +1,60 @@
+import { useMemo, useState } from 'react';
+import PillButton from '../../components/controls/PillButton';
+import Loaded from '../../components/layout/Loaded';
 import Page from '../../components/layout/Page';
+import Notice from '../../components/text/Notice';
+import { useDialogs } from '../../context/DialogContext';
+import { buildReport } from '../../logic/reports/report';
+import { deleteReport, exportReport, saveReport } from '../../services/reports';
+import { usePrefs } from '../../store/prefs';
+import { useReportRecords, useSavedReportId } from '../../store/reports';
+import { dayAt } from '../../utils/dates';
+import ExportButtons from '../transfer/ExportButtons';
+import ReportPreview from './ReportPreview';
 
-export default function ReportScreen() {
-  return <Page title="Report" />;
+const FORMATS = [
+  { format: 'pdf', label: 'Export PDF', kind: 'gold' },
+  { format: 'csv', label: 'Export CSV' },
+];
+
+const DELETE_QUESTION = {
+  title: 'Delete this report?',
+  text: 'Its trips and records stay as they are.',
+  action: 'Delete report',
+};
+
+export default function ReportScreen({ navigation, route }) {
+  const { definition } = route.params;
+  const { units } = usePrefs();
+  const dialogs = useDialogs();
+  const [today] = useState(() => dayAt(Date.now()));
+  const query = useReportRecords(definition);
+  const savedId = useSavedReportId(definition).data;
+  const report = useMemo(
+    () => query.data && buildReport(definition, query.data, { units, today }),
+    [definition, query.data, units, today],
+  );
+
+  async function confirmAndDelete() {
+    if (!(await dialogs.confirm(DELETE_QUESTION))) return;
+    await deleteReport(savedId);
+    navigation.goBack();
+  }
+
+  const saving = savedId ? (
+    <Notice tone="ok" text="Saved in Reports. It keeps up with changes to your records." announces />
+  ) : (
+    <PillButton icon="bookmark-outline" label="Save report" onPress={() => saveReport(definition)} />
+  );
+  return (
+    <Page
+      title="Report"
+      onBack={() => navigation.goBack()}
+      actions={savedId ? [{ icon: 'trash-outline', label: 'Delete', onPress: confirmAndDelete }] : []}
+      scrolls={false}
+      footer={<ExportButtons formats={FORMATS} onExport={(format, task) => exportReport(format, definition, task)} />}
+    >
+      <Loaded query={query}>{() => <ReportPreview report={report}>{saving}</ReportPreview>}</Loaded>
+    </Page>
+  );
 }

@@ -1,5 +1,49 @@
-import Page from '../../components/layout/Page';
+import { FlatList } from 'react-native';
+import ListRow from '../../components/controls/ListRow';
+import PillButton from '../../components/controls/PillButton';
+import Card from '../../components/layout/Card';
+import EmptyState from '../../components/layout/EmptyState';
+import Loaded from '../../components/layout/Loaded';
+import Page, { pageBody } from '../../components/layout/Page';
+import AppText from '../../components/text/AppText';
+import { REPORT_SECTIONS } from '../../config/reports';
+import { periodText } from '../../logic/reports/report';
+import { useReports } from '../../store/reports';
 
-export default function ReportsScreen() {
-  return <Page title="Reports" />;
+const NONE_YET = 'No saved reports yet. Make one for your own records, or to send to a technician.';
+
+function SavedReport({ report: { id, createdAt, deviceName, ...definition }, onOpen }) {
+  return (
+    <Card isDivided>
+      <ListRow
+        icon="document-text-outline"
+        title={deviceName ?? 'Unassigned'}
+        detail={periodText(definition)}
+        onPress={() => onOpen(definition)}
+      >
+        <AppText variant="note" tone="accentInk">
+          {definition.sections.map((key) => REPORT_SECTIONS[key]).join(' · ')}
+        </AppText>
+      </ListRow>
+    </Card>
+  );
+}
+
+export default function ReportsScreen({ navigation }) {
+  const open = (definition) => navigation.navigate('Report', { definition });
+  const footer = <PillButton kind="gold" icon="add" label="New report" onPress={() => navigation.navigate('NewReport')} />;
+  return (
+    <Page title="Reports" scrolls={false} footer={footer}>
+      <Loaded query={useReports()}>
+        {(reports) => (
+          <FlatList
+            data={reports}
+            renderItem={({ item }) => <SavedReport report={item} onOpen={open} />}
+            ListEmptyComponent={<EmptyState icon="document-text-outline" text={NONE_YET} />}
+            contentContainerStyle={[pageBody, { gap: 12 }]}
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
 }

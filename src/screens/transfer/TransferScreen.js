@@ -1,5 +1,41 @@
+import PillButton from '../../components/controls/PillButton';
+import Card from '../../components/layout/Card';
 import Page from '../../components/layout/Page';
+import Section from '../../components/layout/Section';
+import AppText from '../../components/text/AppText';
+import { exportTrips } from '../../services/transfer/exportTrips';
+import ExportButtons from './ExportButtons';
+import ImportCard from './ImportCard';
+import TripChooser from './TripChooser';
 
-export default function TransferScreen() {
-  return <Page title="Transfer" />;
+const BACKUP = [{ format: 'export', label: 'Export everything', kind: 'gold' }];
+
+export default function TransferScreen({ navigation, route }) {
+  const goBack = () => navigation.goBack();
+  if (route.params?.isChoosing) return <TripChooser onBack={goBack} />;
+  return (
+    <Page title="Export and import" onBack={goBack}>
+      <Section title="Export">
+        <Card>
+          <AppText tone="inkSoft">
+            One file with your trips, devices, records and reports. It is your backup, and the way to a new phone
+            or the desktop app.
+          </AppText>
+          <ExportButtons formats={BACKUP} onExport={(format, task) => exportTrips(format, null, task)} />
+          <PillButton
+            icon="checkbox-outline"
+            label="Choose trips"
+            onPress={() => navigation.push('Transfer', { isChoosing: true })}
+          />
+        </Card>
+      </Section>
+      <Section title="Import">
+        <ImportCard />
+      </Section>
+      <AppText variant="note" tone="inkSoft">
+        An export file shows where you have been, so share it with care. It does not hold your music, your settings
+        or a battery monitor’s key.
+      </AppText>
+    </Page>
+  );
 }

@@ -9,6 +9,15 @@ const BATCH_SOURCES = {
   samples: { table: 'powerSamples', fields: SAMPLE_FIELDS },
 };
 
+/** Every saved trip, newest first, with just enough to choose it by. */
+export const listTripChoices = () =>
+  read((db) =>
+    db.getAllAsync(
+      `SELECT id, title, day, startedAt, utcOffsetMin, distanceM FROM trips WHERE state = 'saved'
+       ORDER BY day DESC, startedAt DESC`,
+    ),
+  );
+
 function selectTrips(db, tripIds) {
   return db.getAllAsync(
     `SELECT trips.*, devices.name AS deviceName, folders.name AS folderName

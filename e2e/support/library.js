@@ -1,0 +1,32 @@
+import { readFile } from 'node:fs/promises';
+import { buildExportFile } from '../../tests/support/library.js';
+import { expect, openTab, press } from './app.js';
+
+export async function openTransfer(page) {
+  await openTab(page, 'Settings');
+  await press(page, /^Export and import/);
+}
+
+/** On the backup screen, imports files given as `{ name, content }`. */
+export async function importFiles(page, ...files) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Import files');
+  const payloads = files.map(({ name, content }) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(content) }));
+  await (await chooser).setFiles(payloads);
+}
+
+/** From any tab, imports a library as tests/support/library.js describes it, and ends on the Settings tab. */
+export async function seedLibrary(page, description) {
+  await openTransfer(page);
+  await importFiles(page, { name: 'seed.jsonl', content: await buildExportFile(description) });
+  await expect(page.getByRole('alert').filter({ hasText: 'seed.jsonl' })).toContainText('Added', { timeout: 60_000 });
+  await press(page, 'Back');
+}
+
+/** Presses a button and gives the `{ name, content }` that it downloads. */
+export async function download(page, buttonName) {
+  const started = page.waitForEvent('download');
+  await press(page, buttonName);
+  const file = await started;
+  return { name: file.suggestedFilename(), content: await readFile(await file.path(), 'utf8') };
+}

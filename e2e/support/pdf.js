@@ -1,0 +1,22 @@
+import { extractText } from 'unpdf';
+import { press } from './app.js';
+
+/** Presses Export PDF, and prints to a real PDF the page that the app sent to the print dialog. */
+export async function printPdf(page) {
+  await page.evaluate(() => {
+    window.printedHtml = new Promise((resolve) => {
+      // Capturing runs before the app's own listener, which opens the dialog.
+      const replacePrint = ({ target }) => {
+        if (target.tagName === 'IFRAME') target.contentWindow.print = () => resolve(target.srcdoc);
+      };
+      document.addEventListener('load', replacePrint, { capture: true });
+    });
+  });
+  await press(page, 'Export PDF');
+  const paper = await page.context().newPage();
+  await paper.setContent(await page.evaluate(() => window.printedHtml));
+  const bytes = await paper.pdf({ format: 'A4' });
+  await paper.close();
+  const { text } = await extractText(new Uint8Array(bytes));
+  return { bytes, text: text.join(' ').replace(/\s+/g, ' ') };
+}
