@@ -11,7 +11,11 @@ export async function openTransfer(page) {
 export async function importFiles(page, ...files) {
   const chooser = page.waitForEvent('filechooser');
   await press(page, 'Import files');
-  const payloads = files.map(({ name, content }) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(content) }));
+  const payloads = files.map(({ name, content }) => ({
+    name,
+    mimeType: 'text/plain',
+    buffer: Buffer.from(content),
+  }));
   await (await chooser).setFiles(payloads);
 }
 
@@ -19,7 +23,9 @@ export async function importFiles(page, ...files) {
 export async function seedLibrary(page, description) {
   await openTransfer(page);
   await importFiles(page, { name: 'seed.jsonl', content: await buildExportFile(description) });
-  await expect(page.getByRole('alert').filter({ hasText: 'seed.jsonl' })).toContainText('Added', { timeout: 60_000 });
+  await expect(page.getByRole('alert').filter({ hasText: 'seed.jsonl' })).toContainText('Added', {
+    timeout: 60_000,
+  });
   await press(page, 'Back');
 }
 

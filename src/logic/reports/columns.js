@@ -32,8 +32,8 @@ function isoText(t, utcOffsetMin) {
   return `${dayAt(t, utcOffsetMin)}T${timeText(t, utcOffsetMin)}:${seconds}${offsetText(utcOffsetMin)}`;
 }
 
-export const momentText = (t, utcOffsetMin) =>
- t === null ? DASH : `${dayText(dayAt(t, utcOffsetMin))}, ${timeText(t, utcOffsetMin)}`;
+const momentText = (t, utcOffsetMin) =>
+  t === null ? DASH : `${dayText(dayAt(t, utcOffsetMin))}, ${timeText(t, utcOffsetMin)}`;
 
 /** An instant on the clock of the place where it happened. The record carries its `utcOffsetMin`. */
 export const instantColumn = (heading, field) => ({

@@ -10,7 +10,10 @@ export const reportSchema = z
     deviceId: z.string().min(1).nullable(),
     fromDay: dayField,
     toDay: dayField,
-    sections: z.array(z.enum(SECTION_KEYS)).min(1, 'Choose at least one section.').transform((chosen) => SECTION_KEYS.filter((key) => chosen.includes(key))),
+    sections: z
+      .array(z.enum(SECTION_KEYS))
+      .min(1, 'Choose at least one section.')
+      .transform((chosen) => SECTION_KEYS.filter((key) => chosen.includes(key))),
     hasCoordinates: z.boolean(),
   })
   .refine(({ fromDay, toDay }) => fromDay <= toDay, {

@@ -42,7 +42,9 @@ function* tableSteps({ title, columns, records, emptyText, note }) {
 }
 
 function sectionOpening({ title, summary, totals }) {
-  const terms = totals.map((total) => `<div>${element('dt', total.label)}${element('dd', figureText(total))}</div>`);
+  const terms = totals.map(
+    (total) => `<div>${element('dt', total.label)}${element('dd', figureText(total))}</div>`,
+  );
   return (
     element('h2', title) +
     optional('p', summary, ' class="summary"') +

@@ -33,18 +33,40 @@ function ReportForm({ devices, asked, onBack, onPreview }) {
   const form = useCheckedForm(reportSchema, startingValues(devices, periods, asked));
   const { control, handleSubmit } = form;
   const hasObservations = useWatch({ control, name: 'sections' }).includes('observations');
-  const deviceOptions = [...devices.map(({ id, name }) => ({ value: id, label: name })), { value: null, label: 'Unassigned' }];
-  const preview = handleSubmit((values) => onPreview({ ...values, hasCoordinates: hasObservations && values.hasCoordinates }));
+  const deviceOptions = [
+    ...devices.map(({ id, name }) => ({ value: id, label: name })),
+    { value: null, label: 'Unassigned' },
+  ];
+  const preview = handleSubmit((values) =>
+    onPreview({ ...values, hasCoordinates: hasObservations && values.hasCoordinates }),
+  );
   return (
-    <Page title={TITLE} onBack={onBack} footer={<PillButton kind="gold" icon="eye-outline" label="Preview" onPress={preview} />}>
+    <Page
+      title={TITLE}
+      onBack={onBack}
+      footer={<PillButton kind="gold" icon="eye-outline" label="Preview" onPress={preview} />}
+    >
       <Card>
-        <FormField as={ChoiceGroup} control={control} name="deviceId" label="Device" options={deviceOptions} />
+        <FormField
+          as={ChoiceGroup}
+          control={control}
+          name="deviceId"
+          label="Device"
+          options={deviceOptions}
+        />
       </Card>
       <Card>
         <PeriodFields form={form} periods={periods} />
       </Card>
       <Card>
-        <FormField as={ChoiceGroup} control={control} name="sections" label="Sections" options={REPORT_SECTIONS} isMultiple />
+        <FormField
+          as={ChoiceGroup}
+          control={control}
+          name="sections"
+          label="Sections"
+          options={REPORT_SECTIONS}
+          isMultiple
+        />
         {hasObservations && (
           <FormField
             as={SwitchRow}

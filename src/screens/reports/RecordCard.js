@@ -8,7 +8,8 @@ import { readableColumns } from '../../logic/reports/columns';
 function RecordCard({ columns, record }) {
   const { cells, notes } = readableColumns(columns);
   const [when, ...others] = cells;
-  const filled = (list) => list.map(({ heading, text }) => ({ heading, text: text(record) })).filter(({ text }) => text);
+  const filled = (list) =>
+    list.map(({ heading, text }) => ({ heading, text: text(record) })).filter(({ text }) => text);
   return (
     <Card style={styles.card}>
       <AppText variant="strong">{when.text(record)}</AppText>

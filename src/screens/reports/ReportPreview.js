@@ -50,7 +50,10 @@ const tableParts = ({ title, columns, records, emptyText, note }) => [
 
 // One flat list, so that a report of years draws only the rows on the screen.
 const partsOf = ({ sections }) =>
-  sections.flatMap((section) => [{ Part: SectionOpening, props: section }, ...section.tables.flatMap(tableParts)]);
+  sections.flatMap((section) => [
+    { Part: SectionOpening, props: section },
+    ...section.tables.flatMap(tableParts),
+  ]);
 
 const renderPart = ({ item: { Part, props } }) => <Part {...props} />;
 const renderScroller = (props) => <Scroller {...props} />;

@@ -52,7 +52,12 @@ export default function ReportScreen({ navigation, route }) {
       onBack={() => navigation.goBack()}
       actions={savedId ? [{ icon: 'trash-outline', label: 'Delete', onPress: confirmAndDelete }] : []}
       scrolls={false}
-      footer={<ExportButtons formats={FORMATS} onExport={(format, task) => exportReport(format, definition, task)} />}
+      footer={
+        <ExportButtons
+          formats={FORMATS}
+          onExport={(format, task) => exportReport(format, definition, task)}
+        />
+      }
     >
       <Loaded query={query}>{() => <ReportPreview report={report}>{saving}</ReportPreview>}</Loaded>
     </Page>

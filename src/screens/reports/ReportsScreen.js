@@ -31,7 +31,9 @@ function SavedReport({ report: { id, createdAt, deviceName, ...definition }, onO
 
 export default function ReportsScreen({ navigation }) {
   const open = (definition) => navigation.navigate('Report', { definition });
-  const footer = <PillButton kind="gold" icon="add" label="New report" onPress={() => navigation.navigate('NewReport')} />;
+  const footer = (
+    <PillButton kind="gold" icon="add" label="New report" onPress={() => navigation.navigate('NewReport')} />
+  );
   return (
     <Page title="Reports" scrolls={false} footer={footer}>
       <Loaded query={useReports()}>

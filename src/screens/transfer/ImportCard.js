@@ -21,7 +21,9 @@ export default function ImportCard() {
 
   return (
     <Card>
-      <AppText tone="inkSoft">Add what is in an export file or a GPX file. Nothing already here is changed.</AppText>
+      <AppText tone="inkSoft">
+        Add what is in an export file or a GPX file. Nothing already here is changed.
+      </AppText>
       <PillButton icon="download-outline" label="Import files" onPress={pickAndImport} />
       <ImportResults results={results} />
       {sheet}

@@ -18,8 +18,8 @@ export default function TransferScreen({ navigation, route }) {
       <Section title="Export">
         <Card>
           <AppText tone="inkSoft">
-            One file with your trips, devices, records and reports. It is your backup, and the way to a new phone
-            or the desktop app.
+            One file with your trips, devices, records and reports. It is your backup, and the way to a new
+            phone or the desktop app.
           </AppText>
           <ExportButtons formats={BACKUP} onExport={(format, task) => exportTrips(format, null, task)} />
           <PillButton
@@ -33,8 +33,8 @@ export default function TransferScreen({ navigation, route }) {
         <ImportCard />
       </Section>
       <AppText variant="note" tone="inkSoft">
-        An export file shows where you have been, so share it with care. It does not hold your music, your settings
-        or a battery monitor’s key.
+        An export file shows where you have been, so share it with care. It does not hold your music, your
+        settings or a battery monitor’s key.
       </AppText>
     </Page>
   );

@@ -7,11 +7,10 @@ import Page, { pageBody } from '../../components/layout/Page';
 import AppText from '../../components/text/AppText';
 import Icon from '../../components/text/Icon';
 import { countText } from '../../logic/files/wording';
-import { tripTitle } from '../../logic/records/trip';
+import { tripStartText, tripTitle } from '../../logic/records/trip';
 import { exportTrips } from '../../services/transfer/exportTrips';
 import { usePrefs } from '../../store/prefs';
 import { useTripChoices } from '../../store/transfer';
-import { momentText } from '../../logic/reports/columns';
 import { distanceFigure, figureText } from '../../utils/units';
 import ExportButtons from './ExportButtons';
 
@@ -22,7 +21,11 @@ const FORMATS = [
 
 function CheckRow({ isChosen, ...row }) {
   const mark = (
-    <Icon name={isChosen ? 'checkbox' : 'square-outline'} size={28} tone={isChosen ? 'accentInk' : 'inkSoft'} />
+    <Icon
+      name={isChosen ? 'checkbox' : 'square-outline'}
+      size={28}
+      tone={isChosen ? 'accentInk' : 'inkSoft'}
+    />
   );
   return <ListRow role="checkbox" aria-checked={isChosen} trailing={mark} {...row} />;
 }
@@ -40,7 +43,7 @@ function TripChecklist({ trips, chosen, onChange }) {
   const rowOf = ({ item: trip }) => (
     <CheckRow
       title={tripTitle(trip)}
-      detail={`${momentText(trip.startedAt, trip.utcOffsetMin)} · ${figureText(distanceFigure(trip.distanceM, units))}`}
+      detail={`${tripStartText(trip)} · ${figureText(distanceFigure(trip.distanceM, units))}`}
       isChosen={chosen.has(trip.id)}
       onPress={() => toggle(trip.id)}
     />
@@ -50,7 +53,9 @@ function TripChecklist({ trips, chosen, onChange }) {
     <FlatList
       data={trips}
       renderItem={rowOf}
-      ListHeaderComponent={<CheckRow icon="albums-outline" title="All trips" isChosen={isAll} onPress={chooseAll} />}
+      ListHeaderComponent={
+        <CheckRow icon="albums-outline" title="All trips" isChosen={isAll} onPress={chooseAll} />
+      }
       contentContainerStyle={[pageBody, { gap: 12 }]}
     />
   );

@@ -10,7 +10,10 @@ const SHOW_AFTER_MS = 300;
 function ProgressSheet({ title, name, fraction, onCancel }) {
   return (
     <Sheet title={title} onClose={onCancel} footer={<PillButton label="Cancel" onPress={onCancel} />}>
-      <Progress label={[name, `${Math.floor(100 * fraction)}%`].filter(Boolean).join(' · ')} share={fraction} />
+      <Progress
+        label={[name, `${Math.floor(100 * fraction)}%`].filter(Boolean).join(' · ')}
+        share={fraction}
+      />
       <AppText variant="note" tone="inkSoft">
         Keep the app open until this has finished.
       </AppText>
