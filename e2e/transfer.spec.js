@@ -1,5 +1,5 @@
 import { buildExportFile } from '../tests/support/library.js';
-import { button, expect, openApp, openTab, press, tap, test } from './support/app.js';
+import { button, expect, openApp, press, tap, test } from './support/app.js';
 import { download, importFiles, openTransfer, seedLibrary } from './support/library.js';
 
 const LIBRARY = {
@@ -83,7 +83,6 @@ test('a long import shows its progress, and cancelling it adds nothing', async (
   await expect(page.getByRole('progressbar', { name: /years\.jsonl · [1-9]/ })).toBeVisible();
   await press(page, 'Cancel');
   await expect(resultOf(page, 'years.jsonl')).toContainText('Not imported. It was cancelled.');
-  await press(page, 'Back');
-  await openTab(page, 'Trips');
+  await press(page, 'Choose trips');
   await expect(page.getByText('No trips yet')).toBeVisible();
 });
