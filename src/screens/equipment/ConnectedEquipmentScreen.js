@@ -8,32 +8,30 @@ import LinkedMonitor from './LinkedMonitor';
 import MonitorSetup from './MonitorSetup';
 import { useNearbyMonitors } from './useMonitors';
 
-function Equipment({ device, link }) {
+export default function ConnectedEquipmentScreen({ navigation, route }) {
+  const equipment = useEquipment(route.params.deviceId);
   const nearby = useNearbyMonitors();
   const [rekeyedLinkId, setRekeyedLinkId] = useState(null);
+  const { device, link } = equipment.data ?? {};
+  const isLinked = Boolean(link) && link.id !== rekeyedLinkId;
+
   useEffect(() => {
     monitorSource.askPermission();
   }, []);
-  return link && link.id !== rekeyedLinkId ? (
-    <LinkedMonitor device={device} link={link} nearby={nearby} onNewKey={() => setRekeyedLinkId(link.id)} />
-  ) : (
-    <MonitorSetup device={device} oldLink={link} nearby={nearby} onCancel={() => setRekeyedLinkId(null)} />
-  );
-}
 
-export default function ConnectedEquipmentScreen({ navigation, route }) {
-  const equipment = useEquipment(route.params.deviceId);
+  function body() {
+    if (!device) return <EmptyState icon="trash-outline" text="This device has been deleted." />;
+    return isLinked ? (
+      <LinkedMonitor device={device} link={link} nearby={nearby} onNewKey={() => setRekeyedLinkId(link.id)} />
+    ) : (
+      <MonitorSetup device={device} oldLink={link} nearby={nearby} onCancel={() => setRekeyedLinkId(null)} />
+    );
+  }
+
+  // A new page starts at its top, so that Unlink does not appear under the finger that pressed Link.
   return (
-    <Page title="Connected equipment" onBack={() => navigation.goBack()}>
-      <Loaded query={equipment}>
-        {({ device, link }) =>
-          device ? (
-            <Equipment device={device} link={link} />
-          ) : (
-            <EmptyState icon="alert-circle-outline" text="This device has been deleted." />
-          )
-        }
-      </Loaded>
+    <Page key={String(isLinked)} title="Connected equipment" onBack={() => navigation.goBack()}>
+      <Loaded query={equipment}>{body}</Loaded>
     </Page>
   );
 }

@@ -36,11 +36,11 @@ export default function MonitorSetup({ device, oldLink, nearby, onCancel }) {
       <AppText tone="inkSoft">
         A battery monitor shows what {device.name} draws and what each trip uses. Trips record without one.
       </AppText>
-      <SetupGuide startsOpen={!oldLink && !monitorSource.standIn} />
-      {monitorSource.standIn && <StandInPanel standIn={monitorSource.standIn} onUseKey={fillKey} />}
       <Section title="Monitors in range">
         <NearbyMonitors nearby={nearby} address={address} onChoose={setAddress} />
       </Section>
+      <SetupGuide startsOpen={!oldLink && !monitorSource.standIn} />
+      {monitorSource.standIn && <StandInPanel standIn={monitorSource.standIn} onUseKey={fillKey} />}
       <KeyField form={form} onFill={fillKey} />
       <Section title="Test readings">
         <TestReadings monitor={monitor} hasKey={Boolean(keyHex)} trial={trial} />

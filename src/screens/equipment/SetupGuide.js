@@ -18,7 +18,7 @@ const MIDPOINT_NOTE =
   'With two batteries in series, wire the shunt’s Aux input to the link between them and set it to Midpoint. That input shows how evenly the two are charged. It does not measure temperature.';
 
 const MODELS_NOTE =
-  'Built for the Victron SmartShunt 300 A. The 500 A model is untested. The app only listens, and never changes the monitor’s settings.';
+  'Built for the Victron SmartShunt 300\u00a0A. The 500\u00a0A model is untested. The app only listens, and never changes the monitor’s settings.';
 
 export default function SetupGuide({ startsOpen }) {
   const [isOpen, setIsOpen] = useState(startsOpen);

@@ -4,7 +4,7 @@ import { State, radio, resetRadio, setRadioState } from '../../doubles/packages/
 import { killApp } from '../../support/phone';
 import { READOUT_OFF_FRAME, SHUNT, SHUNT_KEY, broadcast } from '../../support/shunt';
 import { CHAIR, rowCounts, storeTrip } from '../../support/storedTrips';
-import { freshPhone, setAppState, wait } from './system';
+import { freshPhone, setAppState, wait } from '../../support/phoneSystem';
 
 const OTHER = { ...SHUNT, address: 'C3:1F:00:00:00:02' };
 

@@ -8,7 +8,7 @@ import {
   setRadioState,
 } from '../../doubles/packages/react-native-ble-plx';
 import { SHUNT, broadcast } from '../../support/shunt';
-import { becomeAndroid, freshPhone, setAppState, wait } from './system';
+import { becomeAndroid, freshPhone, setAppState, wait } from '../../support/phoneSystem';
 
 function join() {
   const member = { adverts: [], troubles: [] };

@@ -1,6 +1,6 @@
-import { keychain } from '../../doubles/packages/expo-secure-store';
-import { resetRadio } from '../../doubles/packages/react-native-ble-plx';
-import { freshInstall } from '../../support/phone';
+import { keychain } from '../doubles/packages/expo-secure-store';
+import { resetRadio } from '../doubles/packages/react-native-ble-plx';
+import { freshInstall } from './phone';
 
 export const wait = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 
@@ -11,7 +11,7 @@ export async function freshPhone() {
   keychain.items.clear();
   Object.assign(keychain, { isLocked: false, failure: null });
   // SQLite loads in real time.
-  await require('../../../src/services/database/database').read(() => {});
+  await require('../../src/services/database/database').read(() => {});
   jest.useFakeTimers();
 }
 
