@@ -13,17 +13,16 @@ const PARSED_FRACTION = 0.5;
 
 export const looksLikeGpx = (opening) => opening.startsWith('<') && /<(\w+:)?gpx\b/i.test(opening);
 
+// Two primes whose product is still an exact number.
+const CHECKSUM = { factor: 1_000_003, modulus: 4_294_967_291 };
+
+const addToChecksum = (checksum, degrees) =>
+  (checksum * CHECKSUM.factor + Math.round((degrees + 180) * 1e7)) % CHECKSUM.modulus;
+
 // A GPX track has no id, so the route itself is its name: the same one imported twice is the same trip.
 function idOf({ points, figures }) {
-  const landmarks = [points[0], points[Math.ceil((points.length - 1) / 3)]];
-  const places = landmarks.flatMap(({ lat, lon }) => [lat, lon]).map((degrees) => Math.round(degrees * 1e6));
-  return [
-    'gpx',
-    figures.startedAt ?? 'untimed',
-    points.length,
-    Math.round(figures.distanceM),
-    ...places,
-  ].join('_');
+  const checksum = points.reduce((sum, { lat, lon }) => addToChecksum(addToChecksum(sum, lat), lon), 0);
+  return ['gpx', figures.startedAt ?? 'untimed', points.length, checksum].join('-');
 }
 
 function offsetOf({ utcOffsetMin, figures: { startedAt } }) {
@@ -78,7 +77,7 @@ export async function* readGpx(source, onRead) {
     const trip = tripOf(route, fallbackTitle);
     yield { type: 'trip', record: trip, originalId: route.originalId };
     for (const [i, observation] of observations[index].entries()) {
-      yield { type: 'observation', record: { id: `${trip.id}_${i}`, ...observation } };
+      yield { type: 'observation', record: { id: `${trip.id}-${i}`, ...observation } };
     }
     for (let from = 0; from < route.points.length; from += ROWS_PER_LINE) {
       onRead(

@@ -1,7 +1,8 @@
 // Points and samples are nearly all of an export file, so each is a bare list of values in these orders.
 // They are checked here rather than by a schema, which would take longer than the rest of an import.
 
-const MAX_OFFSET_MS = 4e15;
+// About 300 years.
+const MAX_OFFSET_MS = 1e13;
 
 const column = (name, limit, isRequired = false) => ({ name, limit, isRequired });
 
