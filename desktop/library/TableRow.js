@@ -1,0 +1,58 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import Tappable from '../../src/components/controls/Tappable';
+import AppText from '../../src/components/text/AppText';
+import { useLook } from '../../src/context/LookContext';
+import { cellStyle, TITLE_COLUMN } from './columns';
+import { rowButtonId } from './rowFocus';
+import TickBox from './TickBox';
+
+/** A mouse opens the trip anywhere on the row. The title is the button that does so for everyone else. */
+export default function TableRow({ trip, columns, context, isSelected, onToggle, onOpen }) {
+  const { colors } = useLook();
+  const title = TITLE_COLUMN.textOf(trip);
+  const restingFill = isSelected ? colors.accentTint : undefined;
+  const rowStyle = ({ hovered }) => [
+    styles.row,
+    { borderColor: colors.hairline, backgroundColor: restingFill ?? (hovered ? colors.well : undefined) },
+  ];
+
+  function selectOnSpace(event) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    event.stopPropagation();
+    onToggle();
+  }
+
+  return (
+    <Pressable role="row" tabIndex={-1} onPress={onOpen} style={rowStyle}>
+      <View role="cell" style={styles.centred}>
+        <TickBox label={`Select ${title}`} checked={isSelected} onPress={onToggle} />
+      </View>
+      <View role="cell" style={cellStyle(TITLE_COLUMN)} onKeyDownCapture={selectOnSpace}>
+        <Tappable id={rowButtonId(trip.id)} onPress={onOpen} style={styles.title}>
+          <AppText variant="strong" numberOfLines={2}>
+            {title}
+          </AppText>
+        </Tappable>
+      </View>
+      {columns.map((column) => (
+        <View key={column.label} role="cell" style={cellStyle(column)}>
+          <AppText
+            tone={column.isNumber ? 'ink' : 'inkSoft'}
+            numberOfLines={1}
+            style={column.isNumber && styles.number}
+          >
+            {column.textOf(trip, context)}
+          </AppText>
+        </View>
+      ))}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingVertical: 2, paddingLeft: 4, borderTopWidth: 1 },
+  centred: { justifyContent: 'center' },
+  title: { justifyContent: 'center', marginHorizontal: -8, paddingHorizontal: 8, outlineOffset: -2 },
+  number: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,36 @@
+import PillButton from '../../src/components/controls/PillButton';
+import Section from '../../src/components/layout/Section';
+import Sheet from '../../src/components/layout/Sheet';
+import AppText from '../../src/components/text/AppText';
+import { THEME_CHOICES, UNIT_CHOICES } from '../../src/config/prefs';
+import PrefChoice from '../../src/screens/settings/PrefChoice';
+import ExportButtons from '../../src/screens/transfer/ExportButtons';
+import { exportTrips } from '../../src/services/transfer/exportTrips';
+
+const BACKUP = [{ format: 'export', label: 'Export everything' }];
+
+export default function SettingsSheet({ onClose }) {
+  return (
+    <Sheet
+      title="Settings"
+      onClose={onClose}
+      footer={<PillButton kind="gold" label="Done" onPress={onClose} />}
+    >
+      <PrefChoice name="units" label="Units" options={UNIT_CHOICES} />
+      <PrefChoice name="theme" label="Theme" options={THEME_CHOICES} />
+      <Section title="Your library">
+        <AppText variant="note" tone="inkSoft">
+          Your trips stay on this computer, in this browser’s storage, and clearing its site data removes
+          them. An export file keeps a copy, with your folders.
+        </AppText>
+        <ExportButtons formats={BACKUP} onExport={(format, task) => exportTrips(format, null, task)} />
+      </Section>
+      <Section title="Keyboard">
+        <AppText variant="note" tone="inkSoft">
+          Ctrl+O (⌘O on a Mac) imports. Up and Down move through the list, Space selects, Enter opens a trip,
+          and Escape goes back.
+        </AppText>
+      </Section>
+    </Sheet>
+  );
+}
