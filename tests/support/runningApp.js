@@ -1,0 +1,45 @@
+import { locator } from '../doubles/packages/expo-location';
+import { killApp } from './phone';
+
+const asLocation = ({ t, lat, lon, altM, accuracyM, altAccuracyM, speedMps }) => ({
+  timestamp: t,
+  coords: {
+    latitude: lat,
+    longitude: lon,
+    altitude: altM,
+    accuracy: accuracyM,
+    altitudeAccuracy: altAccuracyM,
+    speed: speedMps,
+  },
+});
+
+/** Starts the app from cold: in front, or woken by the location task with no screen. Needs Jest's fake clock. */
+export function launchApp({ isInFront = true } = {}) {
+  killApp();
+  locator.isAppInFront = isInFront;
+  require('react-native').AppState.currentState = isInFront ? 'active' : 'background';
+  require('../../src/services/recorder/locationTask');
+  const { runTasks } = require('expo-task-manager');
+  const { read } = require('../../src/services/database/database');
+  const { getRecorder } = require('../../src/services/recorder/recorder');
+  const { viewRecorder } = require('../../src/logic/recorder/view');
+  return {
+    ...require('../../src/services/recorder/controls'),
+    getRecorder,
+    runTasks,
+    rows: (sql, values = []) => read((db) => db.getAllAsync(sql, values)),
+    view: async () => viewRecorder((await getRecorder()).state, Date.now()),
+    /** One call of the location task. The clock moves on to the newest fix. */
+    deliver(fixes) {
+      jest.setSystemTime(fixes.reduce((newest, { t }) => Math.max(newest, t), Date.now()));
+      return runTasks({ data: { locations: fixes.map(asLocation) } });
+    },
+  };
+}
+
+/** A clock that stands still at `t`, with timers left real. */
+export const freezeClock = (t) =>
+  jest.useFakeTimers({
+    now: t,
+    doNotFake: ['setTimeout', 'clearTimeout', 'setImmediate', 'nextTick', 'queueMicrotask'],
+  });
