@@ -14,7 +14,7 @@ import { holdSignal, watchSignal } from './signal.js';
 
 const CONTROLS = ['start', 'pause', 'resume', 'stop'];
 
-const isRiding = ({ phase, notCounting }) => phase === 'recording' && !notCounting;
+const isRiding = ({ phase, notCounting }) => phase === 'recording' && notCounting !== 'vehicle';
 const currentCharge = ({ monitor, socPct }) => (monitor === 'receiving' ? socPct : null);
 
 export function watchPhase(phase, { type }, view) {
