@@ -10,7 +10,10 @@ import Icon from '../text/Icon';
 // Far enough that an unsteady tap is not taken for a swipe.
 const SWIPE_STARTS_PX = 32;
 
-/** A swipe to the left calls `onDelete`, which asks first. The row slides back once that has its answer. */
+/**
+ * A swipe to the left calls `onDelete`, which asks first. The row slides back once that has its answer.
+ * The child is told when a swipe is under way, because a browser ends one with a click on the row.
+ */
 export default function SwipeToDelete({ onDelete, children }) {
   const { colors } = useLook();
   const row = useRef(null);
@@ -40,8 +43,7 @@ export default function SwipeToDelete({ onDelete, children }) {
       onSwipeableWillOpen={ask}
       onSwipeableClose={() => setIsSwiping(false)}
     >
-      {/* A browser would otherwise end the swipe with a click on the row. */}
-      <View style={{ pointerEvents: isSwiping ? 'none' : 'auto' }}>{children}</View>
+      {children(isSwiping)}
     </Swipeable>
   );
 }

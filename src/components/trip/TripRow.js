@@ -22,33 +22,41 @@ function TripRow({ trip, units, onOpen, onDelete }) {
   const spoken = [title, distance, duration, start, tripDeviceText(trip)].filter(Boolean).join(', ');
   return (
     <SwipeToDelete onDelete={() => onDelete(trip)}>
-      <Card style={styles.card}>
-        <Tappable aria-label={spoken} onPress={() => onOpen(trip)} style={styles.summary}>
-          {width >= TILE_FROM_PX * textScale && <OutlineTile outline={trip.outline} />}
-          <View style={styles.words}>
-            <AppText variant="strong" numberOfLines={2}>
-              {title}
-            </AppText>
-            <View style={styles.figures}>
-              <AppText variant="action" tone="accentInk">
-                {distance}
+      {(isSwiping) => (
+        <Card style={styles.card}>
+          <Tappable
+            aria-label={spoken}
+            disabled={isSwiping}
+            onPress={() => onOpen(trip)}
+            style={styles.summary}
+          >
+            {width >= TILE_FROM_PX * textScale && <OutlineTile outline={trip.outline} />}
+            <View style={styles.words}>
+              <AppText variant="strong" numberOfLines={2}>
+                {title}
               </AppText>
-              {duration && <AppText variant="action">{duration}</AppText>}
+              <View style={styles.figures}>
+                <AppText variant="action" tone="accentInk">
+                  {distance}
+                </AppText>
+                {duration && <AppText variant="action">{duration}</AppText>}
+              </View>
+              <AppText variant="note" tone="inkSoft">
+                {start}
+              </AppText>
+              <TripDevice trip={trip} />
             </View>
-            <AppText variant="note" tone="inkSoft">
-              {start}
-            </AppText>
-            <TripDevice trip={trip} />
-          </View>
-        </Tappable>
-        <SquareButton
-          icon="trash-outline"
-          label={`Delete ${title}`}
-          tone="inkSoft"
-          onPress={() => onDelete(trip)}
-          style={styles.quiet}
-        />
-      </Card>
+          </Tappable>
+          <SquareButton
+            icon="trash-outline"
+            label={`Delete ${title}`}
+            tone="inkSoft"
+            disabled={isSwiping}
+            onPress={() => onDelete(trip)}
+            style={styles.quiet}
+          />
+        </Card>
+      )}
     </SwipeToDelete>
   );
 }

@@ -6,6 +6,7 @@ import TripOverview from '../../components/trip/TripOverview';
 import { tripTitle } from '../../logic/records/trip';
 import { usePrefs } from '../../store/prefs';
 import { useTrip } from '../../store/trips';
+import TripExportButtons from '../transfer/TripExportButtons';
 import { useAskToDeleteTrip } from './useAskToDeleteTrip';
 
 function TripActions({ trip, navigation }) {
@@ -27,6 +28,7 @@ function TripActions({ trip, navigation }) {
           onPress={() => navigation.navigate('NewReport', { deviceId, fromDay: day, toDay: day })}
         />
       )}
+      <TripExportButtons tripId={trip.id} />
       <PillButton kind="danger" icon="trash-outline" label="Delete trip" onPress={remove} />
     </>
   );
