@@ -1,5 +1,13 @@
 import { button, expect, expectFigure, openApp, openTab, press, tap, test } from './support/app.js';
-import { audioFile, audioLog, heardSounds, importAudio, listenToAudio, musicState } from './support/audio.js';
+import {
+  audioFile,
+  audioLog,
+  heardSounds,
+  importAudio,
+  listenToAudio,
+  musicState,
+  waitForReport,
+} from './support/audio.js';
 import { ride } from './support/ride.js';
 
 const player = (page) => page.getByRole('region', { name: 'Player' });
@@ -69,7 +77,7 @@ test('two overlapping sounds lower the music, never stop it, and leave its volum
   await expectMusic(page, { paused: false, volume: 1 });
 
   await press(page, 'Start');
-  await page.waitForFunction(() => window.audioLog.some(({ name }) => name === 'start'));
+  await waitForReport(page, 'start', 'playing');
   // Without the waits of a tap, so that the bell falls within the first sound on a slow machine too.
   await button(page, 'Ring bell').dispatchEvent('click');
   await expect.poll(() => heardSounds(page)).toHaveLength(2);

@@ -1,6 +1,6 @@
 import { SOUNDS } from '../src/logic/sounds/catalogue.js';
 import { button, expect, openApp, openTab, press, tap, test } from './support/app.js';
-import { heardSounds, listenToAudio } from './support/audio.js';
+import { heardSounds, listenToAudio, waitForReport } from './support/audio.js';
 import { ride } from './support/ride.js';
 
 const SLOPES_ONLY = { soundsOn: true, tripSoundsOn: false };
@@ -13,9 +13,12 @@ async function openSounds(page) {
   await tap(page.getByRole('button', { name: 'Awareness sounds' }));
 }
 
+// Any faster and the fixes outrun their saving, which makes each chime stale, as a late batch would.
+const msPerFix = 80;
+
 async function rideOverHill(page, gradePct) {
-  await ride(page, { metres: 100 });
-  await ride(page, { metres: 120, gradePct });
+  await ride(page, { metres: 100, msPerFix });
+  await ride(page, { metres: 80, gradePct, msPerFix });
 }
 
 test.beforeEach(({ page }) => listenToAudio(page));
@@ -57,7 +60,7 @@ test('the bell needs no trip, and one tap on Record mutes the rest', async ({ pa
   await openApp(page, { prefs: { soundsOn: true } });
   await press(page, 'Ring bell');
   await expect.poll(() => namesHeard(page)).toEqual(['bell']);
-  await page.waitForFunction(() => window.audioLog.some(({ type }) => type === 'pause'));
+  await waitForReport(page, 'bell', 'emptied');
   await press(page, 'Start');
   await expect.poll(() => namesHeard(page)).toEqual(['bell', 'start']);
   await press(page, 'Mute sounds');

@@ -10,7 +10,7 @@ function runInPage() {
   HTMLMediaElement.prototype.play = function () {
     const name = this.src.startsWith('blob:') ? 'music' : this.src.match(/\/(\w+)\.[^/]*wav/)[1];
     if (name === 'music') window.musicElement = this;
-    for (const type of watched.has(this) ? [] : ['playing', 'pause', 'volumechange']) {
+    for (const type of watched.has(this) ? [] : ['playing', 'pause', 'volumechange', 'emptied']) {
       this.addEventListener(type, () => window.audioLog.push({ name, type, volume: this.volume }));
     }
     watched.add(this);
@@ -20,6 +20,13 @@ function runInPage() {
 
 /** Call it before the app opens. */
 export const listenToAudio = (page) => page.addInitScript(runInPage);
+
+/** Waits for a sound's player to report `playing`, or `emptied` once it is over. */
+export const waitForReport = (page, name, type) =>
+  page.waitForFunction(
+    (wanted) => window.audioLog.some((report) => `${report.name} ${report.type}` === wanted),
+    `${name} ${type}`,
+  );
 
 export const audioLog = (page) => page.evaluate(() => window.audioLog);
 
