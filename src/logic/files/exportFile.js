@@ -14,7 +14,7 @@ const VERSION = 1;
 // Room for the closing line and any blank lines that an editor left after it.
 const TAIL_BYTES = 4096;
 
-const CUT_OFF = 'It is cut off: its last line is missing. Copy or export it again.';
+const CUT_OFF = 'It is cut off, or its last line is damaged. Copy or export it again.';
 
 const lineOf = (fields) => `${JSON.stringify(fields)}\n`;
 

@@ -4,6 +4,7 @@ import { batteryEventSchema } from '../records/batteryEvent.js';
 import { deviceSchema } from '../records/device.js';
 import { serviceRecordSchema } from '../records/serviceRecord.js';
 import { reportSchema } from '../reports/definition.js';
+import { refusalText } from './wording.js';
 
 // Each schema reads a line of the export file into a record as it is stored. `packRecord` goes the other way.
 
@@ -11,7 +12,12 @@ const MAX_ID_LENGTH = 200;
 export const MAX_UTC_OFFSET_MIN = 18 * 60;
 
 const id = z.string().min(1).max(MAX_ID_LENGTH);
-const instant = z.iso.datetime({ offset: true }).transform((text) => Date.parse(text));
+// Other tools respell a time with a space for the T, or no colon in its offset.
+const instant = z
+  .string()
+  .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform((text) => Date.parse(text));
 const flag = z.boolean().transform(Number);
 const measure = z.number().nullable();
 const amount = z.number().nonnegative();
@@ -73,9 +79,18 @@ export function packRecord(type, record) {
   return Object.fromEntries(fields.map((field) => [field, packValue(field, record[field])]));
 }
 
+const FORMAT_EXAMPLES = { date: '2026-06-30', datetime: '2026-06-30T14:05:00Z' };
+
 export function unpackRecord(type, fields) {
   const { data, error } = RECORD_SCHEMAS[type].safeParse(fields);
   if (!error) return data;
-  const [{ path, message }] = error.issues;
-  throw new Error(`${path.join('.')} is not valid (${message.replace(/\.$/, '')})`);
+  // The schemas' own messages speak to someone filling in a form.
+  const [
+    {
+      path: [field],
+      format,
+    },
+  ] = error.issues;
+  const example = FORMAT_EXAMPLES[format];
+  throw new Error(refusalText(field, fields[field]) + (example ? ` (it must look like ${example})` : ''));
 }

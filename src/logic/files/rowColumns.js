@@ -1,3 +1,5 @@
+import { refusalText } from './wording.js';
+
 // Points and samples are nearly all of an export file, so each is a bare list of values in these orders.
 // They are checked here rather than by a schema, which would take longer than the rest of an import.
 
@@ -46,7 +48,7 @@ function unpackRow(columns, values, originT) {
   columns.forEach(({ name, limit, isRequired }, i) => {
     const value = values[i];
     const isValid = value === null ? !isRequired : typeof value === 'number' && Math.abs(value) <= limit;
-    if (!isValid) throw new Error(`${name} cannot be ${JSON.stringify(value).slice(0, 40)}`);
+    if (!isValid) throw new Error(refusalText(name, value));
     row[name] = value;
   });
   if (row.t !== null) row.t += originT;

@@ -1,5 +1,7 @@
 import { MAX_FILE_NAME_LENGTH, MEGABYTE } from '../../config/files.js';
 
+const MAX_QUOTED_LENGTH = 40;
+
 export const numberText = (count) => count.toLocaleString('en-GB');
 
 export const countText = (count, noun) => `${numberText(count)} ${noun}${count === 1 ? '' : 's'}`;
@@ -8,6 +10,12 @@ export const megabytesText = (bytes) => `${numberText(Math.ceil(bytes / MEGABYTE
 
 /** Cuts text to a length without splitting a character. */
 export const shortened = (text, maxLength) => text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
+
+export function refusalText(field, value) {
+  if (value === undefined) return `${field} is missing`;
+  const written = JSON.stringify(value);
+  return `${field} cannot be ${written.length > MAX_QUOTED_LENGTH ? `${shortened(written, MAX_QUOTED_LENGTH)}…` : written}`;
+}
 
 /** A name that every file system and share sheet takes, from parts that may hold the rider's text. */
 export function fileNameOf(...parts) {

@@ -46,7 +46,8 @@ function totalsOf(measured, units) {
 export function batterySection({ device, trips, batteryEvents }, { units }) {
   const measured = trips.filter(wasMeasured);
   const unmeasured = trips.length - measured.length;
-  const coverage = unmeasured > 0 ? ` It was heard on ${measured.length} of ${trips.length} rides.` : '';
+  const coverage =
+    unmeasured > 0 ? ` The monitor was heard on ${measured.length} of ${trips.length} rides.` : '';
   const events = {
     title: 'Battery events',
     columns: EVENT_COLUMNS,

@@ -18,6 +18,7 @@ dt { color: #555; font-size: 7.5pt; }
 dd { font-size: 12pt; font-weight: 700; white-space: nowrap; }
 table { width: 100%; margin-top: 5pt; border-collapse: collapse; font-size: 8.5pt; }
 th, td { padding: 4pt 9pt 4pt 0; text-align: left; vertical-align: top; }
+th:first-child { width: 76pt; }
 th:last-child, td:last-child { padding-right: 0; }
 th { color: #555; font-size: 7.5pt; line-height: 1.2; vertical-align: bottom; border-bottom: 1pt solid #161616; }
 tbody { border-bottom: 0.5pt solid #ccc; break-inside: avoid; }

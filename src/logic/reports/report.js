@@ -2,7 +2,7 @@ import { DEVICE_TYPES, SERVICE_CATEGORIES } from '../../config/devices.js';
 import { OBSERVATION_CATEGORIES } from '../../config/recording.js';
 import { REPORT_SECTIONS } from '../../config/reports.js';
 import { dayText } from '../../utils/dates.js';
-import { distanceFigure, durationFigure, figure, heightFigure } from '../../utils/units.js';
+import { distanceFigure, durationFigure, figure } from '../../utils/units.js';
 import { batterySection } from './batterySection.js';
 import { dayColumn, figureColumn, instantColumn, noteColumn, textColumn } from './columns.js';
 import { sumOf, total } from './totals.js';
@@ -23,7 +23,6 @@ function tripsSection({ trips }, { units }) {
     total('Distance', distanceFigure(sumOf(trips, 'distanceM'), units)),
     total('Duration', durationFigure(sumOf(trips, 'elapsedSec'))),
     total('Moving time', durationFigure(sumOf(trips, 'movingSec'))),
-    total('Ascent', heightFigure(sumOf(trips, 'ascentM'), units)),
   ];
   const table = {
     columns: [...rideColumns(units), noteColumn('Notes', (trip) => trip.notes)],

@@ -1,4 +1,5 @@
-import { useWatch } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import ChoiceGroup from '../../components/controls/ChoiceGroup';
 import DayPicker from '../../components/forms/DayPicker';
 import FormField from '../../components/forms/FormField';
@@ -6,10 +7,16 @@ import FormField from '../../components/forms/FormField';
 export default function PeriodFields({ form: { control, setValue, trigger }, periods }) {
   const [fromDay, toDay] = useWatch({ control, name: ['fromDay', 'toDay'] });
 
+  const { isSubmitted } = useFormState({ control });
+
+  // Changing either day can mend the other's error.
+  useEffect(() => {
+    if (isSubmitted) trigger(['fromDay', 'toDay']);
+  }, [fromDay, toDay, isSubmitted, trigger]);
+
   function choosePeriod(period) {
     setValue('fromDay', period.fromDay);
     setValue('toDay', period.toDay);
-    trigger(['fromDay', 'toDay']);
   }
 
   return (

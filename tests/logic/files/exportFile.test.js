@@ -33,6 +33,10 @@ test.each([
   ['Windows line ends', FILE.replaceAll('\n', '\r\n')],
   ['old Mac line ends', FILE.replaceAll('\n', '\r')],
   ['blank lines', `\n\n${FILE.replaceAll('\n', '\n \n')}\n\n`],
+  [
+    'times with a space and a bare offset',
+    FILE.replace('2026-06-30T23:30:00.000Z', '2026-07-01 00:30:00+0100'),
+  ],
   ['no final line end', FILE.trimEnd()],
 ])('%s change nothing', async (_, text) => {
   expect(await entriesIn(text)).toEqual(await entriesIn(FILE));
@@ -59,6 +63,12 @@ test('a file cut off anywhere is refused', async () => {
 });
 
 test.each([
+  [
+    'has a day that reads two ways',
+    FILE.replace('2026-06-02', '02/06/2026'),
+    'day cannot be "02/06/2026" (it must look like 2026-06-30)',
+  ],
+  ['lacks a field', FILE.replace('"title":', '"name":'), 'Line 7 is damaged: title is missing'],
   ['is empty', ' \n', 'It is empty'],
   ['is some other JSON', '{"type":"FeatureCollection"}', 'not a trip export file'],
   ['is not text', Buffer.from([0x89, 0x50, 0x4e, 0x47, 0, 0xff]), 'not a trip export file'],
