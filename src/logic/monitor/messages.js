@@ -73,12 +73,6 @@ export function ageText(ageSec) {
   return `${Math.max(0, Math.floor(ageSec / unitSec))} ${unit} ago`;
 }
 
-/** The badge for a link's view. */
-export function statusText({ monitor, ageSec }) {
-  if (monitor === 'stale') return `Stale · ${ageText(ageSec)}`;
-  return { linked: 'Waiting for the monitor', receiving: 'Live', unavailable: 'Unavailable' }[monitor];
-}
-
 /** The line under the estimated range: what it rests on, or why there is none. */
 export function rangeNote(reason, units) {
   const shortest = figureText(heightFigure(RANGE_MIN_TRIP_M, units));

@@ -16,7 +16,7 @@ export const createUsage = (startedAt) => ({
   stop: null,
 });
 
-function isAwaitingLastReading({ stop }, t) {
+function wouldTakeLastReading({ stop }, t) {
   if (!stop?.tally.last) return false;
   return stop.t - stop.tally.last.t > MAX_INTEGRATION_GAP_MS && t - stop.t <= LAST_READING_WAIT_MS;
 }
@@ -34,7 +34,7 @@ function takeReading(usage, { t, reading }) {
   if (t < usage.startedAt && !usage.tally.last) return { usage, samples: [] };
   const tally = addToTally(usage.tally, t, reading, usage.hasPausedSinceReading);
   const isCounted = tally.last !== usage.tally.last;
-  const isLast = isAwaitingLastReading(usage, t);
+  const isLast = wouldTakeLastReading(usage, t);
   const isDue = usage.sampledT === null || t - usage.sampledT >= READING_INTERVAL_MS;
   const isSampled = isDue && (!usage.stop || isLast);
   return {
@@ -49,7 +49,7 @@ function takeReading(usage, { t, reading }) {
   };
 }
 
-const pause = (usage) => ({ ...usage, isPaused: true, hasPausedSinceReading: true });
+const pause = (usage) => ({ ...usage, isPaused: true, hasPausedSinceReading: true, stop: null });
 
 const CONTROLS = {
   pause,
@@ -65,18 +65,19 @@ export function stepUsage(usage, event) {
 
 const tripTally = ({ stop, tally }) => stop?.tally ?? tally;
 
+const hasMissedStop = ({ stop }) => stop !== null && stop.t - stop.tally.last.t > MISSED_END_MS;
+
 function isPartial(usage) {
   const { firstT, last, unmeasuredMs } = tripTally(usage);
   if (!last) return false;
   const hasMissedStart = firstT - usage.startedAt > MISSED_END_MS;
-  const hasMissedStop = usage.stop !== null && usage.stop.t - last.t > MISSED_END_MS;
-  return hasMissedStart || hasMissedStop || unmeasuredMs > MAX_INTEGRATION_GAP_MS;
+  return hasMissedStart || hasMissedStop(usage) || unmeasuredMs > MAX_INTEGRATION_GAP_MS;
 }
 
 export const viewUsage = (usage, t) => ({
   tripAh: tallyAh(tripTally(usage)),
   isTripAhPartial: isPartial(usage),
-  isAwaitingLastReading: isAwaitingLastReading(usage, t),
+  isAwaitingLastReading: wouldTakeLastReading(usage, t) && hasMissedStop(usage),
 });
 
 export function totalUsage(usage) {

@@ -1,18 +1,16 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import ListRow from '../../components/controls/ListRow';
 import PillButton from '../../components/controls/PillButton';
-import SwitchRow from '../../components/controls/SwitchRow';
 import Card from '../../components/layout/Card';
 import Section from '../../components/layout/Section';
 import AppText from '../../components/text/AppText';
-import Badge from '../../components/text/Badge';
+import Notice from '../../components/text/Notice';
 import { useDialogs } from '../../context/DialogContext';
-import { SCREEN_OFF_NOTE, ageText, statusText } from '../../logic/monitor/messages';
+import { SCREEN_OFF_NOTE, ageText } from '../../logic/monitor/messages';
 import { modelName, monitorDetail } from '../../logic/monitor/nearby';
 import { unlinkMonitor } from '../../services/monitor/links';
 import { monitorSource } from '../../services/monitor/source';
-import { changePrefs } from '../../services/prefs';
-import { usePrefs } from '../../store/prefs';
+import LinkStatus from './LinkStatus';
 import MonitorNotice from './MonitorNotice';
 import Readings from './Readings';
 import SetupGuide from './SetupGuide';
@@ -27,7 +25,6 @@ function messageOf(trial, monitor) {
 
 export default function LinkedMonitor({ device, link, nearby, onNewKey }) {
   const dialogs = useDialogs();
-  const { keepScreenOn } = usePrefs();
   const trial = useLinkedMonitor(link);
   const monitor = nearby.monitors.find(({ address }) => address === link.bleAddress);
   const message = messageOf(trial, monitor);
@@ -50,13 +47,7 @@ export default function LinkedMonitor({ device, link, nearby, onNewKey }) {
             detail={monitor ? monitorDetail(monitor) : modelName(link.productId)}
           />
           {message && <MonitorNotice name={message} onNewKey={onNewKey} />}
-          {!message && (
-            <Badge
-              label={statusText(reading ? trial : { monitor: 'linked' })}
-              icon={trial?.canLink ? 'pulse' : 'time-outline'}
-              tone={trial?.canLink ? 'ok' : 'warn'}
-            />
-          )}
+          {!message && <LinkStatus monitor={reading ? trial.monitor : 'linked'} ageSec={trial?.ageSec} />}
           {reading && <Readings reading={reading} />}
           {message === 'nothingHeard' && (
             <AppText variant="note" tone="inkSoft">
@@ -71,18 +62,7 @@ export default function LinkedMonitor({ device, link, nearby, onNewKey }) {
         )}
       </Section>
       {monitorSource.standIn && <StandInPanel standIn={monitorSource.standIn} />}
-      <Card>
-        <SwitchRow
-          icon="sunny-outline"
-          title="Keep screen on"
-          detail="While a trip is open"
-          value={keepScreenOn}
-          onChange={(isOn) => changePrefs({ keepScreenOn: isOn })}
-        />
-        <AppText variant="note" tone="inkSoft">
-          {SCREEN_OFF_NOTE}
-        </AppText>
-      </Card>
+      <Notice icon="sunny-outline" text={SCREEN_OFF_NOTE} />
       <SetupGuide startsOpen={false} />
       <PillButton label="Unlink" icon="unlink-outline" kind="danger" onPress={unlink} />
     </>

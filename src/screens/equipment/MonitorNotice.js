@@ -1,18 +1,13 @@
-import { Linking } from 'react-native';
 import Notice from '../../components/text/Notice';
 import { MONITOR_MESSAGES } from '../../logic/monitor/messages';
-
-const OPEN_SETTINGS = {
-  label: 'Open settings',
-  icon: 'settings-outline',
-  onPress: () => Linking.openSettings(),
-};
+import { useOpenSettings } from '../useOpenSettings';
 
 /** One of MONITOR_MESSAGES, with its remedy. */
 export default function MonitorNotice({ name, onNewKey }) {
   const { title, text, remedy } = MONITOR_MESSAGES[name];
+  const openSettings = useOpenSettings();
   const remedies = {
-    settings: OPEN_SETTINGS,
+    settings: { label: 'Open settings', icon: 'settings-outline', onPress: openSettings },
     equipment: onNewKey && {
       label: 'Enter the key again',
       icon: 'key-outline',

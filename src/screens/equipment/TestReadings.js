@@ -3,7 +3,7 @@ import Progress from '../../components/layout/Progress';
 import AppText from '../../components/text/AppText';
 import Badge from '../../components/text/Badge';
 import { FRAMES_TO_JUDGE_KEY } from '../../config/monitor';
-import { statusText } from '../../logic/monitor/messages';
+import LinkStatus from './LinkStatus';
 import MonitorNotice from './MonitorNotice';
 import Readings from './Readings';
 
@@ -23,7 +23,7 @@ function Outcome({ monitor, hasKey, trial }) {
       {trial.canLink ? (
         <Badge label="The key matches" icon="checkmark-circle" tone="ok" />
       ) : (
-        <Badge label={statusText(trial)} icon="time-outline" tone="warn" />
+        <LinkStatus monitor={trial.monitor} ageSec={trial.ageSec} />
       )}
       <Readings reading={trial.reading} />
     </>

@@ -6,7 +6,7 @@ import {
   powerFigure,
   rangeFigure,
 } from '../../../src/logic/monitor/figures.js';
-import { rangeNote, statusText } from '../../../src/logic/monitor/messages.js';
+import { ageText, rangeNote } from '../../../src/logic/monitor/messages.js';
 import { estimateRange } from '../../../src/logic/monitor/range.js';
 import { figureText } from '../../../src/utils/units.js';
 
@@ -38,8 +38,14 @@ test.each([
   expect(figureText(shown)).toBe(text);
 });
 
-test('a stale badge gives the age', () => {
-  expect(statusText({ monitor: 'stale', ageSec: 15 })).toBe('Stale · 15 s ago');
+test('an age is in the largest unit of which there are two', () => {
+  expect([15, 119, 120, 7200, 300_000].map(ageText)).toEqual([
+    '15 s ago',
+    '119 s ago',
+    '2 min ago',
+    '2 h ago',
+    '3 days ago',
+  ]);
 });
 
 describe('estimated range', () => {

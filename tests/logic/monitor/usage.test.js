@@ -138,6 +138,10 @@ describe('the ends of a trip', () => {
     expect(samples.at(-1).t).toBe(1_445_000);
   });
 
+  test('a sheet that is closed leaves the trip paused, and the next Stop counts', () => {
+    expect(ride(screenOff, tap('pause', 1450), heard(2100, 2160), tap('stop', 2160))).toMatchObject(total(3));
+  });
+
   test('a reading long after Stop is no part of the trip', () => {
     expect(ride(screenOff, heard(5000, 5010))).toMatchObject(total(1, true));
   });
