@@ -7,6 +7,7 @@ import { startMonitorFeed } from './monitor/feed';
 import { getPrefs } from './prefs';
 import { checkSources, reopenTrip } from './recorder/controls';
 import { getRecorder, record } from './recorder/recorder';
+import { clearUnfinishedImport } from './transfer/importFiles';
 
 const TICK_MS = 1000;
 
@@ -46,4 +47,6 @@ export async function startForeground() {
   AppState.addEventListener('change', followAppState);
   await followAppState(AppState.currentState);
   startMonitorFeed();
+  // What it would free is in no list, and the next import clears it too.
+  clearUnfinishedImport().catch(() => {});
 }

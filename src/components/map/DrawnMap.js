@@ -66,12 +66,13 @@ function useDrag(camera, onMove) {
 }
 
 /** The route on a blank base, for where there is no street map. */
-export default function DrawnMap({ camera, size, layers, marks, onMove }) {
+export default function DrawnMap({ camera, frame, layers, marks, onMove }) {
+  const size = { width: frame.width, height: frame.top + frame.height + frame.bottom };
   const drag = useDrag(camera, onMove);
   // Whole degrees: near enough for precise drawing, and seldom changing.
   const [lat, lon] = [Math.round(camera.centre.lat), Math.round(camera.centre.lon)];
   const origin = useMemo(() => ({ lat, lon }), [lat, lon]);
-  const anchor = toPixel(camera, size, origin);
+  const anchor = toPixel(camera, frame, origin);
   const strokeScale = Number(camera.scale.toPrecision(2));
   return (
     <View style={styles.map} {...drag}>
@@ -84,7 +85,7 @@ export default function DrawnMap({ camera, size, layers, marks, onMove }) {
         </G>
       </Svg>
       {marks.map(({ id, position, ...mark }) => {
-        const { x, y } = toPixel(camera, size, position);
+        const { x, y } = toPixel(camera, frame, position);
         const isInView =
           Math.abs(x - size.width / 2) < size.width && Math.abs(y - size.height / 2) < size.height;
         return (

@@ -11,7 +11,8 @@ import { useCamera } from './useCamera';
 
 const NONE = [];
 const UNCOVERED = { top: 0, bottom: 0 };
-const MIN_HEIGHT_FOR_BUTTONS = 110;
+const FOOT_HEIGHT = 56;
+const MIN_HEIGHT_FOR_FOOT = 2 * FOOT_HEIGHT;
 
 function marksOf(runs, pins, rider) {
   const start = runs[0]?.positions[0];
@@ -22,6 +23,12 @@ function marksOf(runs, pins, rider) {
     ...pins.map(({ id, lat, lon, number }) => ({ id, kind: 'pin', position: { lat, lon }, number })),
     rider && { id: 'rider', kind: 'rider', ...rider },
   ].filter(Boolean);
+}
+
+function frameOf({ width, height }, insets) {
+  const hasFoot = height - insets.top - insets.bottom >= MIN_HEIGHT_FOR_FOOT;
+  const bottom = insets.bottom + (hasFoot ? FOOT_HEIGHT : 0);
+  return { width, height: Math.max(1, height - insets.top - bottom), top: insets.top, bottom, hasFoot };
 }
 
 const useRouteLayers = (runs) => useMemo(() => [[casingStroke(runs)], gradeStrokes(runs)], [runs]);
@@ -39,7 +46,8 @@ function RouteMap(props) {
     () => [...[...runs, ...heat].map(({ positions }) => positions), pins],
     [runs, heat, pins],
   );
-  const view = useCamera({ extent, followed: rider?.position, size });
+  const frame = useMemo(() => size && frameOf(size, insets), [size, insets]);
+  const view = useCamera({ extent, followed: rider?.position, frame });
   const [casing, grades] = useRouteLayers(runs);
   const [newestCasing, newestGrades] = useRouteLayers(newestRuns);
   const heatLayer = useMemo(() => heatStrokes(heat), [heat]);
@@ -50,7 +58,7 @@ function RouteMap(props) {
         <View role="img" aria-label={label} style={StyleSheet.absoluteFill}>
           <BaseMap
             camera={view.camera}
-            size={size}
+            frame={frame}
             layers={[heatLayer, casing, newestCasing, grades, newestGrades]}
             marks={marksOf(runs.length > 0 ? runs : newestRuns, pins, rider)}
             mapStyle={mapStyle}
@@ -58,8 +66,8 @@ function RouteMap(props) {
           />
         </View>
       )}
-      {view.camera && size.height - insets.top - insets.bottom >= MIN_HEIGHT_FOR_BUTTONS && (
-        <View style={[styles.foot, { bottom: insets.bottom + 10 }]}>
+      {view.camera && frame.hasFoot && (
+        <View style={[styles.foot, { bottom: insets.bottom + 8 }, view.isMoved && styles.wrapping]}>
           <View style={styles.keys}>
             {!hasStreetMap && <ScaleBar camera={view.camera} units={units} />}
             {legend}
@@ -76,13 +84,13 @@ export default memo(RouteMap);
 const styles = StyleSheet.create({
   foot: {
     position: 'absolute',
-    left: 12,
-    right: 12,
+    left: 8,
+    right: 8,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'flex-end',
     gap: 6,
     pointerEvents: 'box-none',
   },
+  wrapping: { flexWrap: 'wrap' },
   keys: { flexShrink: 1, gap: 6, pointerEvents: 'none' },
 });

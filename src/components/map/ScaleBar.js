@@ -10,7 +10,7 @@ export default function ScaleBar({ camera, units }) {
   const { colors } = useLook();
   const { width, text } = scaleBar(groundMetresPerPixel(camera), MAX_WIDTH, units);
   return (
-    <View accessible role="img" aria-label={`Map scale: ${text}`} style={{ pointerEvents: 'none' }}>
+    <View accessible role="img" aria-label={`Map scale: ${text}`} style={{ marginLeft: 4 }}>
       <AppText variant="tab" tone="inkSoft">
         {text}
       </AppText>

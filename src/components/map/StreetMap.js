@@ -31,12 +31,12 @@ const Layer = memo(function Layer({ strokes, depth }) {
   );
 });
 
-export default function StreetMap({ camera, size, layers, marks, mapStyle, onMove }) {
+export default function StreetMap({ camera, frame, layers, marks, mapStyle, onMove }) {
   const look = useLook();
   const map = useRef(null);
   const wasTouched = useRef(false);
   const [isReady, setIsReady] = useState(false);
-  const { latitude, longitude, latitudeDelta, longitudeDelta } = regionOf(camera, size);
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = regionOf(camera, frame);
   const [initialRegion] = useState({ latitude, longitude, latitudeDelta, longitudeDelta });
 
   useEffect(() => {
@@ -47,7 +47,7 @@ export default function StreetMap({ camera, size, layers, marks, mapStyle, onMov
 
   // Only Google Maps says whether a change came from a gesture.
   function settle(region, details) {
-    if (wasTouched.current || details?.isGesture) onMove(cameraOf(region, size));
+    if (wasTouched.current || details?.isGesture) onMove(cameraOf(region, frame));
     wasTouched.current = false;
   }
 
@@ -56,6 +56,8 @@ export default function StreetMap({ camera, size, layers, marks, mapStyle, onMov
       ref={map}
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
+      // This also keeps the map maker's logo in sight, as their terms require.
+      mapPadding={{ top: frame.top, bottom: frame.bottom, left: 0, right: 0 }}
       onMapReady={() => setIsReady(true)}
       onPanDrag={() => (wasTouched.current = true)}
       onRegionChangeComplete={settle}

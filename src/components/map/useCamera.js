@@ -1,19 +1,19 @@
 import { useMemo, useState } from 'react';
 import { fitCamera, followCamera, pannedCentre, zoomedScale } from '../../logic/map/camera';
 
-const FIT_MARGIN_PX = 56;
+const FIT_MARGIN_PX = 36;
 const ZOOM_FACTOR = 2;
 
 /** Follows `followed`, or else fits `extent`, until the rider moves the map. Zooming keeps following. */
-export function useCamera({ extent, followed, size }) {
+export function useCamera({ extent, followed, frame }) {
   const [chosen, setChosen] = useState(null);
   const isFollowing = Boolean(followed);
   const fitted = useMemo(
-    () => (size && !isFollowing ? fitCamera(extent, size, FIT_MARGIN_PX) : null),
-    [extent, size, isFollowing],
+    () => (frame && !isFollowing ? fitCamera(extent, frame, FIT_MARGIN_PX) : null),
+    [extent, frame, isFollowing],
   );
   const automatic = followed ? followCamera(followed) : fitted;
-  const camera = size && automatic ? { ...automatic, ...chosen } : null;
+  const camera = frame && automatic ? { ...automatic, ...chosen } : null;
   const zoom = (factor) => setChosen({ ...chosen, scale: zoomedScale(camera.scale, factor) });
   return {
     camera,
@@ -25,7 +25,7 @@ export function useCamera({ extent, followed, size }) {
     pan: (x, y) =>
       setChosen({
         ...chosen,
-        centre: pannedCentre(camera, { x: (x * size.width) / 3, y: (y * size.height) / 3 }),
+        centre: pannedCentre(camera, { x: (x * frame.width) / 3, y: (y * frame.height) / 3 }),
       }),
   };
 }

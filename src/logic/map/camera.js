@@ -8,7 +8,7 @@ const MAX_MERCATOR_LAT = 85;
 const SCALES = { min: 0.05, max: 100_000 };
 
 // Ground metres per pixel, when following a rider and at the closest that a route is fitted.
-const FOLLOW_M_PER_PX = 0.9;
+const FOLLOW_M_PER_PX = 1.4;
 const CLOSEST_FIT_M_PER_PX = 0.25;
 
 const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
@@ -26,10 +26,10 @@ const fromPlane = (origin, { x, y }) => ({
   lon: wrapLon(origin.lon + x / METRES_PER_DEGREE),
 });
 
-/** Where a position falls in a view of `size`, in pixels. */
-export function toPixel({ centre, scale }, size, position) {
+/** Where a position falls, in pixels. `frame` is the part of the view that nothing covers, from `top` down. */
+export function toPixel({ centre, scale }, frame, position) {
   const { x, y } = toPlane(centre, position);
-  return { x: size.width / 2 + x / scale, y: size.height / 2 + y / scale };
+  return { x: frame.width / 2 + x / scale, y: frame.top + frame.height / 2 + y / scale };
 }
 
 export const followCamera = (position) => ({
@@ -38,7 +38,7 @@ export const followCamera = (position) => ({
 });
 
 /** The camera that shows every list of positions, `margin` pixels clear of the edges. Null if there are none. */
-export function fitCamera(positionLists, size, margin) {
+export function fitCamera(positionLists, frame, margin) {
   const origin = positionLists.find((positions) => positions.length > 0)?.[0];
   if (!origin) return null;
   let [west, east, south, north] = [0, 0, origin.lat, origin.lat];
@@ -53,7 +53,7 @@ export function fitCamera(positionLists, size, margin) {
   const extent = { x: (east - west) * METRES_PER_DEGREE, y: northing(north) - northing(south) };
   const centre = fromPlane(corner, { x: extent.x / 2, y: extent.y / 2 });
   const room = (pixels) => Math.max(pixels / 3, pixels - 2 * margin);
-  const scale = Math.max(extent.x / room(size.width), extent.y / room(size.height));
+  const scale = Math.max(extent.x / room(frame.width), extent.y / room(frame.height));
   return { centre, scale: Math.max(scale, CLOSEST_FIT_M_PER_PX * stretchAt(centre)) };
 }
 

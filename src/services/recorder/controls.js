@@ -16,6 +16,7 @@ const openTrip = async () => (await getRecorder()).state.trip;
 const act = (type, fields) => record([{ type, t: now(), ...fields }]);
 
 async function begin(fields) {
+  await reopenTrip();
   await act('start', { id: newId(), utcOffsetMin: utcOffsetMinAt(now()), ...fields });
   await syncSources();
 }
