@@ -1,0 +1,173 @@
+import { disk } from '../../doubles/expoSqlite';
+import { locator } from '../../doubles/packages/expo-location';
+import { freshInstall } from '../../support/phone';
+import { START_T, go, simulateRide } from '../../support/rides';
+import { freezeClock, launchApp } from '../../support/runningApp';
+
+// 600 m, one fix a second: fix N is 2N metres along.
+const { events: fixes } = simulateRide([go(600, 2)]);
+const secondsIn = (sec) => jest.setSystemTime(START_T + sec * 1000);
+
+async function finish(app) {
+  await app.stopTrip();
+  await app.saveTrip({ title: 'Ride', deviceId: null });
+  const [trip] = await app.rows('SELECT * FROM trips');
+  return trip;
+}
+
+async function startedApp() {
+  const app = launchApp();
+  await app.reopenTrip();
+  await app.startTrip();
+  return app;
+}
+
+beforeEach(() => {
+  freshInstall();
+  freezeClock(START_T);
+});
+
+test('updates run through a pause, and stop with Save, which leaves no recorder state', async () => {
+  const app = await startedApp();
+  await app.deliver(fixes.slice(0, 101));
+  await app.pauseTrip();
+  expect(locator.tasks.size).toBe(1);
+  await app.deliver(fixes.slice(101, 150));
+  expect((await app.view()).isMovingWhilePaused).toBe(true);
+  secondsIn(150);
+  await app.resumeTrip();
+  await app.deliver(fixes.slice(150, 201));
+  expect(await finish(app)).toMatchObject({
+    state: 'saved',
+    segments: 2,
+    elapsedSec: 150,
+    distanceM: expect.closeTo(300, 0),
+  });
+  expect(locator.tasks.size).toBe(0);
+  expect(await app.rows('SELECT name FROM recorderParts')).toEqual([]);
+});
+
+test('with the screen locked, every batch may come to a cold start', async () => {
+  await startedApp();
+  for (let i = 0; i < fixes.length; i += 60)
+    await launchApp({ isInFront: false }).deliver(fixes.slice(i, i + 60));
+  const app = launchApp();
+  await app.reopenTrip();
+  expect((await app.view()).phase).toBe('recording');
+  expect(await finish(app)).toMatchObject({
+    segments: 1,
+    elapsedSec: 300,
+    distanceM: expect.closeTo(600, 0),
+  });
+});
+
+test('overlapping calls, a reversed batch, fractional times and an iOS error change nothing', async () => {
+  const app = await startedApp();
+  const fractional = fixes.map((fix) => ({ ...fix, t: fix.t + 0.25 }));
+  await Promise.all([
+    app.deliver(fractional.slice(0, 150).reverse()),
+    app.runTasks({ error: { code: 0, message: 'kCLErrorLocationUnknown' } }),
+    app.deliver(fractional.slice(100)),
+  ]);
+  expect(await finish(app)).toMatchObject({ segments: 1, distanceM: expect.closeTo(600, 0) });
+  expect(await app.rows("SELECT t FROM trackPoints WHERE typeof(t) <> 'integer'")).toEqual([]);
+});
+
+test('a trip that lay dead comes back paused where it ended, even if a fix beats the screen', async () => {
+  await (await startedApp()).deliver(fixes.slice(0, 101));
+  const app = launchApp();
+  await app.deliver([fixes[200]]);
+  expect(await app.reopenTrip()).toEqual(expect.any(String));
+  expect(await app.view()).toMatchObject({ phase: 'paused', elapsedSec: 100 });
+  await app.resumeTrip();
+  await app.deliver(fixes.slice(201));
+  expect(await finish(app)).toMatchObject({
+    segments: 2,
+    elapsedSec: 200,
+    distanceM: expect.closeTo(398, 0),
+  });
+});
+
+test.each(['pause', 'stop'])('a kill after %s changes nothing', async (control) => {
+  const before = await startedApp();
+  await before.deliver(fixes.slice(0, 51));
+  await before[`${control}Trip`]();
+  const { phase } = await before.view();
+  secondsIn(5000);
+  const app = launchApp();
+  await app.reopenTrip();
+  expect(await app.view()).toMatchObject({ phase, elapsedSec: 50 });
+});
+
+test('time with no fixes survives a kill', async () => {
+  await startedApp();
+  secondsIn(90);
+  await require('../../../src/services/recorder/recorder').record([{ type: 'tick', t: Date.now() }]);
+  secondsIn(900);
+  const app = launchApp();
+  await app.reopenTrip();
+  expect((await app.view()).elapsedSec).toBe(90);
+});
+
+test('an observation made before the first fix survives a kill', async () => {
+  const app = await startedApp();
+  await app.addObservation({ ...(await app.currentSpot()), category: 'kerb', text: '' });
+  expect(await launchApp().rows('SELECT category, lat FROM observations')).toEqual([
+    { category: 'kerb', lat: null },
+  ]);
+});
+
+test('a full disk is reported, Save keeps the trip open, and nothing is lost once there is room', async () => {
+  const app = await startedApp();
+  disk.isFull = true;
+  await app.deliver(fixes);
+  await app.addObservation({ category: 'ramp', text: 'Steep' });
+  expect((await app.getRecorder()).writeError).toMatch('full');
+  await expect(finish(app)).rejects.toThrow('full');
+  expect((await app.view()).phase).toBe('stopped');
+
+  disk.isFull = false;
+  expect((await finish(app)).distanceM).toBeCloseTo(600, 0);
+  expect(await app.rows('SELECT text FROM observations')).toEqual([{ text: 'Steep' }]);
+  expect(
+    await app.rows('SELECT min(t) AS first, count(*) - count(DISTINCT t) AS doubled FROM trackPoints'),
+  ).toEqual([{ first: START_T, doubled: 0 }]);
+});
+
+test('Start twice, and Save twice, act once', async () => {
+  const app = launchApp();
+  await Promise.all([app.startTrip(), app.startTrip(), app.startDemoTrip().then(app.stopTrip)]);
+  await app.stopTrip();
+  const ids = await Promise.all([1, 2].map(() => app.saveTrip({ title: 'Ride', deviceId: null })));
+  expect(ids).toEqual([expect.any(String), null]);
+  expect(await app.rows('SELECT id FROM trips')).toHaveLength(1);
+});
+
+test('Discard leaves no row', async () => {
+  const app = await startedApp();
+  await app.deliver(fixes);
+  await app.addObservation({ category: 'other', text: 'Gone' });
+  await app.stopTrip();
+  await app.discardTrip();
+  for (const table of ['trips', 'trackPoints', 'observations', 'recorderParts']) {
+    expect(await app.rows(`SELECT * FROM ${table}`)).toEqual([]);
+  }
+});
+
+test('a trip takes the active device, and is saved as Unassigned if that was deleted meanwhile', async () => {
+  const app = launchApp();
+  const devices = require('../../../src/services/devices');
+  const deviceId = await devices.addDevice({ name: 'Chair', type: 'manual_chair', batteryChemistry: 'none' });
+  await app.startTrip();
+  expect(await app.rows('SELECT deviceId FROM trips')).toEqual([{ deviceId }]);
+  await devices.deleteDevice(deviceId, { keepTrips: false });
+  await app.stopTrip();
+  await app.saveTrip({ title: 'Ride', deviceId });
+  expect(await app.rows('SELECT state, deviceId FROM trips')).toEqual([{ state: 'saved', deviceId: null }]);
+});
+
+test('a task left registered with no trip stops itself', async () => {
+  locator.tasks.set('trip-recording', {});
+  await launchApp({ isInFront: false }).deliver([fixes[0]]);
+  expect(locator.tasks.size).toBe(0);
+});
