@@ -10,7 +10,7 @@ import { shelvesOf } from './shelves';
 import Sidebar from './sidebar/Sidebar';
 
 // A narrower window scrolls sideways rather than crush the list.
-const MIN_WIDTH = 720;
+const MIN_WIDTH = 880;
 
 export default function Workspace() {
   const { colors, textScale } = useLook();

@@ -5,7 +5,7 @@ export default function EmptyShelf({ shelf: { folderId, icon }, onImport }) {
     return (
       <EmptyState
         icon="download-outline"
-        text="No trips yet. On your phone, go to Settings, then Export and import. Drop that file, or any GPX file, on this window."
+        text="No trips yet. Export them from Settings on your phone, then drop the file on this window. GPX files work too."
         action={{ label: 'Choose files', onPress: onImport }}
       />
     );

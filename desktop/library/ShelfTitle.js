@@ -19,7 +19,7 @@ export default function ShelfTitle({ shelf: { folderId, name }, folders }) {
   }
 
   const folderActions = [
-    { icon: 'pencil-outline', label: 'Rename folder', onPress: () => setIsRenaming(true) },
+    { icon: 'create-outline', label: 'Rename folder', onPress: () => setIsRenaming(true) },
     { icon: 'trash-outline', label: 'Delete folder', tone: 'dangerInk', onPress: askAndDelete },
   ];
   return (

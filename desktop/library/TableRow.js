@@ -39,7 +39,7 @@ export default function TableRow({ trip, columns, context, isSelected, onToggle,
         <View key={column.label} role="cell" style={cellStyle(column)}>
           <AppText
             tone={column.isNumber ? 'ink' : 'inkSoft'}
-            numberOfLines={1}
+            numberOfLines={2}
             style={column.isNumber && styles.number}
           >
             {column.textOf(trip, context)}

@@ -1,7 +1,8 @@
 import { tripDeviceText, tripStartText, tripTitle } from '../../src/logic/records/trip';
+import { LETTERING } from '../../src/styles/lettering';
 import { DASH, distanceFigure, durationFigure, figureText } from '../../src/utils/units';
 
-const TITLE_MIN_WIDTH = 180;
+const TITLE_WIDTH = 180;
 
 // `sorts` maps the trips service's orders to their direction, and a first press gives the first of them.
 export const TITLE_COLUMN = {
@@ -10,7 +11,6 @@ export const TITLE_COLUMN = {
   textOf: tripTitle,
 };
 
-// A narrow window drops these from the end.
 const OTHER_COLUMNS = [
   { label: 'Date', width: 216, sorts: { newest: 'descending', oldest: 'ascending' }, textOf: tripStartText },
   {
@@ -35,20 +35,22 @@ const OTHER_COLUMNS = [
   },
 ];
 
-/** The columns that fit beside the title in `room`, each with its width at the rider's text size. */
+/** The columns beside the title, at the rider's text size. Those that do not sort need room to spare. */
 export function columnsFitting(room, textScale) {
+  const scale = Math.min(textScale, LETTERING.eyebrow.maxScale);
   const fitting = [];
-  let left = room - TITLE_MIN_WIDTH * textScale;
+  let spare = room - TITLE_WIDTH * scale;
   for (const column of OTHER_COLUMNS) {
-    const width = column.width * textScale;
-    left -= width;
-    if (left >= 0) fitting.push({ ...column, width });
+    const width = column.width * scale;
+    spare -= width;
+    if (column.sorts || spare >= 0) fitting.push({ ...column, width });
   }
   return fitting;
 }
 
+// Words wrap when their column is squeezed, and figures keep their width.
 export const cellStyle = ({ width, isNumber }) => ({
-  ...(width ? { width } : { flex: 1 }),
+  ...(width ? { width, flexShrink: isNumber ? 0 : 1 } : { flex: 1, minWidth: '22%' }),
   justifyContent: 'center',
   alignItems: isNumber ? 'flex-end' : 'stretch',
   paddingHorizontal: 12,

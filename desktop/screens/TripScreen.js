@@ -30,7 +30,7 @@ function EditSheet({ trip: { id, title, notes }, onClose }) {
 function TripPane({ trip, folders, onBack, onChanged }) {
   const { units, mapStyle } = usePrefs();
   const [isEditing, setIsEditing] = useState(false);
-  const edit = { icon: 'pencil-outline', label: 'Edit title and notes', onPress: () => setIsEditing(true) };
+  const edit = { icon: 'create-outline', label: 'Edit title and notes', onPress: () => setIsEditing(true) };
   return (
     <>
       <TitleBar title={tripTitle(trip)} onBack={onBack} actions={[edit]} />
