@@ -1,19 +1,18 @@
 import ListRow from '../../components/controls/ListRow';
-import SwitchRow from '../../components/controls/SwitchRow';
 import Card from '../../components/layout/Card';
 import Page from '../../components/layout/Page';
 import Section from '../../components/layout/Section';
 import { hasStreetMap } from '../../components/map/StreetMap';
 import AppText from '../../components/text/AppText';
 import { LAYOUT_CHOICES, MAP_STYLE_CHOICES, THEME_CHOICES, UNIT_CHOICES } from '../../config/prefs';
-import { changePrefs } from '../../services/prefs';
 import { usePrefs } from '../../store/prefs';
 import PrefChoice from './PrefChoice';
+import PrefSwitch from './PrefSwitch';
 
 const NO_STREET_MAP = 'This version has no street map, so routes are drawn on a plain grid in every style.';
 
 export default function SettingsScreen({ navigation }) {
-  const { keepScreenOn, soundsOn } = usePrefs();
+  const { soundsOn } = usePrefs();
   const open = (screen) => () => navigation.navigate(screen);
   return (
     <Page title="Settings">
@@ -37,12 +36,11 @@ export default function SettingsScreen({ navigation }) {
             detail="Play your own audio files"
             onPress={open('Music')}
           />
-          <SwitchRow
+          <PrefSwitch
+            name="keepScreenOn"
             icon="sunny-outline"
             title="Keep screen on"
             detail="While a trip is open"
-            value={keepScreenOn}
-            onChange={(isOn) => changePrefs({ keepScreenOn: isOn })}
           />
         </Card>
       </Section>
