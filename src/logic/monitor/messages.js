@@ -64,7 +64,7 @@ export const MONITOR_MESSAGES = {
 };
 
 export const SCREEN_OFF_NOTE =
-  'Battery readings stop while the screen is off. The monitor keeps counting, so trip Ah is still right if the app hears it at the start and at the end.';
+  'Battery readings stop while the screen is off. Trip use stays right if it is on at Start and Stop.';
 
 const AGE_UNITS = Object.entries({ days: 86_400, h: 3600, min: 60 });
 
