@@ -82,7 +82,7 @@ test('a battery event is added, edited and deleted', async ({ page }) => {
   await choose(page, 'Test');
   await field(page, 'Resting voltage').fill('12,6');
   await press(page, 'Save');
-  await press(page, /Test .* 12\.6 V at rest/);
+  await press(page, /Test .* 12\.6\sV at rest/);
   await field(page, 'Note').fill('Left battery');
   await press(page, 'Save');
   await press(page, /Left battery/);
@@ -105,11 +105,11 @@ test('a service shows as overdue, then as due, until its record is deleted', asy
   await press(page, 'Save');
   await expect(shown(page, 'Brakes overdue since')).toBeVisible();
 
-  await press(page, /Cost 84\.50/);
+  await press(page, /Cost\s84\.50/);
   await nextDue.fill(dayFromNow(10));
   await press(page, 'Save');
   await expect(shown(page, 'Brakes due')).toBeVisible();
-  await press(page, /Cost 84\.50/);
+  await press(page, /Cost\s84\.50/);
   await press(page, 'Delete service record');
   await press(page, 'Delete');
   await expect(shown(page, 'None yet. Add a repair')).toBeVisible();

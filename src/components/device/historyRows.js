@@ -12,16 +12,13 @@ const joined = (parts) => parts.filter(Boolean).join(' · ');
 export const batteryEventRow = ({ kind, day, restingVoltage }) => ({
   icon: EVENT_ICONS[kind],
   title: BATTERY_EVENT_KINDS[kind],
-  detail: joined([dayText(day), restingVoltage !== null && `${restingVoltage} V at rest`]),
+  detail: joined([dayText(day), restingVoltage !== null && `${restingVoltage}\u00a0V at rest`]),
 });
 
 export const serviceRecordRow = ({ category, day, provider, cost, nextDueDay }) => ({
   icon: 'construct-outline',
   title: SERVICE_CATEGORIES[category],
-  detail: joined([
-    dayText(day),
-    provider,
-    cost !== null && `Cost ${cost.toFixed(2)}`,
-    nextDueDay && `Next due ${dayText(nextDueDay)}`,
-  ]),
+  detail:
+    joined([dayText(day), provider, cost !== null && `Cost\u00a0${cost.toFixed(2)}`]) +
+    (nextDueDay ? `\nNext due ${dayText(nextDueDay)}` : ''),
 });

@@ -1,12 +1,10 @@
-import { useLook } from '../../context/LookContext';
-import { RADII } from '../../styles/tokens';
 import { distanceFigure } from '../../utils/units';
 import Card from '../layout/Card';
-import RouteMap from '../map/RouteMap';
 import StrokeKey from '../map/StrokeKey';
 import { heatKey } from '../map/strokes';
 import Badge from '../text/Badge';
 import FigureGrid from '../text/FigureGrid';
+import FramedMap from './FramedMap';
 
 const LEVEL_NAMES = ['Rarely', 'Sometimes', 'Often', 'Most'];
 const LEGEND = (
@@ -17,25 +15,18 @@ const LEGEND = (
 );
 
 export default function ActivityHeat({ activity, units, mapStyle }) {
-  const { colors } = useLook();
   const figures = [
     { label: 'Trips', value: String(activity.tripCount) },
     { label: 'Distance', tone: 'accentInk', ...distanceFigure(activity.distanceM, units) },
   ];
   return (
     <>
-      <RouteMap
+      <FramedMap
         label="Map of your routes, thicker and warmer where you ride most"
         heat={activity.heat}
         {...{ units, mapStyle }}
         legend={LEGEND}
-        style={{
-          flexGrow: 1,
-          minHeight: 240,
-          borderWidth: 1,
-          borderColor: colors.hairline,
-          borderRadius: RADII.card,
-        }}
+        style={{ flexGrow: 1, minHeight: 280 }}
       />
       <Card>
         {activity.isDemo && <Badge label="Demo rides" tone="info" />}

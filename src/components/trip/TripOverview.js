@@ -84,7 +84,8 @@ export default function TripOverview({ trip, units, mapStyle }) {
         </View>
       </View>
       <AppText variant="note" tone="inkSoft">
-        Speed, elevation and grade are estimates. They say nothing about whether a route suits you.
+        Charts show averages, so a brief peak looks lower. Speed, elevation and grade are estimates, and say
+        nothing about whether a route suits you.
       </AppText>
     </View>
   );

@@ -1,17 +1,14 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useLook } from '../../context/LookContext';
-import { RADII } from '../../styles/tokens';
 import GradeLegend from '../map/GradeLegend';
-import RouteMap from '../map/RouteMap';
 import Notice from '../text/Notice';
+import FramedMap from './FramedMap';
 
 // The map takes every drag that starts on it, so some of the page must always show for scrolling.
-const SHARE_OF_WINDOW = 0.42;
-const MIN_HEIGHT = 200;
+const SHARE_OF_WINDOW = 0.46;
+const MIN_HEIGHT = 240;
 
 export default function TripRoute({ runs, observations, units, mapStyle }) {
-  const { colors } = useLook();
   const { height } = useWindowDimensions();
   const pins = useMemo(() => observations.filter(({ lat }) => lat !== null), [observations]);
   if (runs.length === 0 && pins.length === 0) {
@@ -23,16 +20,11 @@ export default function TripRoute({ runs, observations, units, mapStyle }) {
     );
   }
   return (
-    <RouteMap
+    <FramedMap
       label="Route map, coloured by grade"
       {...{ runs, pins, units, mapStyle }}
       legend={<GradeLegend hasUnknown={runs.some(({ band }) => band === null)} />}
-      style={{
-        height: Math.max(MIN_HEIGHT, height * SHARE_OF_WINDOW),
-        borderWidth: 1,
-        borderColor: colors.hairline,
-        borderRadius: RADII.card,
-      }}
+      style={{ height: Math.max(MIN_HEIGHT, height * SHARE_OF_WINDOW) }}
     />
   );
 }
