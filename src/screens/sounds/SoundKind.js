@@ -1,11 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import PillButton from '../../components/controls/PillButton';
-import SwitchRow from '../../components/controls/SwitchRow';
 import { useLook } from '../../context/LookContext';
 import { SOUNDS } from '../../logic/sounds/catalogue';
 import { previewSound } from '../../services/audio/sounds';
-import { changePrefs } from '../../services/prefs';
-import { usePrefs } from '../../store/prefs';
+import PrefSwitch from '../settings/PrefSwitch';
 
 const PREVIEW_WIDTH = 124;
 
@@ -13,10 +11,9 @@ const PREVIEW_WIDTH = 124;
 export default function SoundKind({ previews, ...row }) {
   const { textScale } = useLook();
   const sounds = Object.keys(previews);
-  const { pref } = SOUNDS[sounds[0]];
   return (
     <View style={styles.kind}>
-      <SwitchRow {...row} value={usePrefs()[pref]} onChange={(isOn) => changePrefs({ [pref]: isOn })} />
+      <PrefSwitch name={SOUNDS[sounds[0]].pref} {...row} />
       <View style={styles.previews}>
         {sounds.map((sound) => (
           <PillButton

@@ -1,4 +1,3 @@
-import SwitchRow from '../../components/controls/SwitchRow';
 import Card from '../../components/layout/Card';
 import Page from '../../components/layout/Page';
 import Section from '../../components/layout/Section';
@@ -7,6 +6,7 @@ import { STEEP_RANGE_PCT, VOLUME_RANGE_PCT } from '../../config/sounds';
 import { previewSound } from '../../services/audio/sounds';
 import { changePrefs } from '../../services/prefs';
 import { usePrefs } from '../../store/prefs';
+import PrefSwitch from '../settings/PrefSwitch';
 import BarometerNotice from './BarometerNotice';
 import { NOTICED_KINDS, SLOPE_KIND, STATUS_KINDS } from './kinds';
 import PercentSlider from './PercentSlider';
@@ -22,16 +22,15 @@ const Footnote = (props) => <AppText variant="note" tone="inkSoft" {...props} />
 const listKinds = (kinds) => kinds.map((kind) => <SoundKind key={kind.title} {...kind} />);
 
 export default function SoundsScreen({ navigation }) {
-  const { soundsOn, soundVolume, vibrationOn, steepPct } = usePrefs();
+  const { soundsOn, soundVolume, steepPct } = usePrefs();
   return (
     <Page title="Awareness sounds" onBack={() => navigation.goBack()}>
       <Card isDivided>
-        <SwitchRow
+        <PrefSwitch
           icon={soundsOn ? 'volume-high-outline' : 'volume-mute-outline'}
           title="Play sounds"
           detail={soundsOn ? 'One tap on Record mutes them' : 'Off: only the bell and previews play'}
-          value={soundsOn}
-          onChange={(isOn) => changePrefs({ soundsOn: isOn })}
+          name="soundsOn"
         />
         <PercentSlider
           label="Volume"
@@ -41,12 +40,11 @@ export default function SoundsScreen({ navigation }) {
           more={{ label: 'Louder' }}
           onChange={changeVolume}
         />
-        <SwitchRow
+        <PrefSwitch
           icon="phone-portrait-outline"
           title="Vibrate"
           detail="Works with sounds off too"
-          value={vibrationOn}
-          onChange={(isOn) => changePrefs({ vibrationOn: isOn })}
+          name="vibrationOn"
         />
       </Card>
       <Section title="Slopes">
