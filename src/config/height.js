@@ -5,8 +5,24 @@ export const BAROMETER = { minHPa: 300, maxHPa: 1100, freshMs: 2500, binMs: 900,
 // Per kind of height source. `memorySec` is how long its error takes to become a new one; `minStepM` is the
 // smallest sudden change that is not ground; the `Z` values are the standard deviations needed to believe.
 export const HEIGHT_KINDS = {
-  gps: { memorySec: 100, minStepM: 3, chimeZ: 3.4, climbZ: 2.6, smoothSec: 25 },
-  steady: { memorySec: 20, minStepM: 0.8, chimeZ: 3.7, climbZ: 4.5, smoothSec: 10 },
+  gps: {
+    memorySec: 80,
+    minStepM: 3,
+    maxSlowRatio: 4,
+    goodSigma: 2.2,
+    chimeZ: 3.1,
+    climbZ: 2.9,
+    smoothSec: 35,
+  },
+  steady: {
+    memorySec: 20,
+    minStepM: 0.8,
+    maxSlowRatio: 1.5,
+    goodSigma: 1.5,
+    chimeZ: 3.6,
+    climbZ: 4.5,
+    smoothSec: 10,
+  },
 };
 
 export const LEVEL = {
@@ -14,34 +30,42 @@ export const LEVEL = {
   slopeM: 15,
   scatterSec: 30,
   firstScatterM: 0.4,
-  stepScatters: 5,
+  scatters: 4.5,
+  restDriftSec: 20,
   maxSlope: 0.25,
   // A gust passes within this time. A change that stays was a door, or a new satellite.
   gustSec: 5,
   maxBlindM: 100,
-  datumLearnSec: 120,
-  datumFollowSec: 1200,
 };
 
+export const DATUM = { learnSec: 120, followSec: 1200 };
+
+// Rates are in m² per second.
 export const NOISE = {
   markSec: 8,
+  slowSpan: 3,
   keep: 0.985,
-  floorM2PerSec: 1e-4,
-  outlierRatio: 12,
-  minOutlierM2PerSec: 0.02,
+  floorRate: 1e-4,
+  outlierRatio: 10,
+  minOutlierRate: 0.02,
+  priorSlowRatio: 1.3,
+  priorCount: 6,
+  cautionCount: 7,
+  keptCount: 5,
+  joltShare: 0.6,
+  joltMemorySec: 150,
 };
 
-export const PROFILE = { nodeM: 5, nodeSec: 2, maxNodes: 64 };
+export const PROFILE = { nodeM: 5, nodeSec: 2, maxNodes: 56 };
 
 // A `sigma` is the standard deviation of a grade, in percentage points.
 export const GRADE = {
   minWindowM: 10,
-  goodSigma: 1.6,
-  maxSigma: 2.8,
+  maxSigma: 3,
   steepestZ: 2,
   steepestMaxSigma: 1.5,
 };
 
-export const CLIMB = { minSwingM: 1, fullSmoothingSwingM: 8 };
+export const CLIMB = { minSwingM: 1, fullSmoothingSwingM: 8, slopePct: 3, overshootShare: 0.2 };
 
-export const CHIME = { steepForM: 5, rearmShare: 0.5, defaultSteepPct: 6 };
+export const CHIME = { steepForM: 5, easedShare: 0.5, easedZ: 0.7, defaultSteepPct: 6 };

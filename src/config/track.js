@@ -86,7 +86,8 @@ export const PACE = { measuredSec: 7, inferredSec: 14, changeMps: 0.6, changeSec
 export const STRIDE = {
   minM: 5,
   minSec: 3,
-  cornerM: 0.6,
+  // A corner must stand out from what GPS wanders in the time that the stride takes.
+  corner: { wanderMps: 0.16, minM: 0.6, maxM: 1.3 },
   maxTrail: 12,
   // A step may be this much longer than the speed explains. The rest is made up gradually.
   leashRatio: 1.4,
@@ -96,9 +97,17 @@ export const STRIDE = {
   catchUpM: 15,
 };
 
-export const STRAIGHTEN = { accuracies: 0.4, minM: 1, maxM: 5, maxSec: 40, maxPoints: 12 };
+export const STRAIGHTEN = {
+  wanderMps: 0.75,
+  minAccuracies: 0.4,
+  maxAccuracies: 1.25,
+  minM: 1,
+  maxM: 6,
+  maxSec: 60,
+  maxPoints: 12,
+};
 
 // Points stay open to correction until this many newer ones exist.
-export const UNSETTLED_POINTS = 32;
+export const UNSETTLED_POINTS = 28;
 // A point's grade is worked out again when this many follow it, since more of the slope is then known.
 export const REGRADE_AGES = [2, 6, 14];

@@ -2,26 +2,35 @@
 import { CHIME } from '../../config/height.js';
 import { round } from './maths.js';
 
-export const createChime = () => ({ steepFromM: null, chimedSign: 0 });
+/** `chimed` is the sign of the stretch that has had its chime, and `eased` where the last such stretch ended. */
+export const createChime = (chimed = 0) => ({ chimed, steepFromM: null, eased: null });
 
-/** The shortest window that is surely steep, unless the best reading shows that the slope is already behind. */
-export function steepWindow(windows, best, steepPct) {
-  return windows.find(
-    ({ pct, sigma, chimeZ }) =>
-      Math.abs(pct) >= Math.max(steepPct, chimeZ * sigma) &&
-      Math.sign(pct) * best.pct > CHIME.rearmShare * steepPct,
-  );
+/** The shortest window that is surely steep, unless the slope is already behind the rider. */
+export function steepWindow({ eased }, windows, best, steepPct) {
+  return windows.find(({ pct, sigma, chimeZ, fromM }) => {
+    const sign = Math.sign(pct);
+    const isBehind =
+      sign * best.pct <= CHIME.easedShare * steepPct || (sign === eased?.sign && fromM < eased.atM);
+    return !isBehind && Math.abs(pct) >= Math.max(steepPct, chimeZ * sigma);
+  });
+}
+
+function onGentleGround(chime, best, steepPct) {
+  const { chimed } = chime;
+  // The margin keeps a noisy dip on a long hill from setting up a second chime.
+  const hasEased =
+    chimed !== 0 && best && chimed * best.pct + CHIME.easedZ * best.sigma < CHIME.easedShare * steepPct;
+  return hasEased
+    ? { ...createChime(), eased: { sign: chimed, atM: best.fromM } }
+    : { ...chime, steepFromM: null };
 }
 
 export function stepChime(chime, { t, alongM, steep, best }, steepPct) {
-  if (!steep) {
-    const hasEased = best && chime.chimedSign * best.pct < CHIME.rearmShare * steepPct;
-    return { chime: { steepFromM: null, chimedSign: hasEased ? 0 : chime.chimedSign }, sounds: [] };
-  }
+  if (!steep) return { chime: onGentleGround(chime, best, steepPct), sounds: [] };
   const steepFromM = chime.steepFromM ?? alongM;
   const sign = Math.sign(steep.pct);
-  if (alongM - steepFromM < CHIME.steepForM || sign === chime.chimedSign)
-    return { chime: { ...chime, steepFromM }, sounds: [] };
+  const isDue = alongM - steepFromM >= CHIME.steepForM && sign !== chime.chimed;
+  if (!isDue) return { chime: { ...chime, steepFromM }, sounds: [] };
   const sound = { t, sound: sign > 0 ? 'climb' : 'descent', gradePct: round(steep.pct, 1) };
-  return { chime: { steepFromM, chimedSign: sign }, sounds: [sound] };
+  return { chime: { ...chime, steepFromM, chimed: sign }, sounds: [sound] };
 }

@@ -1,4 +1,5 @@
 // Ascent and descent. A swing counts once it exceeds the noise, and is then followed to its turning point.
+import { CLIMB } from '../../config/height.js';
 
 export const createClimb = () => ({ ascentM: null, descentM: null, swing: null });
 
@@ -6,21 +7,28 @@ export const restartClimb = (climb) => ({ ...climb, swing: null });
 
 const swingFrom = (levelM, kind, direction) => ({ kind, direction, lowM: levelM, highM: levelM });
 
-export function stepClimb(climb, { levelM, kind, minSwingM }) {
+export function stepClimb(climb, { levelM, kind, gradePct, minSwingM }) {
   if (minSwingM === null) return climb;
   const { swing } = climb;
   const [ascentM, descentM] = [climb.ascentM ?? 0, climb.descentM ?? 0];
   // What GPS drifted within its wide margin must not count under the barometer's narrow one.
-  if (swing?.kind !== kind) return { ascentM, descentM, swing: swingFrom(levelM, kind, 0) };
+  if (swing?.kind !== kind) {
+    const isMidSlope = swing !== null && swing.direction * gradePct >= CLIMB.slopePct;
+    return { ascentM, descentM, swing: swingFrom(levelM, kind, isMidSlope ? swing.direction : 0) };
+  }
 
   const { direction, lowM, highM } = swing;
+  // Noise pushes both ends of a swing outwards, so a new swing is credited with a little less.
+  const overshootM = CLIMB.overshootShare * (minSwingM - CLIMB.minSwingM);
   const riseM = levelM - (direction > 0 ? highM : lowM);
   if (riseM > (direction > 0 ? 0 : minSwingM)) {
-    return { ascentM: ascentM + riseM, descentM, swing: swingFrom(levelM, kind, 1) };
+    const gainM = direction > 0 ? riseM : riseM - overshootM;
+    return { ascentM: ascentM + gainM, descentM, swing: swingFrom(levelM, kind, 1) };
   }
   const fallM = (direction < 0 ? lowM : highM) - levelM;
   if (fallM > (direction < 0 ? 0 : minSwingM)) {
-    return { ascentM, descentM: descentM + fallM, swing: swingFrom(levelM, kind, -1) };
+    const lossM = direction < 0 ? fallM : fallM - overshootM;
+    return { ascentM, descentM: descentM + lossM, swing: swingFrom(levelM, kind, -1) };
   }
   return {
     ascentM,

@@ -6,11 +6,14 @@ function windowBetween(from, to, noise) {
   const runM = to.alongM - from.alongM;
   const gpsM2 = varianceOver(noise, 'gps', to.gps - from.gps);
   const steadyM2 = varianceOver(noise, 'steady', to.steady - from.steady);
+  const { goodSigma, chimeZ } = HEIGHT_KINDS[gpsM2 > steadyM2 ? 'gps' : 'steady'];
   return {
+    fromM: from.alongM,
     runM,
     pct: (100 * (to.levelM - from.levelM)) / runM,
     sigma: (100 * Math.sqrt(gpsM2 + steadyM2)) / runM,
-    chimeZ: HEIGHT_KINDS[gpsM2 > steadyM2 ? 'gps' : 'steady'].chimeZ,
+    goodSigma,
+    chimeZ,
   };
 }
 
@@ -36,7 +39,7 @@ export function windowsAround(nodes, index, noise) {
 
 /** The shortest window that is sure, else the surest; undefined if there is none. */
 export function bestWindow(windows) {
-  const sure = windows.find(({ sigma }) => sigma <= GRADE.goodSigma);
+  const sure = windows.find(({ sigma, goodSigma }) => sigma <= goodSigma);
   return sure ?? windows.reduce((best, window) => (window.sigma < best.sigma ? window : best), windows[0]);
 }
 

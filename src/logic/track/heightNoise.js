@@ -1,13 +1,37 @@
 // Learns how much each kind of height source wanders, since a phone's stated accuracy says little about it.
 // A steady slope cancels out of the change in slope from one stretch to the next; what is left is noise.
 import { HEIGHT_KINDS, NOISE } from '../../config/height.js';
+import { clamp } from './maths.js';
 
-const UNKNOWN = { sum: 0, count: 0, rate: null };
+// A rate is the variance that a source's error gains each second, in m². A tally is a fading mean of rates.
+const NO_TALLY = { sum: 0, count: 0 };
+const UNKNOWN = { quick: NO_TALLY, slow: NO_TALLY, rate: null };
+const meanOf = ({ sum, count }) => sum / count;
 
-/** A `rate` is the variance that a source's error gains each second, in m². */
-export const createNoise = () => ({ marks: [], gps: UNKNOWN, steady: UNKNOWN });
+export const createNoise = () => ({ marks: [], gps: UNKNOWN, steady: UNKNOWN, joltM: 0 });
 
-export const restartNoise = (noise) => ({ ...noise, marks: [] });
+function rateOf(quick, slow, kind) {
+  const quickRate = NOISE.floorRate + meanOf(quick);
+  // A receiver that smooths its altitude looks calm over seconds, and shows its wander only over longer stretches.
+  const slowRatio =
+    (slow.sum / quickRate + NOISE.priorSlowRatio * NOISE.priorCount) / (slow.count + NOISE.priorCount);
+  // A few samples can be calm by luck, so the estimate starts wide.
+  const caution = 1 + NOISE.cautionCount / quick.count + (NOISE.cautionCount / quick.count) ** 2 / 2;
+  return quickRate * clamp(slowRatio, 1, HEIGHT_KINDS[kind].maxSlowRatio) * caution;
+}
+
+function doubted(learned, kind) {
+  if (learned.quick.count <= NOISE.keptCount) return learned;
+  const quick = { sum: meanOf(learned.quick) * NOISE.keptCount, count: NOISE.keptCount };
+  return { quick, slow: NO_TALLY, rate: rateOf(quick, NO_TALLY, kind) };
+}
+
+/** After a break the sky may be another, so what was learned is only a first guess. */
+export const restartNoise = ({ gps, steady }) => ({
+  ...createNoise(),
+  gps: doubted(gps, 'gps'),
+  steady: doubted(steady, 'steady'),
+});
 
 function stretchBetween(from, to, kind) {
   const runM = to.alongM - from.alongM;
@@ -15,13 +39,25 @@ function stretchBetween(from, to, kind) {
   return { slope: (to.levelM - from.levelM) / runM, weight: driftSec / runM ** 2 };
 }
 
-function learn({ sum, count, rate }, seenRate) {
+/** Adds the rate seen across the last two stretches of `span` marks each. */
+function addRate(tally, marks, { kind, span, maxRate }) {
+  if (marks.length <= 2 * span) return tally;
+  const before = stretchBetween(marks.at(-1 - 2 * span), marks.at(-1 - span), kind);
+  const after = stretchBetween(marks.at(-1 - span), marks.at(-1), kind);
+  const rate = (after.slope - before.slope) ** 2 / (before.weight + after.weight);
+  return { sum: NOISE.keep * tally.sum + Math.min(rate, maxRate), count: NOISE.keep * tally.count + 1 };
+}
+
+function learn(learned, marks, kind) {
   // The foot of a real hill must not pass for noise.
-  const limit = rate === null ? Infinity : Math.max(NOISE.minOutlierM2PerSec, NOISE.outlierRatio * rate);
-  const next = { sum: NOISE.keep * sum + Math.min(seenRate, limit), count: NOISE.keep * count + 1 };
-  // A few samples can be calm by luck, so the estimate starts wide.
-  const caution = 1 + 8 / next.count + 30 / next.count ** 2;
-  return { ...next, rate: (NOISE.floorM2PerSec + next.sum / next.count) * caution };
+  const maxRate = learned.rate === null ? Infinity : NOISE.outlierRatio * learned.rate;
+  const quick = addRate(learned.quick, marks, {
+    kind,
+    span: 1,
+    maxRate: Math.max(NOISE.minOutlierRate, maxRate),
+  });
+  const slow = addRate(learned.slow, marks, { kind, span: NOISE.slowSpan, maxRate });
+  return quick.count === 0 ? learned : { quick, slow, rate: rateOf(quick, slow, kind) };
 }
 
 export function stepNoise(noise, node, kind) {
@@ -29,18 +65,19 @@ export function stepNoise(noise, node, kind) {
   const last = noise.marks.at(-1);
   if (!last || node[otherKind] !== last[otherKind]) return { ...noise, marks: [node] };
   if (node[kind] - last[kind] < NOISE.markSec) return noise;
-  const marks = [...noise.marks.slice(-2), node];
-  if (marks.length < 3) return { ...noise, marks };
-  const [before, after] = [
-    stretchBetween(marks[0], marks[1], kind),
-    stretchBetween(marks[1], marks[2], kind),
-  ];
-  const seenRate = (after.slope - before.slope) ** 2 / (before.weight + after.weight);
-  return { ...noise, marks, [kind]: learn(noise[kind], seenRate) };
+  const marks = [...noise.marks.slice(-2 * NOISE.slowSpan), node];
+  return { ...noise, marks, [kind]: learn(noise[kind], marks, kind) };
+}
+
+/** A calm source that jolts now and then has errors of that size, however low its rate. */
+export function noteJolt(noise, joltM, sec) {
+  if (joltM === 0 && noise.joltM === 0) return noise;
+  return { ...noise, joltM: Math.max(joltM, noise.joltM * Math.exp(-sec / NOISE.joltMemorySec)) };
 }
 
 /** The variance, in m², of a height change that one kind of source measured over `sec`. */
 export function varianceOver(noise, kind, sec) {
   if (sec <= 0) return 0;
-  return (noise[kind].rate ?? Infinity) * Math.min(sec, HEIGHT_KINDS[kind].memorySec);
+  const wanderM2 = (noise[kind].rate ?? Infinity) * Math.min(sec, HEIGHT_KINDS[kind].memorySec);
+  return Math.max(wanderM2, (NOISE.joltShare * noise.joltM) ** 2);
 }

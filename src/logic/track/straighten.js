@@ -1,8 +1,8 @@
 // GPS wanders from side to side, and at a slow pace that zigzag adds several per cent of distance.
 // So each run of points that stays within the noise of a straight line is moved onto that line.
-import { STRAIGHTEN } from '../../config/track.js';
+import { MOVING_MPS, STRAIGHTEN } from '../../config/track.js';
 import { chordBetween, sharpestBend } from './chord.js';
-import { byAccuracy, clamp, roundPosition, sumOf } from './maths.js';
+import { clamp, roundPosition, sumOf } from './maths.js';
 
 const bowShape = (share) => 4 * share * (1 - share);
 
@@ -28,12 +28,23 @@ function smoothRun(run, keepsBow) {
   return [run[0], ...moved, run.at(-1)];
 }
 
+/** The error grows with time and not with distance, so a slow rider's track wanders more per metre. */
+function toleranceM(run) {
+  const accuracyM = sumOf(run, (point) => point.accuracyM) / run.length;
+  const paceMps = run.reduce((fastest, point) => Math.max(fastest, point.speedMps), MOVING_MPS);
+  const accuracies = clamp(
+    STRAIGHTEN.wanderMps / paceMps,
+    STRAIGHTEN.minAccuracies,
+    STRAIGHTEN.maxAccuracies,
+  );
+  return clamp(accuracies * accuracyM, STRAIGHTEN.minM, STRAIGHTEN.maxM);
+}
+
 /** Smooths `run` as far as it is clear where it ends. `openCount` points at its end are left for later. */
 export function straighten(run, isLast) {
   if (run.length < 3) return { points: run, openCount: run.length };
-  const toleranceM = byAccuracy(STRAIGHTEN, sumOf(run, (point) => point.accuracyM) / run.length);
   const bend = sharpestBend(run);
-  if (bend.offM > toleranceM) {
+  if (bend.offM > toleranceM(run)) {
     // A run that ends in a bend may be part of a real curve, which a straight line would cut short.
     const before = smoothRun(run.slice(0, bend.index + 1), true);
     const after = straighten(run.slice(bend.index), isLast);

@@ -2,10 +2,16 @@
 import { STRIDE } from '../../config/track.js';
 import { haversineM } from '../../utils/geo.js';
 import { sharpestBend } from './chord.js';
-import { addThinning, round, secondsBetween } from './maths.js';
+import { addThinning, clamp, round, secondsBetween, speedBetween } from './maths.js';
 
 /** `trail` runs from the last point picked to the rider. `movingSec` and `alongM` count from the segment's start. */
 export const createStrides = () => ({ trail: [] });
+
+/** A rise in pace counts as far as the ground covered agrees, so that one bad reading sets no top speed. */
+function borneOutMps(anchor, move, position) {
+  if (move.t <= anchor.t) return move.paceMps;
+  return Math.min(move.paceMps, Math.max(anchor.speedMps, speedBetween(anchor, { t: move.t, ...position })));
+}
 
 function markAt(trail, move, position) {
   const [anchor, tip] = [trail[0], trail.at(-1)];
@@ -13,7 +19,7 @@ function markAt(trail, move, position) {
     t: move.t,
     ...position,
     accuracyM: move.accuracyM,
-    speedMps: round(move.paceMps, 2),
+    speedMps: round(anchor ? borneOutMps(anchor, move, position) : 0, 2),
     movingSec: round((tip?.movingSec ?? 0) + move.movingSec, 2),
     alongM: anchor ? round(anchor.alongM + haversineM(anchor, position), 2) : 0,
     hasHeight: move.height !== null,
@@ -36,7 +42,8 @@ export function stepStrides(strides, move, position) {
 
   const trail = addThinning(strides.trail, mark, STRIDE.maxTrail);
   const { index, offM } = sharpestBend(trail);
-  if (offM > STRIDE.cornerM) return cutAt(trail, index);
+  const { wanderMps, minM, maxM } = STRIDE.corner;
+  if (offM > clamp(wanderMps * secondsBetween(anchor, mark), minM, maxM)) return cutAt(trail, index);
   const isFullStride =
     mark.alongM - anchor.alongM >= STRIDE.minM && secondsBetween(anchor, mark) >= STRIDE.minSec;
   return isFullStride ? cutAt(trail, trail.length - 1) : { strides: { trail }, picked: [] };

@@ -1,14 +1,16 @@
 // Joins the height stages: each move's height becomes a level, the profile, the live grade and perhaps a chime.
 import { CLIMB, HEIGHT_KINDS, LEVEL } from '../../config/height.js';
 import { createChime, steepWindow, stepChime } from './chime.js';
+import { createDatum, stepDatum } from './datum.js';
 import { bestWindow, steepestPct, windowsAround, windowsBehind } from './grade.js';
-import { createNoise, restartNoise, stepNoise, varianceOver } from './heightNoise.js';
-import { createLevel, kindOf, stepLevel } from './level.js';
+import { createNoise, noteJolt, restartNoise, stepNoise, varianceOver } from './heightNoise.js';
+import { createLevel, detachLevel, kindOf, stepLevel } from './level.js';
 import { round, sumOf } from './maths.js';
 import { createProfile, stepProfile } from './profile.js';
 
 export const createTerrain = () => ({
   level: createLevel(),
+  datum: createDatum(),
   profile: createProfile(),
   noise: createNoise(),
   chime: createChime(),
@@ -19,7 +21,7 @@ export const createTerrain = () => ({
 export const restartTerrain = ({ noise, chime }) => ({
   ...createTerrain(),
   noise: restartNoise(noise),
-  chime: { ...chime, steepFromM: null },
+  chime: createChime(chime.chimed),
 });
 
 export function stepTerrain(terrain, move, alongM, steepPct) {
@@ -28,22 +30,27 @@ export function stepTerrain(terrain, move, alongM, steepPct) {
     // The next height cannot be joined to the last one across a rest, or across much unknown ground.
     const isCut = move.kind === 'start' || alongM - terrain.level.alongM > LEVEL.maxBlindM;
     return {
-      terrain: isCut ? { ...terrain, level: { ...terrain.level, source: null } } : terrain,
+      terrain: isCut ? { ...terrain, level: detachLevel(terrain.level) } : terrain,
       sounds: [],
     };
   }
   const kind = kindOf(move.height.source);
-  const { level, levelM, sec } = stepLevel(terrain.level, move, alongM);
+  const { level, levelM, joltM, sec } = stepLevel(terrain.level, move, alongM);
+  const datum = stepDatum(terrain.datum, move.height.altM - levelM, sec);
   const { profile, node } = stepProfile(terrain.profile, { alongM, levelM, kind, sec });
-  if (!node) return { terrain: { ...terrain, level, profile }, sounds: [] };
+  const jolted = noteJolt(terrain.noise, joltM, sec);
+  if (!node) return { terrain: { ...terrain, level, datum, profile, noise: jolted }, sounds: [] };
 
-  const noise = stepNoise(terrain.noise, node, kind);
+  const noise = stepNoise(jolted, node, kind);
   const windows = windowsBehind(profile.nodes, noise);
   const best = bestWindow(windows);
-  const steep = steepWindow(windows, best, steepPct);
+  const steep = steepWindow(terrain.chime, windows, best, steepPct);
   const { chime, sounds } = stepChime(terrain.chime, { t: move.t, alongM, steep, best }, steepPct);
   const shown = steep ?? best;
-  return { terrain: { level, profile, noise, chime, gradePct: shown ? round(shown.pct, 1) : null }, sounds };
+  return {
+    terrain: { level, datum, profile, noise, chime, gradePct: shown ? round(shown.pct, 1) : null },
+    sounds,
+  };
 }
 
 function nearestIndex(nodes, alongM) {
@@ -65,7 +72,7 @@ function smoothLevelM(nodes, index, halfSec) {
 }
 
 /** The ground at a place already passed, judged from both sides so that it does not lag. Null if unknown. */
-export function groundAt({ profile: { nodes }, noise, level }, alongM) {
+export function groundAt({ profile: { nodes }, noise, datum }, alongM) {
   if (nodes.length === 0) return null;
   const index = nearestIndex(nodes, alongM);
   const [before, after] = [nodes[Math.max(0, index - 1)], nodes[Math.min(nodes.length - 1, index + 1)]];
@@ -80,7 +87,7 @@ export function groundAt({ profile: { nodes }, noise, level }, alongM) {
   return {
     kind,
     levelM,
-    altM: round(levelM + level.datumM, 1),
+    altM: round(levelM + datum.m, 1),
     gradePct: gradePct === null ? null : round(gradePct, 1),
     steepestPct: steepestPct(windows),
     minSwingM: Number.isFinite(minSwingM) ? minSwingM : null,
