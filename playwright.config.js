@@ -4,6 +4,7 @@ import { findTestBrowser } from './scripts/lib/testBrowser.js';
 // Not the port of `npm start`, so the tests can run while the app is open.
 const port = process.env.PORT || '8792';
 const baseURL = `http://127.0.0.1:${port}`;
+const DESKTOP_TESTS = 'desktop*.spec.js';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -14,12 +15,21 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL,
-    viewport: { width: 390, height: 844 },
     locale: 'en-IE',
     timezoneId: 'Europe/London',
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findTestBrowser() },
   },
+  projects: [
+    { name: 'phone', testIgnore: DESKTOP_TESTS, use: { viewport: { width: 390, height: 844 } } },
+    // These start the desktop's launcher themselves. One worker keeps two from building it at once.
+    {
+      name: 'desktop',
+      testMatch: DESKTOP_TESTS,
+      workers: 1,
+      use: { viewport: { width: 1280, height: 800 } },
+    },
+  ],
   webServer: {
     command: 'node scripts/start.js',
     url: baseURL,

@@ -50,7 +50,7 @@ export function columnsFitting(room, textScale) {
 
 // Words wrap when their column is squeezed, and figures keep their width.
 export const cellStyle = ({ width, isNumber }) => ({
-  ...(width ? { width, flexShrink: isNumber ? 0 : 1 } : { flex: 1, minWidth: '22%' }),
+  ...(width ? { width, flexShrink: isNumber ? 0 : 1 } : { flex: 1, minWidth: `min(22%, ${TITLE_WIDTH}px)` }),
   justifyContent: 'center',
   alignItems: isNumber ? 'flex-end' : 'stretch',
   paddingHorizontal: 12,

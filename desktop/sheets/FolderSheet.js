@@ -11,7 +11,6 @@ export default function FolderSheet({ folders, name = '', ...sheet }) {
           control={control}
           name="name"
           label="Folder name"
-          autoFocus
           blurOnSubmit={false}
           onSubmitEditing={save}
         />

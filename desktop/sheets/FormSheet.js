@@ -1,13 +1,23 @@
+import { useEffect } from 'react';
 import PillButton from '../../src/components/controls/PillButton';
 import { useCheckedForm } from '../../src/components/forms/useCheckedForm';
 import Sheet from '../../src/components/layout/Sheet';
 import Notice from '../../src/components/text/Notice';
 import { useDialogs } from '../../src/context/DialogContext';
 
+// A sheet gives the focus to its title as it opens, so the first field takes it a frame later.
+function FocusAfterOpening({ setFocus, name }) {
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setFocus(name, { shouldSelect: true }));
+    return () => cancelAnimationFrame(frame);
+  }, [setFocus, name]);
+  return null;
+}
+
 /** A form in a sheet, which closes once it is saved. Its child is `({ control, save }) => fields`. */
 export default function FormSheet({ title, schema, values, onSave, onClose, children }) {
   const dialogs = useDialogs();
-  const { control, handleSubmit, setError, formState } = useCheckedForm(schema, values);
+  const { control, handleSubmit, setError, setFocus, formState } = useCheckedForm(schema, values);
   const { errors, isDirty, isSubmitting } = formState;
 
   async function saveAndClose(fields) {
@@ -35,6 +45,7 @@ export default function FormSheet({ title, schema, values, onSave, onClose, chil
   return (
     <Sheet title={title} onClose={cancel} footer={buttons}>
       {children({ control, save })}
+      <FocusAfterOpening setFocus={setFocus} name={Object.keys(values)[0]} />
       {errors.root && <Notice tone="danger" title="Not saved" text={errors.root.message} announces />}
     </Sheet>
   );

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import PillButton from '../../src/components/controls/PillButton';
 import Section from '../../src/components/layout/Section';
 import Sheet from '../../src/components/layout/Sheet';
 import AppText from '../../src/components/text/AppText';
+import Disclaimer from '../../src/components/text/Disclaimer';
 import { THEME_CHOICES, UNIT_CHOICES } from '../../src/config/prefs';
 import PrefChoice from '../../src/screens/settings/PrefChoice';
 import ExportButtons from '../../src/screens/transfer/ExportButtons';
@@ -10,6 +12,8 @@ import { exportTrips } from '../../src/services/transfer/exportTrips';
 const BACKUP = [{ format: 'export', label: 'Export everything' }];
 
 export default function SettingsSheet({ onClose }) {
+  const [showsDisclaimer, setShowsDisclaimer] = useState(false);
+  const closeDisclaimer = () => setShowsDisclaimer(false);
   return (
     <Sheet
       title="Settings"
@@ -31,6 +35,20 @@ export default function SettingsSheet({ onClose }) {
           and Escape goes back.
         </AppText>
       </Section>
+      <PillButton
+        icon="information-circle-outline"
+        label="Disclaimer"
+        onPress={() => setShowsDisclaimer(true)}
+      />
+      {showsDisclaimer && (
+        <Sheet
+          title="Disclaimer"
+          onClose={closeDisclaimer}
+          footer={<PillButton label="Back" onPress={closeDisclaimer} />}
+        >
+          <Disclaimer />
+        </Sheet>
+      )}
     </Sheet>
   );
 }
