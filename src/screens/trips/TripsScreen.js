@@ -50,6 +50,7 @@ export default function TripsScreen({ navigation }) {
             ListEmptyComponent={query.isFetching ? null : <NoTrips isFiltered={isFiltering(filter)} />}
             // Doubling keeps the rows read in step with how far the rider scrolls.
             onEndReached={() => hasMore && setLimit(2 * trips.length)}
+            initialNumToRender={6}
             windowSize={5}
             contentContainerStyle={[pageBody, { gap: 12 }]}
           />
