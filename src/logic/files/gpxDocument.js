@@ -1,5 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import { FIRST_RECORD_DAY, LAST_RECORD_DAY } from '../../config/devices.js';
 import { isPosition } from '../../utils/geo.js';
 import { shortened } from './wording.js';
 
@@ -19,6 +20,11 @@ const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 const DATE_TIME =
   /^(\d{4})[-/](\d\d)[-/](\d\d)[T ](\d\d:\d\d(?::\d\d(?:[.,]\d+)?)?) ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
 const MAX_NUMBER_LENGTH = 40;
+
+const NO_TIME = { t: null, utcOffsetMin: 0 };
+
+// A receiver that does not know the time writes the year 1, 1901 or 1970.
+const isRealTime = (t) => t > Date.parse(FIRST_RECORD_DAY) && t <= Date.parse(LAST_RECORD_DAY);
 
 const listOf = (nodes) => (nodes === undefined ? [] : [nodes].flat());
 
@@ -64,7 +70,7 @@ function placeOf(node, tally) {
     tally.mistimed += 1;
     tally.firstBadTime ??= shortened(timeText, MAX_NUMBER_LENGTH);
   }
-  return { lat, lon, t: time?.t ?? null, utcOffsetMin: time?.utcOffsetMin ?? 0 };
+  return { lat, lon, ...(time && isRealTime(time.t) ? time : NO_TIME) };
 }
 
 function trackOf(node, nodeLists, tally) {
@@ -106,7 +112,11 @@ function parseXml(text) {
   }
   const verdict = XMLValidator.validate(text);
   if (verdict !== true) throw new Error(`Its XML is damaged at line ${verdict.err.line}: ${verdict.err.msg}`);
-  return new XMLParser(PARSER_OPTIONS).parse(text);
+  try {
+    return new XMLParser(PARSER_OPTIONS).parse(text);
+  } catch (error) {
+    throw new Error(`Its XML cannot be read: ${error.message}.`);
+  }
 }
 
 /** `tally` counts the places that had no valid position, a readable time and an unreadable one. */

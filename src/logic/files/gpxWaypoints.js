@@ -1,5 +1,5 @@
 import { MAX_NOTE_LENGTH, OBSERVATION_CATEGORIES } from '../../config/recording.js';
-import { offsetFrom } from '../../utils/geo.js';
+import { wrapLon } from '../../utils/geo.js';
 import { shortened } from './wording.js';
 
 // Beyond each route's first point, this many in all are enough to tell which route a waypoint lies on.
@@ -20,9 +20,11 @@ function landmarksOf(routes) {
 }
 
 function nearestRoute(landmarks, waypoint) {
+  const lonScale = Math.cos((waypoint.lat * Math.PI) / 180);
   let [nearest, nearestSquared] = [0, Infinity];
   for (const landmark of landmarks) {
-    const { x, y } = offsetFrom(waypoint, landmark);
+    const x = wrapLon(landmark.lon - waypoint.lon) * lonScale;
+    const y = landmark.lat - waypoint.lat;
     if (x * x + y * y < nearestSquared) [nearest, nearestSquared] = [landmark.index, x * x + y * y];
   }
   return nearest;

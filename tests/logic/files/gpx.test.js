@@ -111,6 +111,11 @@ describe('reading', () => {
     expect(trip.utcOffsetMin).toBe(-210);
   });
 
+  test.each(['0001-01-01T00:00:00Z', '1970-01-01T00:00:00Z'])('%s stands for no time', async (time) => {
+    const [trip] = await tripsIn(track(point(1, `<time>${time}</time>`), point(1, at('10:00:00'))));
+    expect(trip).toMatchObject({ startedAt: Date.UTC(2026, 5, 30, 10), elapsedSec: 0 });
+  });
+
   test('one unreadable time costs only that time', async () => {
     const entries = await entriesIn(document(track(point(1, at('10:00:00')), point(2, '<time>soon</time>'))));
     expect(pointsOf(entries).map(({ t }) => t)).toEqual([Date.UTC(2026, 5, 30, 10), null]);
