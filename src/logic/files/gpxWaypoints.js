@@ -33,14 +33,14 @@ function nearestRoute(landmarks, waypoint) {
 /** Each route's observations. A waypoint goes to the route under way at its time, else to the nearest. */
 export function shareOutWaypoints(waypoints, routes) {
   const landmarks = routes.length > 1 ? landmarksOf(routes) : [];
+  const spans = routes
+    .map(({ figures }, index) => ({ fromT: figures.startedAt, toT: figures.endedAt, index }))
+    .filter(({ fromT }) => fromT !== null);
   const shares = routes.map(() => []);
   for (const waypoint of waypoints) {
     const { t } = waypoint;
-    const underWay = routes.findIndex(
-      ({ figures: { startedAt, endedAt } }) =>
-        t !== null && startedAt !== null && startedAt <= t && t <= endedAt,
-    );
-    shares[underWay >= 0 ? underWay : nearestRoute(landmarks, waypoint)].push(observationOf(waypoint));
+    const underWay = t === null ? null : spans.find(({ fromT, toT }) => fromT <= t && t <= toT);
+    shares[underWay?.index ?? nearestRoute(landmarks, waypoint)].push(observationOf(waypoint));
   }
   return shares;
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH, OBSERVATION_CATEGORIES } from '../../config/recording.js';
 import { batteryEventSchema } from '../records/batteryEvent.js';
 import { deviceSchema } from '../records/device.js';
+import { folderSchema } from '../records/folder.js';
 import { serviceRecordSchema } from '../records/serviceRecord.js';
 import { reportSchema } from '../reports/definition.js';
 import { refusalText } from './wording.js';
@@ -28,7 +29,7 @@ export const RECORD_SCHEMAS = {
   device: deviceSchema.extend({ id, isActive: flag, createdAt: instant }),
   batteryEvent: batteryEventSchema.extend(ofDevice),
   serviceRecord: serviceRecordSchema.extend(ofDevice),
-  folder: z.object({ id, name: z.string().min(1).max(MAX_TITLE_LENGTH) }),
+  folder: folderSchema([]).extend({ id }),
   report: reportSchema.safeExtend({ id, createdAt: instant }),
   trip: z.object({
     id,

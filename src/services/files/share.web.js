@@ -17,7 +17,9 @@ export async function shareText(name, { extension, mimeType }, pieces) {
 /** Opens the browser's print dialog, which can save a PDF. */
 export async function sharePdf(name, html) {
   printFrame?.remove();
-  const frame = Object.assign(document.createElement('iframe'), { title: name, srcdoc: html, hidden: true });
+  const frame = Object.assign(document.createElement('iframe'), { title: name, srcdoc: html, inert: true });
+  // Some browsers print a blank page for a frame that is not displayed.
+  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
   frame.sandbox.add('allow-same-origin', 'allow-modals');
   printFrame = frame;
   await new Promise((resolve) => {
