@@ -11,11 +11,11 @@ import AppText from '../text/AppText';
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 25;
 
-/** A device's battery events or service records. `rowOf` gives an entry's `{ icon, title, detail }`. */
-export default function HistorySection({ title, query, rowOf, addLabel, emptyText, onAdd, onOpen }) {
+/** A device's history. `rowOf` gives an entry's `{ icon, title, detail }`, and `onEdit(null)` adds one. */
+export default function HistorySection({ title, query, rowOf, addLabel, emptyText, onEdit }) {
   const [shown, setShown] = useState(FIRST_SHOWN);
   const entryRow = (entry) => (
-    <ListRow key={entry.id} {...rowOf(entry)} onPress={() => onOpen(entry)}>
+    <ListRow key={entry.id} {...rowOf(entry)} onPress={() => onEdit(entry)}>
       {entry.note ? (
         <AppText variant="note" numberOfLines={3}>
           {entry.note}
@@ -24,7 +24,7 @@ export default function HistorySection({ title, query, rowOf, addLabel, emptyTex
     </ListRow>
   );
   return (
-    <Section title={title} action={<SquareButton icon="add" label={addLabel} onPress={onAdd} />}>
+    <Section title={title} action={<SquareButton icon="add" label={addLabel} onPress={() => onEdit(null)} />}>
       <Loaded query={query}>
         {(entries) => (
           <Card isDivided={entries.length > 0}>

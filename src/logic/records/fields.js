@@ -41,3 +41,10 @@ export const blankAsNull = (stored) =>
     .nullable()
     .transform((typed) => typed?.trim() || null)
     .pipe(stored);
+
+/** Adds the rule of a date range to a schema with `fromDay` and `toDay`, either of which may be open. */
+export const withDaysInOrder = (schema) =>
+  schema.refine(({ fromDay, toDay }) => !fromDay || !toDay || fromDay <= toDay, {
+    path: ['toDay'],
+    error: 'The last day cannot be before the first.',
+  });

@@ -1,16 +1,13 @@
 import { z } from 'zod';
 import { UNASSIGNED } from '../../config/devices.js';
 import { dayText } from '../../utils/dates.js';
-import { dayField } from './fields.js';
+import { dayField, withDaysInOrder } from './fields.js';
 
 export const NO_FILTER = { deviceId: null, fromDay: null, toDay: null };
 
-export const tripFilterSchema = z
-  .object({ deviceId: z.string().nullable(), fromDay: dayField.nullable(), toDay: dayField.nullable() })
-  .refine(({ fromDay, toDay }) => !fromDay || !toDay || fromDay <= toDay, {
-    path: ['toDay'],
-    error: 'The last day cannot be before the first.',
-  });
+export const tripFilterSchema = withDaysInOrder(
+  z.object({ deviceId: z.string().nullable(), fromDay: dayField.nullable(), toDay: dayField.nullable() }),
+);
 
 export const deviceChoices = (devices) => [
   { value: null, label: 'All devices' },

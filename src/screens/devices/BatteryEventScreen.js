@@ -12,8 +12,7 @@ export default function BatteryEventScreen({ route }) {
     <HistoryFormPage
       noun="battery event"
       history={batteryEvents}
-      deviceId={route.params.deviceId}
-      entry={route.params.event}
+      {...route.params}
       schemaOn={batteryEventFormSchema}
       valuesOf={batteryEventFormValues}
     >

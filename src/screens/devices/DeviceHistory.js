@@ -7,6 +7,7 @@ export default function DeviceHistory({ device, navigation }) {
   const deviceId = device.id;
   const events = useBatteryEvents(deviceId);
   const records = useServiceRecords(deviceId);
+  const openForm = (screen) => (entry) => navigation.navigate(screen, { deviceId, entry });
   return (
     <>
       {(hasBattery(device) || events.data?.length > 0) && (
@@ -16,8 +17,7 @@ export default function DeviceHistory({ device, navigation }) {
           rowOf={batteryEventRow}
           addLabel="Add battery event"
           emptyText="None yet. Add a charge, a test or a new battery."
-          onAdd={() => navigation.navigate('BatteryEvent', { deviceId })}
-          onOpen={(event) => navigation.navigate('BatteryEvent', { deviceId, event })}
+          onEdit={openForm('BatteryEvent')}
         />
       )}
       <HistorySection
@@ -26,8 +26,7 @@ export default function DeviceHistory({ device, navigation }) {
         rowOf={serviceRecordRow}
         addLabel="Add service record"
         emptyText="None yet. Add a repair or a check, and when the next is due."
-        onAdd={() => navigation.navigate('ServiceRecord', { deviceId })}
-        onOpen={(record) => navigation.navigate('ServiceRecord', { deviceId, record })}
+        onEdit={openForm('ServiceRecord')}
       />
     </>
   );

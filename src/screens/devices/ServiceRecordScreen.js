@@ -12,8 +12,7 @@ export default function ServiceRecordScreen({ route }) {
     <HistoryFormPage
       noun="service record"
       history={serviceRecords}
-      deviceId={route.params.deviceId}
-      entry={route.params.record}
+      {...route.params}
       schemaOn={serviceRecordFormSchema}
       valuesOf={serviceRecordFormValues}
     >

@@ -1,0 +1,91 @@
+import 'react-native-gesture-handler/jestSetup';
+import { disk } from '../doubles/expoSqlite';
+import { freshPhone, wait } from '../support/phoneSystem';
+import { CHAIR, rowCounts, storeTrip } from '../support/storedTrips';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// With an empty cache, compiling the screens takes most of the usual limit.
+jest.setTimeout(120_000);
+
+// Each test has a fresh app, and so a fresh React.
+const testing = () => require('@testing-library/react-native/pure');
+
+let deviceId;
+let screen;
+
+async function settle() {
+  for (let i = 0; i < 3; i++) await testing().act(() => wait(0.5));
+}
+
+async function press(name) {
+  await testing().act(() => {
+    testing().fireEvent.press(screen.getByRole('button', { name }));
+  });
+  await settle();
+}
+
+async function open(Screen, params) {
+  const { NavigationContainer } = require('@react-navigation/native');
+  const Routes = require('@react-navigation/bottom-tabs').createBottomTabNavigator();
+  const AppRoot = require('../../src/navigation/AppRoot').default;
+  screen = await testing().renderAsync(
+    <AppRoot>
+      <NavigationContainer>
+        <Routes.Navigator screenOptions={{ headerShown: false }}>
+          <Routes.Screen name="Shown" component={Screen} initialParams={params} />
+        </Routes.Navigator>
+      </NavigationContainer>
+    </AppRoot>,
+  );
+  await settle();
+}
+
+beforeEach(async () => {
+  await freshPhone();
+  deviceId = await require('../../src/services/devices').addDevice(CHAIR);
+});
+
+afterEach(() => screen.unmountAsync());
+
+test('a trip that cannot be deleted stays in the list, and the rider is told', async () => {
+  await storeTrip({ id: 'Market', deviceId });
+  await open(require('../../src/screens/trips/TripsScreen').default);
+  disk.isFull = true;
+  await press('Delete Market');
+  await press('Delete');
+  expect(screen.getByText('The trip was not deleted')).toBeTruthy();
+  await press('OK');
+
+  disk.isFull = false;
+  await press('Delete Market');
+  await press('Delete');
+  expect(screen.getByText('No trips yet — start one from Record')).toBeTruthy();
+  expect(await rowCounts()).toEqual({ devices: 1 });
+});
+
+test('a failed save is shown and keeps what was typed', async () => {
+  await open(require('../../src/screens/devices/BatteryEventScreen').default, { deviceId });
+  await testing().fireEventAsync.changeText(screen.getByLabelText('Resting voltage (V)'), '12,6');
+  disk.isFull = true;
+  await press('Save');
+  expect(screen.getByText(/disk is full/)).toBeTruthy();
+  await press('OK');
+  expect(screen.getByDisplayValue('12,6')).toBeTruthy();
+  expect(await rowCounts()).toEqual({ devices: 1 });
+});
+
+test('a service becomes overdue at midnight while the Devices tab stays open', async () => {
+  // Loading the testing library resets the fake clock.
+  testing();
+  jest.setSystemTime(new Date(2026, 6, 1, 23, 58));
+  const record = { day: '2026-01-01', category: 'brakes', nextDueDay: '2026-07-01' };
+  await require('../../src/services/deviceHistory').serviceRecords.add(deviceId, record);
+  await open(require('../../src/screens/devices/DevicesScreen').default);
+  expect(screen.getByText('Brakes due 1 Jul 2026')).toBeTruthy();
+  await testing().act(() => wait(180));
+  expect(screen.getByText('Brakes overdue since 1 Jul 2026')).toBeTruthy();
+});
