@@ -1,5 +1,8 @@
 export const MAX_ALTITUDE_ERROR_M = 10;
 
+// Beyond this, a height is a fault and not a measurement.
+export const MAX_HEIGHT_M = 10_000;
+
 export const BAROMETER = { minHPa: 300, maxHPa: 1100, freshMs: 2500, binMs: 900, maxReadings: 30 };
 
 // Per kind of height source. `memorySec` is how long its error takes to become a new one; `minStepM` is the
@@ -46,10 +49,10 @@ export const NOISE = {
   slowSpan: 3,
   keep: 0.985,
   floorRate: 1e-4,
-  outlierRatio: 10,
-  minOutlierRate: 0.02,
-  priorSlowRatio: 1.3,
-  priorCount: 6,
+  outlierRatio: 12,
+  recentRates: 9,
+  priorSlowRatio: 1.8,
+  priorCount: 5,
   cautionCount: 7,
   keptCount: 5,
   joltShare: 0.6,
@@ -62,10 +65,11 @@ export const PROFILE = { nodeM: 5, nodeSec: 2, maxNodes: 56 };
 export const GRADE = {
   minWindowM: 10,
   maxSigma: 3,
-  steepestZ: 2,
+  vouchedZ: 4,
+  shrinkZ: 2.4,
   steepestMaxSigma: 1.5,
 };
 
 export const CLIMB = { minSwingM: 1, fullSmoothingSwingM: 8, slopePct: 3, overshootShare: 0.2 };
 
-export const CHIME = { steepForM: 5, easedShare: 0.5, easedZ: 0.7, defaultSteepPct: 6 };
+export const CHIME = { steepForM: 5, easedShare: 0.5, easedZ: 0.7 };

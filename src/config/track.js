@@ -1,6 +1,8 @@
 export const MAX_ACCURACY_M = 30;
 export const MAX_RIDER_MPS = 25 / 3.6;
 export const MOVING_MPS = 0.3;
+// Beyond this, a reported speed is a fault and not a measurement.
+export const MAX_REPORTED_MPS = 400;
 
 export const VEHICLE = {
   proofSteps: 3,

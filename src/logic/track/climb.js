@@ -12,10 +12,8 @@ export function stepClimb(climb, { levelM, kind, gradePct, minSwingM }) {
   const { swing } = climb;
   const [ascentM, descentM] = [climb.ascentM ?? 0, climb.descentM ?? 0];
   // What GPS drifted within its wide margin must not count under the barometer's narrow one.
-  if (swing?.kind !== kind) {
-    const isMidSlope = swing !== null && swing.direction * gradePct >= CLIMB.slopePct;
-    return { ascentM, descentM, swing: swingFrom(levelM, kind, isMidSlope ? swing.direction : 0) };
-  }
+  const isMidSlope = swing !== null && swing.direction * gradePct >= CLIMB.slopePct;
+  if (swing?.kind !== kind && !isMidSlope) return { ascentM, descentM, swing: swingFrom(levelM, kind, 0) };
 
   const { direction, lowM, highM } = swing;
   // Noise pushes both ends of a swing outwards, so a new swing is credited with a little less.
@@ -33,6 +31,6 @@ export function stepClimb(climb, { levelM, kind, gradePct, minSwingM }) {
   return {
     ascentM,
     descentM,
-    swing: { ...swing, lowM: Math.min(lowM, levelM), highM: Math.max(highM, levelM) },
+    swing: { ...swing, kind, lowM: Math.min(lowM, levelM), highM: Math.max(highM, levelM) },
   };
 }

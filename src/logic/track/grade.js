@@ -43,12 +43,17 @@ export function bestWindow(windows) {
   return sure ?? windows.reduce((best, window) => (window.sigma < best.sigma ? window : best), windows[0]);
 }
 
-/** The steepest grade that the windows vouch for. The largest of many noisy readings is too large, hence the margin. */
+const vouchedPct = ({ pct, sigma }) => Math.abs(pct) - GRADE.vouchedZ * sigma;
+const isSure = ({ pct, sigma, chimeZ }) => sigma <= GRADE.steepestMaxSigma || Math.abs(pct) >= chimeZ * sigma;
+
+/** The steepest grade that the windows vouch for, or null. The largest of many noisy readings would be too large. */
 export function steepestPct(windows) {
-  let steepest = null;
-  for (const { pct, sigma, chimeZ } of windows) {
-    const isSure = sigma <= GRADE.steepestMaxSigma || Math.abs(pct) >= chimeZ * sigma;
-    if (isSure) steepest = Math.max(steepest ?? 0, Math.abs(pct) - GRADE.steepestZ * sigma);
-  }
-  return steepest;
+  const sure = windows.filter(isSure);
+  if (sure.length === 0) return null;
+  const { pct, sigma } = sure.reduce((best, window) =>
+    vouchedPct(window) > vouchedPct(best) ? window : best,
+  );
+  // This takes away a reading that is within the noise, and next to nothing from a clear one.
+  const noisePct = GRADE.shrinkZ * sigma;
+  return Math.abs(pct) > noisePct ? Math.abs(pct) - noisePct ** 2 / Math.abs(pct) : 0;
 }

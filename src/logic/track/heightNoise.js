@@ -1,11 +1,11 @@
 // Learns how much each kind of height source wanders, since a phone's stated accuracy says little about it.
 // A steady slope cancels out of the change in slope from one stretch to the next; what is left is noise.
 import { HEIGHT_KINDS, NOISE } from '../../config/height.js';
-import { clamp } from './maths.js';
+import { clamp, median, round } from './maths.js';
 
 // A rate is the variance that a source's error gains each second, in m². A tally is a fading mean of rates.
 const NO_TALLY = { sum: 0, count: 0 };
-const UNKNOWN = { quick: NO_TALLY, slow: NO_TALLY, rate: null };
+const UNKNOWN = { quick: NO_TALLY, slow: NO_TALLY, recent: [], rate: null };
 const meanOf = ({ sum, count }) => sum / count;
 
 export const createNoise = () => ({ marks: [], gps: UNKNOWN, steady: UNKNOWN, joltM: 0 });
@@ -23,7 +23,7 @@ function rateOf(quick, slow, kind) {
 function doubted(learned, kind) {
   if (learned.quick.count <= NOISE.keptCount) return learned;
   const quick = { sum: meanOf(learned.quick) * NOISE.keptCount, count: NOISE.keptCount };
-  return { quick, slow: NO_TALLY, rate: rateOf(quick, NO_TALLY, kind) };
+  return { ...UNKNOWN, quick, rate: rateOf(quick, NO_TALLY, kind) };
 }
 
 /** After a break the sky may be another, so what was learned is only a first guess. */
@@ -39,25 +39,32 @@ function stretchBetween(from, to, kind) {
   return { slope: (to.levelM - from.levelM) / runM, weight: driftSec / runM ** 2 };
 }
 
-/** Adds the rate seen across the last two stretches of `span` marks each. */
-function addRate(tally, marks, { kind, span, maxRate }) {
-  if (marks.length <= 2 * span) return tally;
+/** The rate seen across the last two stretches of `span` marks each. */
+function rateAcross(marks, kind, span) {
   const before = stretchBetween(marks.at(-1 - 2 * span), marks.at(-1 - span), kind);
   const after = stretchBetween(marks.at(-1 - span), marks.at(-1), kind);
-  const rate = (after.slope - before.slope) ** 2 / (before.weight + after.weight);
-  return { sum: NOISE.keep * tally.sum + Math.min(rate, maxRate), count: NOISE.keep * tally.count + 1 };
+  return (after.slope - before.slope) ** 2 / (before.weight + after.weight);
 }
 
+const addRate = ({ sum, count }, rate) => ({ sum: NOISE.keep * sum + rate, count: NOISE.keep * count + 1 });
+
 function learn(learned, marks, kind) {
-  // The foot of a real hill must not pass for noise.
-  const maxRate = learned.rate === null ? Infinity : NOISE.outlierRatio * learned.rate;
-  const quick = addRate(learned.quick, marks, {
-    kind,
-    span: 1,
-    maxRate: Math.max(NOISE.minOutlierRate, maxRate),
-  });
-  const slow = addRate(learned.slow, marks, { kind, span: NOISE.slowSpan, maxRate });
-  return quick.count === 0 ? learned : { quick, slow, rate: rateOf(quick, slow, kind) };
+  if (marks.length < 3) return learned;
+  const quickRate = rateAcross(marks, kind, 1);
+  const recent = [...learned.recent.slice(1 - NOISE.recentRates), round(quickRate, 4)];
+  // The foot of a hill gives two or three high rates, and must not pass for noise. A worse sky goes on giving them.
+  const usualRate =
+    NOISE.floorRate + Math.max(median(recent), learned.rate === null ? 0 : meanOf(learned.quick));
+  const maxRate = NOISE.outlierRatio * usualRate;
+  const quick = addRate(learned.quick, Math.min(quickRate, maxRate));
+  const hasSlowRate = marks.length > 2 * NOISE.slowSpan;
+  const slow = hasSlowRate
+    ? addRate(
+        learned.slow,
+        Math.min(rateAcross(marks, kind, NOISE.slowSpan), maxRate * HEIGHT_KINDS[kind].maxSlowRatio),
+      )
+    : learned.slow;
+  return { quick, slow, recent, rate: rateOf(quick, slow, kind) };
 }
 
 export function stepNoise(noise, node, kind) {

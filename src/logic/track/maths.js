@@ -6,7 +6,7 @@ export const speedBetween = (earlier, later) => haversineM(earlier, later) / sec
 
 export const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
 
-export const sumOf = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
+export const sumOf = (items, valueOf) => items.reduce((total, item, i) => total + valueOf(item, i), 0);
 
 /** The lower of the two middle values when there is no single one. */
 export const median = (values) => [...values].sort((a, b) => a - b)[(values.length - 1) >> 1];

@@ -1,8 +1,16 @@
 // Decides when the rider is moving. Samples that suggest a start or a stop are held until they prove it,
 // and are then passed on or dropped, so waiting for proof loses neither distance nor time.
-import { MOTION, MOVING_MPS, OUTAGE } from '../../config/track.js';
+import { MAX_RIDER_MPS, MOTION, MOVING_MPS, OUTAGE } from '../../config/track.js';
 import { haversineM } from '../../utils/geo.js';
-import { blendPosition, byAccuracy, round, roundPosition, secondsBetween, sumOf } from './maths.js';
+import {
+  blendPosition,
+  byAccuracy,
+  round,
+  roundPosition,
+  secondsBetween,
+  speedBetween,
+  sumOf,
+} from './maths.js';
 import { createPace, stepPace } from './pace.js';
 
 export const createMotion = () => ({
@@ -70,10 +78,15 @@ function setOff(motion, held) {
 /** The rider got away too slowly, or with too few signs, for a start to show: join the two places. */
 function creep(motion, held) {
   const { since } = motion.rest;
-  const arrival = held.length > 1 ? motion.last : held[0];
+  const [arrival, ...later] = motion.last.t > since.t && held.length > 1 ? [motion.last, ...held] : held;
   const sec = secondsBetween(since, arrival);
-  const leap = { ...arrival, sec, speedMps: sec > 0 ? haversineM(since, arrival) / sec : 0, isLeap: true };
-  return roll(motion, [leap, ...held.slice(1)], [halt(since, 'start')]);
+  const leap = {
+    ...arrival,
+    sec,
+    speedMps: Math.min(MAX_RIDER_MPS, speedBetween(since, arrival)),
+    isLeap: true,
+  };
+  return roll(motion, [leap, ...later], [halt(since, 'start')]);
 }
 
 function whileResting(motion, sample) {

@@ -18,13 +18,7 @@ export const createRoute = (totals = createTotals()) => ({
 
 function measured(route) {
   const line = route.lastFinal ? [route.lastFinal, ...route.points] : route.points;
-  return {
-    ...route,
-    unsettledM: sumOf(
-      line.slice(1).map((point, i) => haversineM(line[i], point)),
-      (m) => m,
-    ),
-  };
+  return { ...route, unsettledM: sumOf(line.slice(1), (point, i) => haversineM(line[i], point)) };
 }
 
 const groundUnder = (point, terrain) => (point.hasHeight ? groundAt(terrain, point.alongM) : null);

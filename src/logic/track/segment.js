@@ -1,12 +1,22 @@
 // Carries believable fixes through the stages that make a segment: speed, motion, position, height, points.
 // Each function takes and gives a step's result so far: `{ track, points, sounds }`.
 import { stepFollower } from './follower.js';
-import { restartJitter, stepJitter } from './jitter.js';
+import { createJitter, restartJitter, stepJitter } from './jitter.js';
 import { createMotion, stepMotion } from './motion.js';
-import { addPoint, closeRoute } from './route.js';
-import { restartSpeed, stepSpeed } from './speed.js';
+import { addPoint, closeRoute, createRoute } from './route.js';
+import { createSpeed, restartSpeed, stepSpeed } from './speed.js';
 import { createStrides, stepStrides, tipOf } from './strides.js';
-import { restartTerrain, stepTerrain } from './terrain.js';
+import { createTerrain, restartTerrain, stepTerrain } from './terrain.js';
+
+export const createSegment = () => ({
+  jitter: createJitter(),
+  speed: createSpeed(),
+  motion: createMotion(),
+  follower: null,
+  strides: createStrides(),
+  terrain: createTerrain(),
+  route: createRoute(),
+});
 
 function addMark(result, mark) {
   const { route, finals } = addPoint(result.track.route, mark, result.track.terrain);
@@ -32,15 +42,16 @@ export function extendSegment(result, fix, steepPct) {
 /** Ends the segment at its last point. */
 export function cutSegment({ track, points, sounds }) {
   const { route, finals } = closeRoute(track.route, track.terrain);
-  const fresh = {
+  const learned = {
     jitter: restartJitter(track.jitter),
     speed: restartSpeed(track.speed),
-    motion: createMotion(),
-    follower: null,
-    strides: createStrides(),
     terrain: restartTerrain(track.terrain),
   };
-  return { track: { ...track, ...fresh, route }, points: [...points, ...finals], sounds };
+  return {
+    track: { ...track, ...createSegment(), ...learned, route },
+    points: [...points, ...finals],
+    sounds,
+  };
 }
 
 /** Ends the segment where the rider is. */

@@ -1,17 +1,13 @@
 // Turns fixes and pressure readings into a trip's points, figures and slope chimes. docs/accuracy.md
 // walks through the stages. The state is plain data of bounded size, and no step changes it in place.
-import { CHIME } from '../../config/height.js';
 import { OUTAGE, SPEED } from '../../config/track.js';
 import { addPressure, barometerHeightAt, forgetPressureBefore } from './barometer.js';
 import { cleanFix, isAccurate } from './fix.js';
-import { createJitter } from './jitter.js';
 import { createJumps, stepJumps } from './jumps.js';
-import { createMotion, isStill, liveSpeedMps } from './motion.js';
-import { createRoute, keepPoints } from './route.js';
-import { cutSegment, endSegment, extendSegment } from './segment.js';
-import { createSpeed } from './speed.js';
-import { createStrides, tipOf } from './strides.js';
-import { createTerrain } from './terrain.js';
+import { isStill, liveSpeedMps } from './motion.js';
+import { keepPoints } from './route.js';
+import { createSegment, cutSegment, endSegment, extendSegment } from './segment.js';
+import { tipOf } from './strides.js';
 import { figuresOf } from './totals.js';
 import { countRidden, createVehicle, seemsAboard, stepVehicle } from './vehicle.js';
 
@@ -19,13 +15,7 @@ export const createTrack = () => ({
   pressures: [],
   vehicle: createVehicle(),
   jumps: createJumps(),
-  jitter: createJitter(),
-  speed: createSpeed(),
-  motion: createMotion(),
-  follower: null,
-  strides: createStrides(),
-  terrain: createTerrain(),
-  route: createRoute(),
+  ...createSegment(),
   // The newest fix of any quality, or null after a break.
   heard: null,
   shownM: 0,
@@ -62,13 +52,13 @@ function ride(track, fix, steepPct) {
   return showing(result, Math.max(track.shownM, liveDistanceM(result.track)));
 }
 
-function takeFix(before, raw, settings) {
+function takeFix(before, raw, { steepPct }) {
   if (raw.t <= before.heard?.t) return resultOf(before);
   const fix = isAccurate(raw) ? cleanFix(raw, barometerHeightAt(before.pressures, raw.t)) : null;
   const track = { ...before, heard: { t: raw.t }, pressures: forgetPressureBefore(before.pressures, raw.t) };
   if (!fix) return resultOf(track);
   const vehicle = stepVehicle(track.vehicle, fix, track.route.totals);
-  if (!vehicle.isAboard) return ride({ ...track, vehicle }, fix, settings?.steepPct ?? CHIME.defaultSteepPct);
+  if (!vehicle.isAboard) return ride({ ...track, vehicle }, fix, steepPct);
   return track.vehicle.isAboard ? resultOf({ ...track, vehicle }) : board(track, vehicle, fix.t);
 }
 
