@@ -58,22 +58,37 @@ function apply(event, settings) {
   return sounds;
 }
 
+// Real sensors do not reach a demo trip, nor a demo's anything else.
+const belongs = ({ event, isDemo }) =>
+  !SENSOR_EVENTS.has(event.type) || isDemo === (session.state.trip?.isDemo ?? false);
+
+async function takeBatch(entries) {
+  // Preferences that cannot be read must not cost a fix.
+  const settings = await getPrefs().catch(() => DEFAULT_PREFS);
+  const sounds = entries.flatMap((entry) => (belongs(entry) ? apply(entry.event, settings) : []));
+  await commit();
+  changes.tell(snapshot(session));
+  return sounds;
+}
+
+// Events that come during a commit share the next one, so a slow disk never builds a backlog in front of a tap.
+let nextBatch = null;
+
+function openBatch() {
+  const entries = [];
+  enqueue(() => (nextBatch = null));
+  const done = inTurn(() => takeBatch(entries)).then((sounds) => sounds.length > 0 && playSounds(sounds));
+  return { entries, done };
+}
+
 /**
- * Takes events through the recorder and commits the result, then plays its sounds. A failed write is kept and
- * tried again with the next event. Real sensors do not reach a demo trip, nor a demo's anything else.
+ * Takes events through the recorder and commits the result, then plays its sounds.
+ * A failed write is kept, and tried again with the next event.
  */
 export async function record(events, { isDemo = false } = {}) {
-  const sounds = await inTurn(async () => {
-    // Preferences that cannot be read must not cost a fix.
-    const settings = await getPrefs().catch(() => DEFAULT_PREFS);
-    const isForThisTrip = isDemo === (session.state.trip?.isDemo ?? false);
-    const taken = events.filter(({ type }) => isForThisTrip || !SENSOR_EVENTS.has(type));
-    const asked = taken.flatMap((event) => apply(event, settings));
-    await commit();
-    changes.tell(snapshot(session));
-    return asked;
-  });
-  if (sounds.length > 0) await playSounds(sounds);
+  nextBatch ??= openBatch();
+  for (const event of events) nextBatch.entries.push({ event, isDemo });
+  await nextBatch.done;
 }
 
 function close(store) {
