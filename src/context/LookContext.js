@@ -1,9 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
 import { PALETTES } from '../styles/palettes';
 import { useTextScale } from '../styles/textScale';
+
+// On a narrow screen, or in large text, icons beside words give up their room.
+const CROWDED = { belowWidth: 350, fromTextScale: 1.3 };
 
 const LookContext = createContext(null);
 
@@ -36,9 +39,10 @@ function paperTheme({ isDark, colors, reducesMotion }) {
 export function LookProvider({ theme, children }) {
   const textScale = useTextScale();
   const reducesMotion = useReducedMotion();
+  const isCrowded = useWindowDimensions().width < CROWDED.belowWidth || textScale >= CROWDED.fromTextScale;
   const look = useMemo(
-    () => ({ ...PALETTES[theme], textScale, reducesMotion }),
-    [theme, textScale, reducesMotion],
+    () => ({ ...PALETTES[theme], textScale, isCrowded, reducesMotion }),
+    [theme, textScale, isCrowded, reducesMotion],
   );
   const paper = useMemo(() => paperTheme(look), [look]);
   return (
@@ -49,5 +53,5 @@ export function LookProvider({ theme, children }) {
   );
 }
 
-/** `{ colors, isDark, outlineWidth, textScale, reducesMotion }` */
+/** `{ colors, isDark, outlineWidth, textScale, isCrowded, reducesMotion }` */
 export const useLook = () => useContext(LookContext);

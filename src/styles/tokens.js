@@ -2,9 +2,6 @@ export const RADII = { badge: 8, tile: 14, field: 16, card: 20, sheet: 28, pill:
 
 export const TOUCH = { min: 48, main: 64, mainGap: 20 };
 
-// From this text size on, icons beside words give up their room.
-export const CROWDED_TEXT_SCALE = 1.3;
-
 export const PAGE_GUTTER = 20;
 export const PAGE_MAX_WIDTH = 760;
 

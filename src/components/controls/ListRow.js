@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '../../context/LookContext';
-import { CROWDED_TEXT_SCALE, RADII } from '../../styles/tokens';
+import { RADII } from '../../styles/tokens';
 import AppText from '../text/AppText';
 import Icon from '../text/Icon';
 import Tappable from './Tappable';
 
 /** A row of a card. With `onPress` it is a button, and ends in a chevron unless it has its own `trailing`. */
 export default function ListRow({ icon, title, detail, trailing, children, style, onPress, ...props }) {
-  const { colors, textScale } = useLook();
+  const { colors, isCrowded } = useLook();
   const Row = onPress ? Tappable : View;
   return (
     <Row style={[styles.row, style]} {...(onPress && { onPress })} {...props}>
-      {icon && textScale < CROWDED_TEXT_SCALE && (
+      {icon && !isCrowded && (
         <View style={[styles.tile, { backgroundColor: colors.accentTint }]}>
           <Icon name={icon} tone="accentInk" />
         </View>

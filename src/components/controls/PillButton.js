@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import { useLook } from '../../context/LookContext';
-import { CROWDED_TEXT_SCALE, RADII, TOUCH } from '../../styles/tokens';
+import { RADII, TOUCH } from '../../styles/tokens';
 import AppText from '../text/AppText';
 import Icon from '../text/Icon';
 import Tappable from './Tappable';
@@ -23,7 +23,7 @@ export default function PillButton({
   style,
   ...props
 }) {
-  const { colors, outlineWidth, textScale } = useLook();
+  const { colors, outlineWidth, isCrowded } = useLook();
   const look = KINDS[disabled ? 'disabled' : kind];
   const frame = {
     minHeight: isMain ? TOUCH.main : TOUCH.min + 4,
@@ -41,9 +41,7 @@ export default function PillButton({
           style={styles.sheen}
         />
       )}
-      {icon && textScale < CROWDED_TEXT_SCALE && (
-        <Icon name={icon} size={isMain ? 24 : 20} tone={look.iconInk} />
-      )}
+      {icon && !isCrowded && <Icon name={icon} size={isMain ? 24 : 20} tone={look.iconInk} />}
       <AppText variant={isMain ? 'action' : 'strong'} tone={look.ink} style={styles.label}>
         {label}
       </AppText>

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '../../context/LookContext';
@@ -7,39 +7,48 @@ import { PAGE_GUTTER, RADII, TOUCH } from '../../styles/tokens';
 import AppText from '../text/AppText';
 import Scroller from './Scroller';
 import { useSheetFocus } from './useSheetFocus';
+import { useSize } from './useSize';
 
 const MAX_WIDTH = 520;
+// The buttons stay in sight, but never crowd out a field above the keyboard.
+const FOOTER_SHARE = 0.5;
 const FLOATS_FROM = { width: 700, height: 600 };
 
 function SheetBody({ title, onClose, footer, children }) {
   const { colors } = useLook();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const [room, onLayout] = useSize();
   const isCovered = useIsCovered();
   const titleRef = useSheetFocus(isCovered ? null : onClose);
   const floats = width >= FLOATS_FROM.width && height >= FLOATS_FROM.height;
   const surface = { backgroundColor: colors.panel, borderColor: colors.hairline, marginTop: insets.top + 12 };
+  const paddingBottom = PAGE_GUTTER + (floats ? 0 : insets.bottom);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={{ flex: 1, justifyContent: floats ? 'center' : 'flex-end' }}
-      {...outOfReach(isCovered)}
-    >
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        style={[styles.sheet, !floats && styles.docked, surface]}
-      >
-        <Scroller
-          contentContainerStyle={[styles.body, { paddingBottom: PAGE_GUTTER + (floats ? 0 : insets.bottom) }]}
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }} {...outOfReach(isCovered)}>
+      <View onLayout={onLayout} style={{ flex: 1, justifyContent: floats ? 'center' : 'flex-end' }}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.sheet, !floats && styles.docked, surface]}
         >
-          <AppText ref={titleRef} role="heading" aria-level={1} variant="title">
-            {title}
-          </AppText>
-          {children}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Scroller>
+          <Scroller contentContainerStyle={[styles.body, !footer && { paddingBottom }]}>
+            <AppText ref={titleRef} role="heading" aria-level={1} variant="title">
+              {title}
+            </AppText>
+            {children}
+          </Scroller>
+          {footer ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={[styles.pinned, { maxHeight: FOOTER_SHARE * (room?.height ?? height) }]}
+              contentContainerStyle={[styles.footer, { paddingBottom }]}
+            >
+              {footer}
+            </ScrollView>
+          ) : null}
+        </View>
       </View>
     </KeyboardAvoidingView>
   );
@@ -76,6 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sheet,
   },
   docked: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  body: { gap: 16, padding: PAGE_GUTTER, paddingTop: 24 },
-  footer: { gap: TOUCH.mainGap, paddingTop: 4 },
+  body: { gap: 16, padding: PAGE_GUTTER, paddingTop: 24, paddingBottom: 8 },
+  pinned: { flexGrow: 0, flexShrink: 0 },
+  footer: { gap: TOUCH.mainGap, paddingTop: 12, paddingHorizontal: PAGE_GUTTER },
 });

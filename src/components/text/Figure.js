@@ -42,7 +42,11 @@ function Figure({ label, value, unit = '', note, variant = 'figureSmall', tone =
       </AppText>
       <AppText
         tone={value === DASH ? 'inkSoft' : tone}
-        style={[lettering, { lineHeight: Math.max(lineHeight, lettering.lineHeight) }]}
+        style={[
+          lettering,
+          value === DASH && { fontFamily: LETTERING.copy.fontFamily },
+          { lineHeight: Math.max(lineHeight, lettering.lineHeight) },
+        ]}
       >
         {value}
         {unit ? (

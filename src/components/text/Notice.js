@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useLook } from '../../context/LookContext';
 import { RADII } from '../../styles/tokens';
+import ButtonRow from '../controls/ButtonRow';
 import PillButton from '../controls/PillButton';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -44,9 +45,13 @@ export default function Notice({
           {text ? <AppText variant="note">{text}</AppText> : null}
         </View>
       </View>
-      {actions.map((action) => (
-        <PillButton key={action.label} {...action} />
-      ))}
+      {actions.length > 0 && (
+        <ButtonRow>
+          {actions.map((action) => (
+            <PillButton key={action.label} {...action} />
+          ))}
+        </ButtonRow>
+      )}
     </View>
   );
 }

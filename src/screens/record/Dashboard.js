@@ -15,15 +15,15 @@ export default function Dashboard({ onEquipment }) {
   return (
     <>
       <TripNotice />
+      {monitor.isLinked && (
+        <BatteryNotice monitor={monitor} onEquipment={() => onEquipment(monitor.deviceId)} />
+      )}
       {isLarge ? <LargeFigures /> : <ElapsedRow />}
       {(!isLarge || monitor.isLinked) && (
         <Card isDivided style={TIGHT}>
           {!isLarge && <MotionFigures />}
           {monitor.isLinked && <PowerFigures monitor={monitor} isLarge={isLarge} />}
         </Card>
-      )}
-      {monitor.isLinked && (
-        <BatteryNotice monitor={monitor} onEquipment={() => onEquipment(monitor.deviceId)} />
       )}
     </>
   );

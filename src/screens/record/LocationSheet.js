@@ -1,3 +1,4 @@
+import ButtonRow from '../../components/controls/ButtonRow';
 import PillButton from '../../components/controls/PillButton';
 import Sheet from '../../components/layout/Sheet';
 import AppText from '../../components/text/AppText';
@@ -16,8 +17,10 @@ export default function LocationSheet({ trouble, onRetry, onClose }) {
         label="Open settings"
         onPress={() => openSettings(settingsPage)}
       />
-      <PillButton label={canAsk ? 'Ask me again' : 'Try again'} onPress={onRetry} />
-      <PillButton label="Not now" onPress={onClose} />
+      <ButtonRow>
+        <PillButton label={canAsk ? 'Ask me again' : 'Try again'} onPress={onRetry} />
+        <PillButton label="Not now" onPress={onClose} />
+      </ButtonRow>
     </>
   );
   return (

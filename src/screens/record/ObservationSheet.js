@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import ButtonRow from '../../components/controls/ButtonRow';
 import PillButton from '../../components/controls/PillButton';
 import TextField from '../../components/forms/TextField';
 import { useCheckedForm } from '../../components/forms/useCheckedForm';
@@ -33,8 +34,10 @@ export default function ObservationSheet({ spot, onAdded, onClose }) {
 
   const buttons = (
     <>
-      <PillButton kind="gold" label="Add note only" disabled={!hasText} onPress={addAs('other')} />
-      <PillButton label="Cancel" onPress={close} />
+      <ButtonRow>
+        <PillButton kind="gold" label="Add note only" disabled={!hasText} onPress={addAs('other')} />
+        <PillButton label="Cancel" onPress={close} />
+      </ButtonRow>
     </>
   );
   return (

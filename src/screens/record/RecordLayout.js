@@ -7,61 +7,62 @@ import { useLook } from '../../context/LookContext';
 import { PAGE_GUTTER, PAGE_MAX_WIDTH, RADII, TOUCH } from '../../styles/tokens';
 
 const TOP_ROW_MARGIN = 12;
-const SIDE_PANEL = { minWidth: 290, maxWidth: 420 };
+const LOW_BELOW_HEIGHT = 500;
 
-/** A panel over a map, or beside it in landscape. Short of room, the map shrinks, then the figures scroll. */
+/**
+ * A panel over a map, or beside it in landscape. Short of room, the map shrinks, then the figures scroll.
+ * On a phone lying flat the controls go under the map, which leaves the figures the whole height.
+ */
 export default function RecordLayout({ renderMap, top, toast, figures, controls }) {
   const { colors } = useLook();
   const safe = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isWide = width > height;
-  const topRowBottom = safe.top + TOUCH.min + 2 * TOP_ROW_MARGIN;
-  const overlap = isWide ? 0 : RADII.sheet;
+  const isLow = isWide && height < LOW_BELOW_HEIGHT;
   const insets = useMemo(
-    () => ({ top: topRowBottom, bottom: overlap + safe.bottom }),
-    [topRowBottom, overlap, safe.bottom],
+    () => ({ top: safe.top + TOUCH.min + 2 * TOP_ROW_MARGIN, bottom: isWide ? 0 : RADII.sheet }),
+    [safe.top, isWide],
   );
-  const panel = isWide
-    ? {
-        ...SIDE_PANEL,
-        flex: 1,
-        borderLeftWidth: 1,
-        paddingTop: safe.top,
-        paddingRight: safe.right,
-        paddingBottom: safe.bottom,
-      }
-    : styles.sheet;
+  const surface = { backgroundColor: colors.panel, borderColor: colors.hairline };
+  const side = [styles.side, { paddingTop: safe.top, paddingRight: safe.right }];
+  const controlRows = <View style={[styles.column, styles.controls]}>{controls}</View>;
   return (
-    <View
-      role="main"
-      style={{ flex: 1, flexDirection: isWide ? 'row' : 'column', backgroundColor: colors.mapBlank }}
-    >
+    <View role="main" style={[styles.screen, isWide && styles.row, surface, { paddingBottom: safe.bottom }]}>
       <AppText role="heading" aria-level={1} style={styles.unseen}>
         Record
       </AppText>
-      <View style={{ flex: 1, minHeight: topRowBottom + overlap, marginBottom: -overlap }}>
+      <View
+        style={
+          isWide
+            ? styles.mapSide
+            : { flex: 1, minHeight: insets.top + insets.bottom, marginBottom: -insets.bottom }
+        }
+      >
         {renderMap(insets)}
-        <View style={[styles.overMap, { top: safe.top + TOP_ROW_MARGIN }]}>
-          {top}
-          {toast}
-        </View>
+        <View style={[styles.overMap, { top: safe.top + TOP_ROW_MARGIN }]}>{top}</View>
+        {isLow && controlRows}
       </View>
-      <View style={[panel, { backgroundColor: colors.panel, borderColor: colors.hairline }]}>
+      <View style={[isWide ? side : styles.sheet, surface]}>
         <Scroller
           style={isWide ? null : styles.hugging}
           contentContainerStyle={[styles.column, styles.figures]}
         >
           {figures}
         </Scroller>
-        <View style={[styles.column, styles.controls]}>{controls}</View>
+        {!isLow && controlRows}
       </View>
+      <View style={[styles.overMap, { top: insets.top - 4 }]}>{toast}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  row: { flexDirection: 'row' },
   unseen: { position: 'absolute', width: 1, height: 1, opacity: 0, overflow: 'hidden' },
-  overMap: { position: 'absolute', left: 12, right: 12, gap: 8, pointerEvents: 'box-none' },
+  overMap: { position: 'absolute', left: 12, right: 12, pointerEvents: 'box-none' },
+  mapSide: { flex: 1, minWidth: 310 },
+  side: { flex: 1, maxWidth: 420, borderLeftWidth: 1 },
   sheet: {
     flexShrink: 1,
     overflow: 'hidden',
@@ -73,6 +74,6 @@ const styles = StyleSheet.create({
   },
   hugging: { flexGrow: 0 },
   column: { width: '100%', maxWidth: PAGE_MAX_WIDTH, alignSelf: 'center', paddingHorizontal: PAGE_GUTTER },
-  figures: { gap: 10, paddingTop: 16 },
-  controls: { paddingTop: 14, paddingBottom: 16 },
+  figures: { gap: 10, paddingTop: 16, paddingBottom: 4 },
+  controls: { paddingTop: 10, paddingBottom: 16 },
 });

@@ -1,8 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { currentSpot, startTrip } from '../../services/recorder/controls';
 import { useRecorder, useRecorderView } from '../../store/recorder';
 import CueToast from './CueToast';
 import Dashboard from './Dashboard';
 import LiveMap from './LiveMap';
+import LocationSheet from './LocationSheet';
+import ObservationSheet from './ObservationSheet';
 import RecordLayout from './RecordLayout';
 import ReopenedSheet from './ReopenedSheet';
 import SaveSheet from './SaveSheet';
@@ -11,12 +15,25 @@ import TripControls from './TripControls';
 import { useCue } from './useCue';
 import { usePreview } from './usePreview';
 
+const OBSERVATION_ADDED = { icon: 'flag', text: 'Observation added', tone: 'success' };
+
 export default function RecordScreen({ navigation }) {
   const trip = useRecorder((recorder) => recorder.trip);
   const { phase } = useRecorderView('phase');
   const isFocused = useIsFocused();
   const [cue, showCue] = useCue();
+  const [trouble, setTrouble] = useState(null);
+  const [spot, setSpot] = useState(null);
   usePreview();
+
+  const start = async () => setTrouble(await startTrip());
+  const observe = async () => setSpot(await currentSpot());
+
+  function endObservation() {
+    setSpot(null);
+    showCue(OBSERVATION_ADDED);
+  }
+
   return (
     <>
       <RecordLayout
@@ -26,10 +43,12 @@ export default function RecordScreen({ navigation }) {
         figures={
           <Dashboard onEquipment={(deviceId) => navigation.navigate('ConnectedEquipment', { deviceId })} />
         }
-        controls={<TripControls phase={phase} onCue={showCue} />}
+        controls={<TripControls phase={phase} onStart={start} onObserve={observe} />}
       />
+      {trouble && <LocationSheet trouble={trouble} onRetry={start} onClose={() => setTrouble(null)} />}
+      {spot && <ObservationSheet spot={spot} onAdded={endObservation} onClose={() => setSpot(null)} />}
       <ReopenedSheet trip={trip} phase={phase} />
-      {phase === 'stopped' && isFocused && (
+      {phase === 'stopped' && isFocused && !spot && (
         <SaveSheet trip={trip} onSaved={(tripId) => navigation.navigate('TripDetail', { tripId })} />
       )}
     </>

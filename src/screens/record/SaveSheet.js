@@ -1,3 +1,4 @@
+import ButtonRow from '../../components/controls/ButtonRow';
 import ChoiceGroup from '../../components/controls/ChoiceGroup';
 import PillButton from '../../components/controls/PillButton';
 import FormField from '../../components/forms/FormField';
@@ -57,8 +58,10 @@ export default function SaveSheet({ trip, onSaved }) {
   const buttons = (
     <>
       <PillButton isMain kind="gold" icon="checkmark" label="Save" onPress={save} />
-      <PillButton icon="play" label="Keep recording" onPress={resumeTrip} />
-      <PillButton kind="danger" icon="trash-outline" label="Discard" onPress={discard} />
+      <ButtonRow>
+        <PillButton icon="play" label="Keep recording" onPress={resumeTrip} />
+        <PillButton kind="danger" icon="trash-outline" label="Discard" onPress={discard} />
+      </ButtonRow>
     </>
   );
   return (

@@ -1,41 +1,20 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PillButton from '../../components/controls/PillButton';
 import SquareButton from '../../components/controls/SquareButton';
 import { ringBell } from '../../services/audio/sounds';
-import {
-  currentSpot,
-  pauseTrip,
-  resumeTrip,
-  startDemoTrip,
-  startTrip,
-  stopTrip,
-} from '../../services/recorder/controls';
+import { pauseTrip, resumeTrip, startDemoTrip, stopTrip } from '../../services/recorder/controls';
 import { usePrefs } from '../../store/prefs';
 import { RADII, TOUCH } from '../../styles/tokens';
-import LocationSheet from './LocationSheet';
-import ObservationSheet from './ObservationSheet';
-
-const OBSERVATION_ADDED = { icon: 'flag', text: 'Observation added', tone: 'success' };
 
 /** Two rows that keep their place whatever the trip is doing. */
-export default function TripControls({ phase, onCue }) {
+export default function TripControls({ phase, onStart, onObserve }) {
   const { bellOn } = usePrefs();
-  const [trouble, setTrouble] = useState(null);
-  const [spot, setSpot] = useState(null);
   const isIdle = phase === 'idle';
-  const start = async () => setTrouble(await startTrip());
-
-  function endObservation() {
-    setSpot(null);
-    onCue(OBSERVATION_ADDED);
-  }
-
   const upper = isIdle
     ? { icon: 'sparkles-outline', label: 'Try a demo ride', onPress: startDemoTrip }
-    : { icon: 'flag-outline', label: 'Add observation', onPress: async () => setSpot(await currentSpot()) };
+    : { icon: 'flag-outline', label: 'Add observation', onPress: onObserve };
   const main = {
-    idle: { icon: 'play', label: 'Start', onPress: start },
+    idle: { icon: 'play', label: 'Start', onPress: onStart },
     recording: { icon: 'pause', label: 'Pause', onPress: pauseTrip },
   }[phase] ?? { icon: 'play', label: 'Resume', onPress: resumeTrip };
 
@@ -60,10 +39,6 @@ export default function TripControls({ phase, onCue }) {
           <PillButton isMain kind="danger" icon="stop" label="Stop" onPress={stopTrip} style={styles.stop} />
         )}
       </View>
-      {trouble && <LocationSheet trouble={trouble} onRetry={start} onClose={() => setTrouble(null)} />}
-      {spot && !isIdle && (
-        <ObservationSheet spot={spot} onAdded={endObservation} onClose={() => setSpot(null)} />
-      )}
     </View>
   );
 }

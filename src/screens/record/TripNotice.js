@@ -8,14 +8,14 @@ const GPS_NOTICES = {
   waiting: {
     icon: 'locate-outline',
     title: 'Waiting for GPS',
-    text: 'Distance counts once it has found you.',
+    text: 'Distance counts once it finds you.',
   },
   weak: {
     tone: 'warn',
     title: 'Weak GPS: not counting',
     text: 'The position is too uncertain to measure with.',
   },
-  lost: { tone: 'warn', title: 'GPS lost', text: 'The trip goes on, and picks up when GPS is back.' },
+  lost: { tone: 'warn', title: 'GPS lost', text: 'The trip goes on.' },
 };
 
 const IN_A_VEHICLE = { icon: 'bus-outline', title: 'In a vehicle: not counting' };
