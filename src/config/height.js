@@ -5,8 +5,10 @@ export const MAX_HEIGHT_M = 10_000;
 
 export const BAROMETER = { minHPa: 300, maxHPa: 1100, freshMs: 2500, binMs: 900, maxReadings: 30 };
 
-// Per kind of height source. `memorySec` is how long its error takes to become a new one; `minStepM` is the
-// smallest sudden change that is not ground; the `Z` values are the standard deviations needed to believe.
+// A `sigma` is the standard deviation of a grade in percentage points, and a `Z` is a number of them.
+// Per kind of height source ('steady' is a barometer or an ElevationSource): `memorySec` is how long its error
+// takes to become a new one, `minStepM` is the smallest sudden change that is not ground, and a window is
+// widened until it reaches `goodSigma`.
 export const HEIGHT_KINDS = {
   gps: {
     memorySec: 80,
@@ -61,7 +63,6 @@ export const NOISE = {
 
 export const PROFILE = { nodeM: 5, nodeSec: 2, maxNodes: 56 };
 
-// A `sigma` is the standard deviation of a grade, in percentage points.
 export const GRADE = {
   minWindowM: 10,
   maxSigma: 3,

@@ -4,8 +4,11 @@ export const MOVING_MPS = 0.3;
 // Beyond this, a reported speed is a fault and not a measurement.
 export const MAX_REPORTED_MPS = 400;
 
+// Each group below belongs to the stage of the same name in src/logic/track.
+
 export const VEHICLE = {
   proofSteps: 3,
+  proofAccuracies: 2.5,
   stoppedMps: 1,
   // For this long after a vehicle passed the limit, a pace well above the rider's own is the vehicle in traffic.
   trafficSec: 240,
@@ -33,6 +36,7 @@ export const JUMP = {
   trustedFixes: 3,
 };
 
+// A silence is an outage if it is long, and much longer than the interval between fixes before it.
 export const OUTAGE = {
   minSec: 20,
   intervalRatio: 4,
@@ -41,6 +45,7 @@ export const OUTAGE = {
   maxBridgeM: 1000,
 };
 
+// Steps that differ by less than `calmSwerveM` are left as they are.
 export const JITTER = { swerves: 21, minSwerves: 5, calmSwerveM: 0.5, slackPerSwerve: 4 };
 
 export const SPEED = {
@@ -76,13 +81,17 @@ export const MOTION = {
   // No drift reaches this far from a resting place, so the rider has crept there.
   creep: { accuracies: 4, minM: 20, maxM: 80 },
   restMemorySec: 240,
+  // A stop is proved by falling `stopProofM` behind a speed that is a share of the pace, and at least `stopMps`.
   stopMps: 0.2,
   stopPaceShare: 0.4,
   stopProofM: 0.7,
   maxHeld: 12,
+  // Record shows a start or a stop once this share of its proof is in.
+  likelyProof: 0.5,
   stillAfterSec: 5,
 };
 
+// The seconds to average over, by where the speed came from, and after a change of more than `changeMps`.
 export const PACE = { measuredSec: 7, inferredSec: 14, changeMps: 0.6, changeSec: 2 };
 
 export const STRIDE = {
@@ -99,6 +108,7 @@ export const STRIDE = {
   catchUpM: 15,
 };
 
+// A run counts as straight within `wanderMps / pace` times its accuracy, within the limits given.
 export const STRAIGHTEN = {
   wanderMps: 0.75,
   minAccuracies: 0.4,

@@ -24,5 +24,8 @@ function advance({ position, fix }, move) {
 export function stepFollower(follower, move) {
   const fix = { t: move.t, lat: move.lat, lon: move.lon };
   if (!follower) return { position: roundPosition(move), fix };
-  return { position: move.kind === 'move' ? roundPosition(advance(follower, move)) : follower.position, fix };
+  if (move.kind !== 'move') return { ...follower, fix };
+  // A repeated position is no news, and the time that passes is owed to the next step.
+  const isRepeat = !move.isLeap && move.lat === follower.fix.lat && move.lon === follower.fix.lon;
+  return isRepeat ? follower : { position: roundPosition(advance(follower, move)), fix };
 }

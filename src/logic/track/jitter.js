@@ -18,6 +18,8 @@ function withSwerve(swervesM, before, step) {
 function stepBetween(from, to) {
   if (!from || secondsBetween(from, to) > SPEED.sparseSec) return null;
   const { x, y } = offsetFrom(from, to);
+  // A repeated position is a receiver holding still, which says nothing about its scatter.
+  if (x === 0 && y === 0) return null;
   return { x: round(x, 2), y: round(y, 2) };
 }
 

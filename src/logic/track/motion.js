@@ -2,15 +2,7 @@
 // and are then passed on or dropped, so waiting for proof loses neither distance nor time.
 import { MAX_RIDER_MPS, MOTION, MOVING_MPS, OUTAGE } from '../../config/track.js';
 import { haversineM } from '../../utils/geo.js';
-import {
-  blendPosition,
-  byAccuracy,
-  round,
-  roundPosition,
-  secondsBetween,
-  speedBetween,
-  sumOf,
-} from './maths.js';
+import { blendPosition, byAccuracy, round, roundPosition, secondsBetween, speedBetween } from './maths.js';
 import { createPace, stepPace } from './pace.js';
 
 export const createMotion = () => ({
@@ -89,30 +81,33 @@ function creep(motion, held) {
   return roll(motion, [leap, ...later], [halt(since, 'start')]);
 }
 
+function startProof(motion, sample, { proofM, isLongStep }) {
+  const gain = ((sample.speedMps - MOVING_MPS) * sample.sec) / proofM;
+  return Math.min(1, motion.proof + (isLongStep ? gain : Math.min(gain, MOTION.maxProofPerStep)));
+}
+
+function isAwayFrom({ since, centre }, sample) {
+  return haversineM(centre, sample) > byAccuracy(MOTION.creep, Math.max(since.accuracyM, sample.accuracyM));
+}
+
 function whileResting(motion, sample) {
-  const { since, centre } = motion.rest;
-  const proofM = byAccuracy(
-    sample.isMeasured ? MOTION.measuredProof : MOTION.inferredProof,
-    sample.accuracyM,
-  );
   const previous = motion.held.at(-1) ?? motion.last;
   const stepSec = secondsBetween(previous, sample);
   // One step can be a reflection, so it proves nothing alone, unless it is a long one.
   const isLongStep = stepSec >= OUTAGE.minSec;
-  const gain = ((sample.speedMps - MOVING_MPS) * sample.sec) / proofM;
-  const proof = Math.min(1, motion.proof + (isLongStep ? gain : Math.min(gain, MOTION.maxProofPerStep)));
+  const needed = sample.isMeasured ? MOTION.measuredProof : MOTION.inferredProof;
+  const proofM = byAccuracy(needed, sample.accuracyM);
+  const proof = startProof(motion, sample, { proofM, isLongStep });
   const held = addHeld(motion.held, sample);
-  if (proof === 1 && haversineM(motion.last, sample) >= Math.max(MOTION.minStartM, proofM))
-    return setOff(motion, held);
 
-  const creepM = byAccuracy(MOTION.creep, Math.max(since.accuracyM, sample.accuracyM));
-  const isAway = (place) => haversineM(centre, place) > creepM;
-  if (isAway(sample) && (isLongStep || isAway(previous))) return creep(motion, held);
+  const hasLeft = haversineM(motion.last, sample) >= Math.max(MOTION.minStartM, proofM);
+  if (proof === 1 && hasLeft) return setOff(motion, held);
+  const hasCrept = isAwayFrom(motion.rest, sample) && (isLongStep || isAwayFrom(motion.rest, previous));
+  if (hasCrept) return creep(motion, held);
 
-  const share = stepSec / MOTION.restMemorySec;
-  const rest = { since, centre: roundPosition(blendPosition(centre, sample, share)) };
+  const centre = roundPosition(blendPosition(motion.rest.centre, sample, stepSec / MOTION.restMemorySec));
   const candidate = proof > 0 ? { held, proof } : { held: [], proof: 0, last: sample };
-  return { motion: { ...motion, ...candidate, rest }, moves: [] };
+  return { motion: { ...motion, ...candidate, rest: { ...motion.rest, centre } }, moves: [] };
 }
 
 /** Gives the samples that were ridden, each with a `kind` of 'start', 'move' or 'stop'. */
@@ -121,12 +116,15 @@ export function stepMotion(motion, sample) {
   return motion.isRolling ? whileRolling(motion, sample) : whileResting(motion, sample);
 }
 
-export function liveSpeedMps({ isRolling, held, proof, pace }) {
-  if (isRolling) return proof < 0.5 ? pace.mps : 0;
-  return proof < 0.5
-    ? 0
-    : sumOf(held, (sample) => sample.speedMps * sample.sec) / sumOf(held, (sample) => sample.sec);
+const isAboutToChange = ({ proof }) => proof >= MOTION.likelyProof;
+
+export function liveSpeedMps(motion) {
+  const { isRolling, held, pace } = motion;
+  if (isRolling) return isAboutToChange(motion) ? 0 : pace.mps;
+  return isAboutToChange(motion) ? held.reduce(stepPace, pace).mps : 0;
 }
 
-export const isStill = ({ rest, proof }, t) =>
-  rest !== null && proof < 0.5 && t - rest.since.t >= MOTION.stillAfterSec * 1000;
+export function isStill(motion, t) {
+  if (!motion.rest || isAboutToChange(motion)) return false;
+  return secondsBetween(motion.rest.since, { t }) >= MOTION.stillAfterSec;
+}

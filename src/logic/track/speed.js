@@ -60,8 +60,9 @@ export function stepSpeed(before, fix) {
 
   const stepSec = secondsBetween(recent.at(-2), fix);
   const chordMps = speedBetween(recent[0], fix);
-  // The straight line cancels jitter, and the median step ignores a single hop.
-  const positionMps = Math.min(chordMps, median(recent.slice(1).map(({ stepMps }) => stepMps)));
+  // The straight line cancels jitter, and the median step ignores a single hop. A median of 0 says nothing,
+  // because some phones repeat each position several times.
+  const positionMps = Math.min(chordMps, median(recent.slice(1).map(({ stepMps }) => stepMps)) || Infinity);
   const isMeasured = isBelievable(speed, fix, Math.min(positionMps, recent.at(-1).stepMps));
   const { speedMps, sec } = isMeasured
     ? fromReadings(speed, stepSec)

@@ -1,5 +1,6 @@
 // Tells when the rider is aboard a bus, train or car, and how much of what was recorded belongs to it.
 import { MAX_RIDER_MPS, SPEED, VEHICLE } from '../../config/track.js';
+import { haversineM } from '../../utils/geo.js';
 import { secondsBetween, speedBetween } from './maths.js';
 
 export const createVehicle = () => ({
@@ -25,6 +26,13 @@ function extendSpell({ spell, previous }, fix) {
   return { from: spell?.from ?? previous, steps: (spell?.steps ?? 0) + weight };
 }
 
+function isProven({ from, steps }, fix, limitMps) {
+  // With no measured speed to back them, the positions alone must be over the limit from end to end.
+  const neededMps = fix.reportedMps > 0 ? limitMps / 2 : limitMps;
+  const isBeyondNoise = haversineM(from, fix) >= VEHICLE.proofAccuracies * fix.accuracyM;
+  return steps >= VEHICLE.proofSteps && isBeyondNoise && speedBetween(from, fix) > neededMps;
+}
+
 export function stepVehicle(vehicle, fix, totals) {
   const previous = { t: fix.t, lat: fix.lat, lon: fix.lon };
   if (!vehicle.previous) return { ...vehicle, previous };
@@ -36,8 +44,7 @@ export function stepVehicle(vehicle, fix, totals) {
   // Speed and position must agree, and keep going one way: a spike or a reflection does neither.
   const spell = speedMps > limitMps && impliedMps > limitMps / 2 ? extendSpell(vehicle, fix) : null;
   const next = { ...vehicle, previous, spell };
-  const isProven = spell?.steps >= VEHICLE.proofSteps && speedBetween(spell.from, fix) > limitMps / 2;
-  if (!isProven) {
+  if (!spell || !isProven(spell, fix, limitMps)) {
     const mayHaveLeft =
       speedMps < VEHICLE.stoppedMps || secondsSince(vehicle.lastAboardT, fix.t) > VEHICLE.cruiseSec;
     return { ...next, isAboard: vehicle.isAboard && !mayHaveLeft };

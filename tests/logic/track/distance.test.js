@@ -104,6 +104,20 @@ describe('a faulty position', () => {
   });
 });
 
+test.each([1.2, null])(
+  'a position that is renewed only every 4 s is followed, with a speed of %p',
+  (speedMps) => {
+    let renewed;
+    function vary(fix, { sec }) {
+      if (sec % 4 === 0) renewed = fix;
+      return { lat: renewed.lat, lon: renewed.lon, speedMps };
+    }
+    const ride = recordRide([...repeat(4, [go(120, 1.2, { turnDeg: 70 })]), rest(10)], { vary });
+    expectNear(ride.distanceM, 480, 7);
+    expectNear(ride.movingSec, 400, 6);
+  },
+);
+
 describe('an outage', () => {
   test('is bridged when the rider could have ridden it', () => {
     const ride = recordRide(STREET, { vary: during(50, 120, () => null) });

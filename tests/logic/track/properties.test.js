@@ -1,10 +1,10 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MAX_RIDER_MPS } from '../../../src/config/track.js';
 import { haversineM, positionAt } from '../../../src/utils/geo.js';
 import { drive, go, PHONES, randomLegs, rest, simulateRide } from '../../support/rides.js';
 import { recordEvents } from './recordRide.js';
 
-const RUNS = { seed: 20260314, numRuns: Number(process.env.PROPERTY_RUNS ?? 40) };
+const RUNS = { seed: 20260314, numRuns: 40 };
 const between = (min, max) => fc.integer({ min: 10 * min, max: 10 * max }).map((tenths) => tenths / 10);
 
 const shape = fc.record({ turnDeg: between(-180, 180), gradePct: between(-15, 15) });

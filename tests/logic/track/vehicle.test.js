@@ -1,3 +1,5 @@
+import { positionAt } from '../../../src/utils/geo.js';
+import { createRandom } from '../../support/random.js';
 import { drive, go, PHONES, rest } from '../../support/rides.js';
 import { during, expectNear, recordRide, SEEDS } from './recordRide.js';
 
@@ -48,6 +50,18 @@ test('a fast scooter is not a vehicle', () => {
   const ride = recordRide([go(200, 1.4), go(1500, 6), rest(10)], { phone: PHONES.iphone });
   expectNear(ride.distanceM, 1700, 12);
   expect(ride.views.some((view) => view.notCounting === 'vehicle')).toBe(false);
+});
+
+test('wildly scattered fixes with no speed are not a vehicle', () => {
+  const { normal } = createRandom(1);
+  const vary = (fix) => ({
+    ...positionAt(fix, { x: 3 * normal(), y: 3 * normal() }),
+    accuracyM: 10,
+    speedMps: null,
+  });
+  const ride = recordRide([go(1000, 1.3)], { vary });
+  expect(ride.views.some((view) => view.notCounting === 'vehicle')).toBe(false);
+  expectNear(ride.distanceM, 1000, 200);
 });
 
 test('a rider who is much faster after the bus than before it is soon counted again', () => {
