@@ -27,6 +27,12 @@ export const MISSED_END_MS = 60_000;
 // A reading any later after Stop could hold riding that is no part of the trip.
 export const LAST_READING_WAIT_MS = 120_000;
 
+// A trip that is stopped after a longer pause than this ended where the pause began, and so did its use.
+export const LONG_PAUSE_MS = 15 * 60_000;
+
+// A gap this long that ends on a full battery may have held a charge, which leaves no trace in the count.
+export const RECHARGE_GAP_MS = 60 * 60_000;
+
 // Over a shorter trip, one step of the counter would swamp the use per kilometre.
 export const MIN_USE_RATE_DISTANCE_M = 100;
 

@@ -81,7 +81,9 @@ export function elevationChart(trip, units) {
 export function powerChart({ series, startedAt, endedAt }) {
   const end = (endedAt - startedAt) / 1000;
   const along = end > MAX_SEC_IN_MINUTES ? { end, size: 3600, unit: 'h' } : { end, size: 60, unit: 'min' };
-  return chartOf(series.power, along, {
+  // Readings go on into a pause that the trip never comes out of.
+  const { step, values } = series.power;
+  return chartOf({ step, values: values.slice(0, Math.ceil(end / step)) }, along, {
     size: 1,
     unit: 'W',
     minSpan: MIN_POWER_SPAN_W,

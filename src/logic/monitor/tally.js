@@ -1,4 +1,4 @@
-import { MAX_INTEGRATION_GAP_MS, RESET_SLACK_AH } from '../../config/monitor.js';
+import { MAX_INTEGRATION_GAP_MS, RECHARGE_GAP_MS, RESET_SLACK_AH } from '../../config/monitor.js';
 import { roundTo } from './rounding.js';
 
 const MS_PER_HOUR = 3_600_000;
@@ -46,6 +46,7 @@ function measure(from, to, touchesPause) {
   const integratedAh = byCurrentAh ?? byCounterAh;
   const meanVolts = meanOf(from.volts, to.volts) ?? to.volts ?? 0;
   const hasBegunCharging = mayHideCharger && to.amps > 0 && from.amps <= 0;
+  const mayHaveRecharged = spanMs >= RECHARGE_GAP_MS && to.consumedAh >= -RESET_SLACK_AH;
   return {
     isReset,
     byCurrentAh,
@@ -53,7 +54,7 @@ function measure(from, to, touchesPause) {
     integratedAh: integratedAh ?? 0,
     energyWh:
       byCurrentAh === null || meanWatts === null ? (integratedAh ?? 0) * meanVolts : meanWatts * hours,
-    unmeasuredMs: integratedAh === null || hasBegunCharging ? spanMs : 0,
+    unmeasuredMs: integratedAh === null || hasBegunCharging || mayHaveRecharged ? spanMs : 0,
   };
 }
 

@@ -42,6 +42,11 @@ test('a monitor that went quiet leaves the rest of the trip empty', () => {
   expect(chart.summary).toMatch(/gaps/);
 });
 
+test('readings from after the trip’s end are not drawn', () => {
+  const chart = powered([100, 120, null, -300], 2);
+  expect([spans(chart), chart.summary]).toEqual([[[0, 2]], 'From 100 W to 120 W']);
+});
+
 test('charts are in the rider’s units', () => {
   const series = { speed: { step: 500, values: [1, 2] }, elevation: { step: 500, values: [30.48, 60.96] } };
   const trip = { distanceM: 1000, series };

@@ -155,6 +155,41 @@ describe('the ends of a trip', () => {
   });
 });
 
+describe('a trip that is left open overnight', () => {
+  const MORNING = 40_000;
+  const evening = [...heard(0, 720), tap('pause', 720)];
+  const morning = heard(MORNING, MORNING + 5, () => ({ volts: 20 }));
+  const stop = tap('stop', MORNING + 5);
+
+  test('ended at its pause, whatever was drawn or charged since', () => {
+    const result = ride(evening, heard(721, 4000), morning, stop);
+    expect(result).toMatchObject({ ...total(1), energyWh: 24, minVolts: 24 });
+    expect(result.samples.at(-1).t).toBe((720 + 15 * 60) * 1000);
+    expect(ride(evening, reading(MORNING, { consumedAh: 0 }), stop)).toMatchObject(total(1));
+    expect(ride(evening, stop)).toMatchObject(total(1));
+  });
+
+  test('shows on Record what Save will store', () => {
+    expect(viewUsage(ride(evening, morning).usage, stop.t)).toMatchObject({ tripAh: 1 });
+  });
+
+  test('on the save sheet gains nothing by closing the sheet and stopping again', () => {
+    const sheet = [...heard(0, 720), tap('stop', 720)];
+    expect(ride(sheet, tap('pause', MORNING), morning, stop)).toMatchObject(total(1));
+  });
+
+  test('is "at least" if the reading at its pause was missed, and whole if one came soon after', () => {
+    const screenOff = [...heard(0, 720), tap('pause', 1440)];
+    expect(ride(screenOff, morning, stop)).toMatchObject(total(1, true));
+    expect(ride(screenOff, reading(1443), morning, stop)).toMatchObject(total(2));
+  });
+
+  test('and still recording is "at least" once the battery is full again', () => {
+    const full = { consumedAh: 0, amps: 0 };
+    expect(ride(reading(0, full), reading(MORNING, full), stop)).toMatchObject(total(0, true));
+  });
+});
+
 test('whatever happens, totals are finite and not negative, and samples are a second or more apart', () => {
   const orNull = (min, max) => fc.option(fc.integer({ min, max }));
   const fields = fc.record({ volts: orNull(6, 75), amps: orNull(-600, 600), consumedAh: orNull(-2000, 0) });
