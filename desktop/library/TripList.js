@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Loaded from '../../src/components/layout/Loaded';
 import AppText from '../../src/components/text/AppText';
-import { countText } from '../../src/logic/files/wording';
+import { countText, numberText } from '../../src/logic/files/wording';
 import { useTrips } from '../../src/store/trips';
 import { PAGE_GUTTER } from '../../src/styles/tokens';
 import Pager from './Pager';
@@ -28,7 +28,9 @@ export default function TripList({ shelf, folders, selection, sort, onSort, onOp
     <View style={styles.list}>
       <View style={styles.toolbar}>
         <AppText tone="inkSoft" aria-live="polite" style={styles.count}>
-          {selection.ids.size > 0 ? `${selection.ids.size} of ${total} selected` : `${total}, none selected`}
+          {selection.ids.size > 0
+            ? `${numberText(selection.ids.size)} of ${total} selected`
+            : `${total}, none selected`}
         </AppText>
         <TripActions tripIds={[...selection.ids]} folders={folders} onChanged={selection.clear} />
       </View>

@@ -3,7 +3,7 @@ import Tappable from '../../src/components/controls/Tappable';
 import AppText from '../../src/components/text/AppText';
 import Icon from '../../src/components/text/Icon';
 import { useLook } from '../../src/context/LookContext';
-import { countText } from '../../src/logic/files/wording';
+import { countText, numberText } from '../../src/logic/files/wording';
 import { RADII } from '../../src/styles/tokens';
 
 export default function SidebarRow({ name, icon, tripCount, isCurrent = false, onPress }) {
@@ -26,7 +26,7 @@ export default function SidebarRow({ name, icon, tripCount, isCurrent = false, o
       </AppText>
       {hasCount && (
         <AppText variant="note" tone="inkSoft">
-          {tripCount}
+          {numberText(tripCount)}
         </AppText>
       )}
     </Tappable>

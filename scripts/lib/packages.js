@@ -4,12 +4,29 @@ import { inRoot, readJson, run, TO_STDERR } from './commands.js';
 // npm writes this last, so an interrupted install has none.
 const INSTALL_RECORD = 'node_modules/.package-lock.json';
 
+/**
+ * Compares the `packages` of the lock file and of npm's record of an install. Only direct dependencies must
+ * be there, because which of the others npm leaves out depends on its version and on the platform.
+ */
+export function matchesLock(locked, installed) {
+  const { dependencies, devDependencies } = locked[''];
+  return (
+    Object.keys({ ...dependencies, ...devDependencies }).every(
+      (name) => `node_modules/${name}` in installed,
+    ) &&
+    Object.entries(installed).every(
+      ([folder, { version }]) => (locked[folder]?.version ?? version) === version,
+    )
+  );
+}
+
 function arePackagesInstalled() {
   if (!existsSync(inRoot(INSTALL_RECORD))) return false;
   const installed = readJson(INSTALL_RECORD).packages;
-  return Object.entries(readJson('package-lock.json').packages)
-    .filter(([folder, { optional }]) => folder !== '' && !optional)
-    .every(([folder, { version }]) => installed[folder]?.version === version && existsSync(inRoot(folder)));
+  return (
+    matchesLock(readJson('package-lock.json').packages, installed) &&
+    Object.entries(installed).every(([folder, { optional }]) => optional || existsSync(inRoot(folder)))
+  );
 }
 
 export function installMissingPackages() {
