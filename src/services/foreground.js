@@ -7,6 +7,7 @@ import { startMonitorFeed } from './monitor/feed';
 import { getPrefs } from './prefs';
 import { checkSources, reopenTrip } from './recorder/controls';
 import { getRecorder, record } from './recorder/recorder';
+import { getLocationTrouble } from './recorder/sources';
 import { clearUnfinishedImport } from './transfer/importFiles';
 
 const TICK_MS = 1000;
@@ -23,8 +24,8 @@ async function tick() {
   await record([{ type: 'tick', t: now() }]);
   const { trip, gps } = (await getRecorder()).state;
   keepScreenOn(Boolean(trip) && (await getPrefs()).keepScreenOn);
-  // Location can be switched off from the notification shade, without the app ever leaving the front.
-  if (trip && viewGps(gps, now()).gps !== 'good') await checkSources();
+  // Location can be switched off and on from the notification shade, without the app ever leaving the front.
+  if (trip && (getLocationTrouble() || viewGps(gps, now()).gps !== 'good')) await checkSources();
 }
 
 async function followAppState(appState) {

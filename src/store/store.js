@@ -17,8 +17,14 @@ export const store = configureStore({
 const mirrorPrefs = (prefs) => store.dispatch(prefsSlice.actions.changed(prefs));
 const mirrorRecorder = (recorder) => store.dispatch(recorderSlice.actions.changed(mirrorOf(recorder, now())));
 
+// Android queues all that is drawn with the screen off, and would replay hours of it at the next unlock.
+function mirrorUnlessDark(recorder) {
+  const staysDark = !recorder.state.isScreenOn && !store.getState().recorder.view.isScreenOn;
+  if (!staysDark) mirrorRecorder(recorder);
+}
+
 onPrefsChange(mirrorPrefs);
-onRecorderChange(mirrorRecorder);
+onRecorderChange(mirrorUnlessDark);
 onRecordsChange(() => store.dispatch(reloadQueries()));
 
 /** Opens the database and fills the store. It rejects if that fails, and may be called again. */

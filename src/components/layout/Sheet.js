@@ -74,7 +74,8 @@ export default function Sheet(props) {
 
 const styles = StyleSheet.create({
   edgeToEdge: { marginTop: 0, marginBottom: 0 },
-  backdrop: { flex: 1, shadowOpacity: 0, elevation: 0 },
+  // On iOS, Paper hands a height on to the inner layer of its surface, but not a flex.
+  backdrop: { height: '100%', shadowOpacity: 0, elevation: 0 },
   sheet: {
     flexShrink: 1,
     width: '100%',

@@ -17,7 +17,9 @@ async function troubleWith(permission) {
 export const checkLocationAccess = async () => troubleWith(await Location.getForegroundPermissionsAsync());
 
 export async function askLocationAccess() {
-  const trouble = await troubleWith(await Location.requestForegroundPermissionsAsync());
+  // On Android even a request for what is already granted sends the app to the background for a moment.
+  const trouble =
+    (await checkLocationAccess()) && (await troubleWith(await Location.requestForegroundPermissionsAsync()));
   // Android shows the recording notification only with this. A trip records either way.
   if (!trouble && Platform.OS === 'android' && Platform.Version >= NOTIFICATIONS_ASKED_FROM_API) {
     await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);

@@ -17,6 +17,7 @@ const freshPhone = () => ({
   // Task name to options. A registration outlives a restart.
   tasks: new Map(),
   starts: 0,
+  requests: 0,
   watchers: new Set(),
 });
 
@@ -26,9 +27,12 @@ export const resetLocator = () => Object.assign(locator, freshPhone());
 
 export const Accuracy = { High: 4, BestForNavigation: 6 };
 
+export const ActivityType = { OtherNavigation: 4 };
+
 export const getForegroundPermissionsAsync = async () => locator.permission;
 
 export async function requestForegroundPermissionsAsync() {
+  locator.requests += 1;
   if (locator.permission.canAskAgain) locator.permission = locator.answer ?? locator.permission;
   return locator.permission;
 }

@@ -39,11 +39,17 @@ test('Start asks for a fix each second, with no pausing or deferral by the syste
       accuracy: 6,
       timeInterval: 1000,
       distanceInterval: 0,
+      activityType: 4,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
       foregroundService: expect.objectContaining({ notificationTitle: expect.any(String) }),
     },
   ]);
+});
+
+test('access that is already granted is not requested again', async () => {
+  expect(await launchApp().startTrip()).toBeNull();
+  expect(locator.requests).toBe(0);
 });
 
 test('Android 13 is asked for the recording notification, and a refusal does not stop the trip', async () => {
