@@ -60,8 +60,10 @@ export function stepLink(link, { t, readout }) {
 function statusOf({ heardT, problem }, t) {
   if (problem) return 'unavailable';
   if (heardT === null) return 'linked';
-  if (t - heardT > UNAVAILABLE_AFTER_MS) return 'unavailable';
-  return t - heardT > STALE_AFTER_MS ? 'stale' : 'receiving';
+  // A reading from before the clock was set back is not a fresh one.
+  const ageMs = Math.abs(t - heardT);
+  if (ageMs > UNAVAILABLE_AFTER_MS) return 'unavailable';
+  return ageMs > STALE_AFTER_MS ? 'stale' : 'receiving';
 }
 
 /** A stale reading still shows, with its age. An unavailable one does not. */

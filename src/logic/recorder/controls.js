@@ -3,7 +3,7 @@ import { createLink } from '../monitor/link.js';
 import { createUsage } from '../monitor/usage.js';
 import { createPowerSeries, createSketch } from '../sketch/sketch.js';
 import { createTrack } from '../track/track.js';
-import { clearPauseWatch, createGps } from './gps.js';
+import { clearPauseWatch, recentPosition, restartGps } from './gps.js';
 import { feedUsage } from './sensors.js';
 import { createRecorder } from './state.js';
 import { openTimeline, pauseTimeline, resumeTimeline, stopTimeline } from './timeline.js';
@@ -15,7 +15,7 @@ export function onStart(state, { t, id, deviceId = null, utcOffsetMin = 0, isDem
   return {
     state: {
       ...before,
-      gps: { ...createGps(), position: before.gps.position },
+      gps: restartGps(before.gps),
       trip: { id, deviceId, startedAt: t, utcOffsetMin, isDemo },
       timeline: openTimeline(t),
       track: createTrack(),
@@ -45,7 +45,7 @@ export function onRestart(state, { t, lastRanT, isSourceRunning }) {
   return wasCutOff ? onPause(state, { type: 'pause', t: lastRanT }) : { state };
 }
 
-export function onObservation(state, { t, id, category, text, position = state.gps.position }) {
+export function onObservation(state, { t, id, category, text, position = recentPosition(state.gps, t) }) {
   if (!state.trip) return { state };
   const observation = { id, t, lat: position?.lat ?? null, lon: position?.lon ?? null, category, text };
   const pins = position ? [...state.pins, { id, ...position }] : state.pins;

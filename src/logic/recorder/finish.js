@@ -1,10 +1,18 @@
-import { totalUsage } from '../monitor/usage.js';
-import { extendSketch, finishSketch } from '../sketch/sketch.js';
+import { createUsage, totalUsage } from '../monitor/usage.js';
+import { createPowerSeries, extendSketch, finishSketch } from '../sketch/sketch.js';
 import { finishTrack } from '../track/track.js';
 import { createRecorder } from './state.js';
 
-/** What to store for a stopped trip: its figures, its last points and its sketch. */
-export function finishRecording({ timeline, track, usage, sketch, unsketched, powerSeries }) {
+/** The monitor heard was that of the trip's device at Start, and says nothing about another one's battery. */
+export const isOtherDevice = (trip, deviceId) =>
+  Boolean(trip.deviceId && deviceId) && deviceId !== trip.deviceId;
+
+/** What to store for a stopped trip that is saved to `deviceId`: its figures, its last points and its sketch. */
+export function finishRecording(state, deviceId) {
+  const { trip, timeline, track, sketch, unsketched } = state;
+  const keepsReadings = !isOtherDevice(trip, deviceId);
+  const usage = keepsReadings ? state.usage : createUsage(trip.startedAt);
+  const powerSeries = keepsReadings ? state.powerSeries : createPowerSeries();
   const { points, totals } = finishTrack(track);
   const elapsedSec = Math.round(timeline.earlierMs / 1000);
   return {
@@ -16,6 +24,7 @@ export function finishRecording({ timeline, track, usage, sketch, unsketched, po
       movingSec: Math.min(elapsedSec, Math.round(totals.movingSec)),
     },
     points,
+    keepsReadings,
     sketch: finishSketch(extendSketch(sketch, [...unsketched, ...points]), powerSeries),
   };
 }

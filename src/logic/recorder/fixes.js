@@ -1,11 +1,12 @@
 import { MAX_FIX_LEAD_MS } from '../../config/recording.js';
 
 /** A phone's or a browser's location as a recorder event. Unknown values stay as they came. */
-export function fixOf({ timestamp, coords }, nowT) {
+export function fixOf({ timestamp, coords }, nowT, clockLagMs = 0) {
+  // iOS timestamps have fractions.
+  const t = Math.round(timestamp + clockLagMs);
   return {
     type: 'fix',
-    // iOS timestamps have fractions.
-    t: timestamp - nowT > MAX_FIX_LEAD_MS ? nowT : Math.round(timestamp),
+    t: t - nowT > MAX_FIX_LEAD_MS ? nowT : t,
     lat: coords.latitude,
     lon: coords.longitude,
     altM: coords.altitude ?? null,
@@ -15,5 +16,5 @@ export function fixOf({ timestamp, coords }, nowT) {
   };
 }
 
-export const fixesOf = (locations, nowT) =>
-  locations.map((location) => fixOf(location, nowT)).sort((a, b) => a.t - b.t);
+export const fixesOf = (locations, nowT, clockLagMs) =>
+  locations.map((location) => fixOf(location, nowT, clockLagMs)).sort((a, b) => a.t - b.t);

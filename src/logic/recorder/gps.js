@@ -1,4 +1,9 @@
-import { GPS_LOST_AFTER_MS, MOVED_OFF_FIXES, MOVED_OFF_M } from '../../config/recording.js';
+import {
+  GPS_LOST_AFTER_MS,
+  MAX_POSITION_AGE_MS,
+  MOVED_OFF_FIXES,
+  MOVED_OFF_M,
+} from '../../config/recording.js';
 import { MAX_ACCURACY_M } from '../../config/track.js';
 import { bearingDeg, haversineM } from '../../utils/geo.js';
 
@@ -45,6 +50,12 @@ export function stepGps(gps, fix, isPaused) {
     ...(isPaused && watchPause(gps, position, fix.accuracyM)),
   };
 }
+
+/** A new trip waits for its own first fix, but the map keeps the rider where they were last seen. */
+export const restartGps = ({ position, lastGoodT }) => ({ ...createGps(), position, lastGoodT });
+
+export const recentPosition = ({ position, lastGoodT }, t) =>
+  t - lastGoodT <= MAX_POSITION_AGE_MS ? position : null;
 
 function signalAt({ newestT, lastGoodT }, t) {
   if (newestT === null) return 'waiting';

@@ -29,10 +29,10 @@ function feedTrack(state, events, settings) {
 
 const isNew = ({ gps }, fix) => isPosition(fix) && fix.t > (gps.newestT ?? -Infinity);
 
-/** A position from before Start only moves the map. */
+/** A position from before Start only moves the map, even if the clock has been set back since the last. */
 export function onPreview(state, fix) {
   return {
-    state: !state.trip && isNew(state, fix) ? { ...state, gps: stepGps(state.gps, fix, false) } : state,
+    state: !state.trip && isPosition(fix) ? { ...state, gps: stepGps(state.gps, fix, false) } : state,
   };
 }
 

@@ -69,3 +69,9 @@ export const batteryText = ({ batteryChemistry, nominalVoltage, capacityAh }) =>
   ]
     .filter(Boolean)
     .join(', ');
+
+/** The choices of whose a trip or a report is. */
+export const ownerChoices = (devices) => [
+  ...devices.map(({ id, name }) => ({ value: id, label: name })),
+  { value: null, label: 'Unassigned' },
+];

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import ButtonRow from '../../components/controls/ButtonRow';
 import ChoiceGroup from '../../components/controls/ChoiceGroup';
 import PillButton from '../../components/controls/PillButton';
@@ -7,8 +8,10 @@ import { useCheckedForm } from '../../components/forms/useCheckedForm';
 import Sheet from '../../components/layout/Sheet';
 import Notice from '../../components/text/Notice';
 import { useDialogs } from '../../context/DialogContext';
+import { isOtherDevice } from '../../logic/recorder/finish';
 import { saveFormSchema } from '../../logic/recorder/forms';
 import { suggestedTitle } from '../../logic/recorder/title';
+import { ownerChoices } from '../../logic/records/device';
 import { discardTrip, pauseTrip, resumeTrip, saveTrip } from '../../services/recorder/controls';
 import { useDevices } from '../../store/devices';
 import { useShownMonitor } from '../../store/power';
@@ -30,20 +33,35 @@ function LastReadingNotice() {
   return isLinked && isAwaitingLastReading ? <Notice icon="bluetooth" text={text} /> : null;
 }
 
+function DeviceChoice({ control, trip, devices }) {
+  const deviceId = useWatch({ control, name: 'deviceId' });
+  const { tripAh } = useRecorderView('tripAh');
+  const text = 'The battery readings came from another device’s monitor, so they will be left out.';
+  return (
+    <>
+      <FormField
+        as={ChoiceGroup}
+        control={control}
+        name="deviceId"
+        label="Device"
+        options={ownerChoices(devices)}
+      />
+      {tripAh !== null && isOtherDevice(trip, deviceId) && <Notice tone="warn" text={text} announces />}
+    </>
+  );
+}
+
 export default function SaveSheet({ trip, onSaved }) {
   const dialogs = useDialogs();
-  const { data: devices = [] } = useDevices();
+  const { data: devices = [], isSuccess: isLoaded } = useDevices();
   const { control, handleSubmit } = useCheckedForm(saveFormSchema, {
     title: suggestedTitle(trip),
-    deviceId: trip.deviceId,
+    // Its device may have been deleted during the trip.
+    deviceId: isLoaded && !devices.some(({ id }) => id === trip.deviceId) ? null : trip.deviceId,
   });
-  const options = [
-    ...devices.map(({ id, name }) => ({ value: id, label: name })),
-    { value: null, label: 'Unassigned' },
-  ];
 
-  const save = handleSubmit(async ({ title, deviceId }) => {
-    const tripId = await saveTrip({ title: title || suggestedTitle(trip), deviceId }).catch((error) => {
+  const save = handleSubmit(async (details) => {
+    const tripId = await saveTrip(details).catch((error) => {
       throw new Error(
         `The trip is not saved yet, and is still open. Free some storage and try again. (${error.message})`,
       );
@@ -69,9 +87,7 @@ export default function SaveSheet({ trip, onSaved }) {
       <TripSoFar />
       <LastReadingNotice />
       <TextField control={control} name="title" label="Title" selectTextOnFocus />
-      {!trip.isDemo && devices.length > 0 && (
-        <FormField as={ChoiceGroup} control={control} name="deviceId" label="Device" options={options} />
-      )}
+      {!trip.isDemo && devices.length > 0 && <DeviceChoice {...{ control, trip, devices }} />}
     </Sheet>
   );
 }

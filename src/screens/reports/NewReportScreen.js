@@ -9,6 +9,7 @@ import Card from '../../components/layout/Card';
 import Loaded from '../../components/layout/Loaded';
 import Page from '../../components/layout/Page';
 import { REPORT_SECTIONS } from '../../config/reports';
+import { ownerChoices } from '../../logic/records/device';
 import { reportSchema } from '../../logic/reports/definition';
 import { periodsEndingOn } from '../../logic/reports/periods';
 import { useDevices } from '../../store/devices';
@@ -33,10 +34,6 @@ function ReportForm({ devices, asked, onBack, onPreview }) {
   const form = useCheckedForm(reportSchema, startingValues(devices, periods, asked));
   const { control, handleSubmit } = form;
   const hasObservations = useWatch({ control, name: 'sections' }).includes('observations');
-  const deviceOptions = [
-    ...devices.map(({ id, name }) => ({ value: id, label: name })),
-    { value: null, label: 'Unassigned' },
-  ];
   const preview = handleSubmit((values) =>
     onPreview({ ...values, hasCoordinates: hasObservations && values.hasCoordinates }),
   );
@@ -52,7 +49,7 @@ function ReportForm({ devices, asked, onBack, onPreview }) {
           control={control}
           name="deviceId"
           label="Device"
-          options={deviceOptions}
+          options={ownerChoices(devices)}
         />
       </Card>
       <Card>

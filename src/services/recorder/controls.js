@@ -1,3 +1,4 @@
+import { recentPosition } from '../../logic/recorder/gps';
 import { utcOffsetMinAt } from '../../utils/dates';
 import { createQueue } from '../../utils/queue';
 import { now } from '../clock';
@@ -43,8 +44,12 @@ export const resumeTrip = () => act('resume');
 
 export const stopTrip = () => act('stop');
 
-/** The time and the rider's position, which is null before the first fix. */
-export const currentSpot = async () => ({ t: now(), position: (await getRecorder()).state.gps.position });
+/** The time and the rider's position, which is null without a recent fix. */
+export async function currentSpot() {
+  const { gps } = (await getRecorder()).state;
+  const t = now();
+  return { t, position: recentPosition(gps, t) };
+}
 
 export const addObservation = (fields) => act('observation', { id: newId(), ...fields });
 

@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { fixesOf } from '../../logic/recorder/fixes';
+import { clockLagMs, now } from '../clock';
 import { withElevation } from '../elevationSource';
 import { receiveLocations } from '../location/updates';
 import { checkSources, reopenTrip } from './controls';
@@ -10,8 +11,10 @@ receiveLocations(async (locations) => {
   const isInFront = AppState.currentState !== 'background';
   // As the app opens, a fix can come before the screen does, and would hide how long the trip lay dead.
   if (isInFront) await reopenTrip();
-  const t = Date.now();
-  const fixes = await withElevation(fixesOf(locations, t));
+  // The clock comes back with the stored trip.
+  await getRecorder();
+  const t = now();
+  const fixes = await withElevation(fixesOf(locations, t, clockLagMs()));
   await record(isInFront ? fixes : [{ type: 'screen', t, isOn: false }, ...fixes]);
   // The task's registration outlives a kill that came just after Save.
   if (!(await getRecorder()).state.trip) await checkSources();

@@ -5,7 +5,7 @@ import { stepRecorder } from '../../logic/recorder/step';
 import { createListeners } from '../../utils/listeners';
 import { createQueue } from '../../utils/queue';
 import { playSounds } from '../audio/sounds';
-import { now } from '../clock';
+import { clockLagMs, holdClock, now, releaseClock } from '../clock';
 import { read, write, writeQuietly } from '../database/database';
 import { getPrefs } from '../prefs';
 import { readRecorder, storeDiscarded, storeFinished, storeProgress } from './storage';
@@ -25,7 +25,8 @@ const snapshot = ({ state, lastRanT, writeError }) => ({ state, lastRanT, writeE
 function inTurn(job) {
   return enqueue(async () => {
     if (!session) {
-      const { state, lastRanT } = await read(readRecorder);
+      const { state, lastRanT, lagMs } = await read(readRecorder);
+      if (state.trip) holdClock(lastRanT, lagMs);
       session = sessionAt(state, lastRanT);
     }
     return job();
@@ -39,12 +40,14 @@ function hasNews({ state, stored, rows, lastRanT }, t) {
   return isOverdue || hasRows || Object.keys(state).some((name) => state[name] !== stored[name]);
 }
 
+const storeSession = (db, t) => storeProgress(db, session, { lastRanT: t, lagMs: clockLagMs() });
+
 async function commit() {
   const { state } = session;
   const t = now();
   if (!state.trip || !hasNews(session, t)) return;
   try {
-    await writeQuietly((db) => storeProgress(db, session, t));
+    await writeQuietly((db) => storeSession(db, t));
     session = sessionAt(state, t);
   } catch (error) {
     session.writeError = error.message;
@@ -66,6 +69,7 @@ async function takeBatch(entries) {
   // Preferences that cannot be read must not cost a fix.
   const settings = await getPrefs().catch(() => DEFAULT_PREFS);
   const sounds = entries.flatMap((entry) => (belongs(entry) ? apply(entry.event, settings) : []));
+  if (session.state.trip) holdClock(now());
   await commit();
   changes.tell(snapshot(session));
   return sounds;
@@ -97,6 +101,7 @@ function close(store) {
     if (timeline?.phase !== 'stopped') return null;
     await write((db) => store(db, trip.id));
     session = sessionAt(closeRecording(session.state), null);
+    releaseClock();
     changes.tell(snapshot(session));
     return trip.id;
   });
@@ -105,8 +110,8 @@ function close(store) {
 /** Saves the stopped trip and gives its id, or null if there is none. If this fails the trip stays open. */
 export const saveRecording = (details) =>
   close(async (db, tripId) => {
-    await storeProgress(db, session, now());
-    await storeFinished(db, tripId, finishRecording(session.state), details);
+    await storeSession(db, now());
+    await storeFinished(db, tripId, finishRecording(session.state, details.deviceId), details);
   });
 
 export const discardRecording = () => close(storeDiscarded);

@@ -4,13 +4,15 @@ import { appendToTrip, storeSketch } from '../database/tripRows';
 
 const tripState = ({ phase }) => (phase === 'recording' ? 'recording' : 'paused');
 
-/** The recorder as it was last committed, and when that was. */
+/** The recorder as it was last committed, when that was, and how far behind the phone's clock stood. */
 export async function readRecorder(db) {
   const rows = await db.getAllAsync('SELECT name, json FROM recorderParts');
-  const { lastRanT = null, ...parts } = Object.fromEntries(
-    rows.map(({ name, json }) => [name, JSON.parse(json)]),
-  );
-  return { state: { ...createRecorder(), ...parts }, lastRanT };
+  const {
+    lastRanT = null,
+    lagMs,
+    ...parts
+  } = Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)]));
+  return { state: { ...createRecorder(), ...parts }, lastRanT, lagMs };
 }
 
 async function storeParts(db, parts) {
@@ -26,7 +28,7 @@ const existingDeviceId = async (db, id) =>
   (await db.getFirstAsync('SELECT id FROM devices WHERE id = ?', [id]))?.id ?? null;
 
 /** Brings the database from the `stored` state to `state`, adding the rows made in between. */
-export async function storeProgress(db, { stored, state, rows }, t) {
+export async function storeProgress(db, { stored, state, rows }, clock) {
   const { trip, timeline } = state;
   if (!stored.trip) {
     const deviceId = await existingDeviceId(db, trip.deviceId);
@@ -36,12 +38,19 @@ export async function storeProgress(db, { stored, state, rows }, t) {
   }
   await appendToTrip(db, trip.id, rows);
   const changed = Object.entries(state).filter(([name, part]) => !stored.trip || part !== stored[name]);
-  await storeParts(db, [...changed, ['lastRanT', t]]);
+  await storeParts(db, [...changed, ...Object.entries(clock)]);
 }
 
 const clearParts = (db) => db.runAsync('DELETE FROM recorderParts');
 
-export async function storeFinished(db, tripId, { figures, points, sketch }, { title, deviceId }) {
+const deleteSamples = (db, tripId) =>
+  db.runAsync('DELETE FROM powerSamples WHERE tripSerial = (SELECT serial FROM trips WHERE id = ?)', [
+    tripId,
+  ]);
+
+export async function storeFinished(db, tripId, finished, { title, deviceId }) {
+  const { figures, points, sketch, keepsReadings } = finished;
+  if (!keepsReadings) await deleteSamples(db, tripId);
   await appendToTrip(db, tripId, { points });
   await storeSketch(db, tripId, sketch);
   const fields = { ...figures, title, deviceId: await existingDeviceId(db, deviceId), state: 'saved' };

@@ -99,6 +99,29 @@ test('it follows the open trip’s device, and then the active one', async () =>
   expect([(await view()).watts, app().getMonitorFeed().deviceId]).toEqual([240, scooterId]);
 });
 
+test.each([
+  ['another device leaves out', () => app().addDevice({ ...CHAIR, name: 'Scooter' }), null, 0],
+  ['Unassigned keeps', () => null, 2.5, 4],
+])('saving a trip to %s the readings of the first one’s monitor', async (_, choose, consumedAh, samples) => {
+  await link();
+  await startFeed();
+  await control('start', { id: 'trip', deviceId });
+  await broadcast(2);
+  await broadcast(2, { consumedAh: -3.5 });
+  await control('stop');
+  await app().saveRecording({ title: 'Shops', deviceId: await choose() });
+  expect(await rowsOf('trips')).toMatchObject([{ consumedAh }]);
+  expect(await rowsOf('powerSamples')).toHaveLength(samples);
+});
+
+test('a reading from before the clock was set back is not shown as live', async () => {
+  await link();
+  await startFeed();
+  await broadcast(2);
+  jest.setSystemTime(Date.now() - 3_600_000);
+  expect(await view()).toMatchObject({ monitor: 'unavailable', watts: null });
+});
+
 test('another monitor linked in mid-trip does not add the difference of two counters', async () => {
   await link();
   await startFeed();

@@ -117,6 +117,36 @@ test('an observation made before the first fix survives a kill', async () => {
   ]);
 });
 
+test('an observation is not pinned where the rider was long ago', async () => {
+  const app = await startedApp();
+  await app.deliver(fixes.slice(0, 51));
+  await finish(app);
+  await app.startTrip();
+  expect((await app.currentSpot()).position).toEqual({ lat: fixes[50].lat, lon: fixes[50].lon });
+  secondsIn(3600);
+  expect((await app.currentSpot()).position).toBeNull();
+});
+
+test.each([
+  ['in front', (app) => app],
+  ['with every batch coming to a cold start', () => launchApp({ isInFront: false })],
+])('a clock that is set back an hour loses no riding, %s', async (_, appFor) => {
+  let app = await startedApp();
+  await app.deliver(fixes.slice(0, 101));
+  secondsIn(100 - 3600);
+  const later = fixes.slice(101).map((fix) => ({ ...fix, t: fix.t - 3_600_000 }));
+  for (const batch of [later.slice(0, 1), later.slice(1, 100), later.slice(100)]) {
+    app = appFor(app);
+    await app.deliver(batch);
+  }
+  // The second in which the clock changed cannot be timed.
+  expect(await finish(app)).toMatchObject({ elapsedSec: 299, distanceM: expect.closeTo(600, -1) });
+
+  locator.isAppInFront = true;
+  await app.startTrip();
+  expect((await app.getRecorder()).state.trip.startedAt).toBe(Date.now());
+});
+
 test('a full disk is reported, Save keeps the trip open, and nothing is lost once there is room', async () => {
   const app = await startedApp();
   disk.isFull = true;
