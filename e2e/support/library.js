@@ -7,16 +7,17 @@ export async function openTransfer(page) {
   await press(page, /^Export and import/);
 }
 
-/** On the backup screen, imports files given as `{ name, content }`. */
-export async function importFiles(page, ...files) {
+/** Presses Import files, and answers with a path or with Playwright's file payloads. */
+export async function chooseFiles(page, files) {
   const chooser = page.waitForEvent('filechooser');
   await press(page, 'Import files');
-  const payloads = files.map(({ name, content }) => ({
-    name,
-    mimeType: 'text/plain',
-    buffer: Buffer.from(content),
-  }));
-  await (await chooser).setFiles(payloads);
+  await (await chooser).setFiles(files);
+}
+
+/** On the backup screen, imports files given as `{ name, content }`. */
+export function importFiles(page, ...files) {
+  const payloadOf = ({ name, content }) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+  return chooseFiles(page, files.map(payloadOf));
 }
 
 /** From any tab, imports a library as tests/support/library.js describes it, and ends on the Settings tab. */

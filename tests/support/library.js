@@ -19,9 +19,9 @@ const SERVICE = {
 const BATTERY_EVENT = { day: '2026-06-10', kind: 'charge', restingVoltage: null, note: '' };
 const RIDE = { startedAt: '2026-06-15T10:00:00+01:00', distanceM: 1000, mps: 1.6, gradePct: 0, everySec: 5 };
 
-const deviceIdOf = (name) => (name ? `device ${name}` : null);
+export const deviceIdOf = (name) => (name ? `device ${name}` : null);
 
-function* deviceEntries({ name, serviceRecords = [], batteryEvents = [], ...fields }, index) {
+export function* deviceEntries({ name, serviceRecords = [], batteryEvents = [], ...fields }, index) {
   const deviceId = deviceIdOf(name);
   const createdAt = MADE_AT + index;
   yield {
@@ -71,7 +71,7 @@ function powerOf(points, consumedAh, seconds) {
   return { samples, energyWh: VOLTS * consumedAh, peakWatts: watts, minVolts: VOLTS, maxMidpointDevPct: 0.4 };
 }
 
-function* batches(type, rows) {
+export function* batches(type, rows) {
   for (let from = 0; from < rows.length; from += ROWS_PER_LINE)
     yield { type, rows: rows.slice(from, from + ROWS_PER_LINE) };
 }
