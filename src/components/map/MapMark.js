@@ -62,7 +62,8 @@ function Shape({ kind, headingDeg, number, colors }) {
 export default function MapMark({ kind, headingDeg = null, number }) {
   const { colors } = useLook();
   return (
-    <View style={styles.square}>
+    // A street map's marker takes its size from one native child.
+    <View collapsable={false} style={styles.square}>
       <Svg width={MARK_SIZE} height={MARK_SIZE}>
         <G transform={`translate(${MARK_SIZE / 2} ${MARK_SIZE / 2})`}>
           <Shape {...{ kind, headingDeg, number, colors }} />

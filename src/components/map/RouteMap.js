@@ -51,6 +51,12 @@ function RouteMap(props) {
   const [casing, grades] = useRouteLayers(runs);
   const [newestCasing, newestGrades] = useRouteLayers(newestRuns);
   const heatLayer = useMemo(() => heatStrokes(heat), [heat]);
+  // A street map redraws all that lies above a change, so there the newest part goes on top.
+  const route = hasStreetMap
+    ? [casing, grades, newestCasing, newestGrades]
+    : [casing, newestCasing, grades, newestGrades];
+  const [footSize, onFootLayout] = useSize();
+  const footBottom = insets.bottom + 8;
   const BaseMap = hasStreetMap ? StreetMap : DrawnMap;
   return (
     <View onLayout={onLayout} style={[{ overflow: 'hidden', backgroundColor: colors.mapBlank }, style]}>
@@ -59,7 +65,8 @@ function RouteMap(props) {
           <BaseMap
             camera={view.camera}
             frame={frame}
-            layers={[heatLayer, casing, newestCasing, grades, newestGrades]}
+            footTop={frame.hasFoot && footSize ? footBottom + footSize.height : 0}
+            layers={[heatLayer, ...route]}
             marks={marksOf(runs.length > 0 ? runs : newestRuns, pins, rider)}
             mapStyle={mapStyle}
             onMove={view.moveTo}
@@ -67,7 +74,10 @@ function RouteMap(props) {
         </View>
       )}
       {view.camera && frame.hasFoot && (
-        <View style={[styles.foot, { bottom: insets.bottom + 8 }, view.isMoved && styles.wrapping]}>
+        <View
+          onLayout={onFootLayout}
+          style={[styles.foot, { bottom: footBottom }, view.isMoved && styles.wrapping]}
+        >
           <View style={styles.keys}>
             {!hasStreetMap && <ScaleBar camera={view.camera} units={units} />}
             {legend}

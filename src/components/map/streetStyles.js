@@ -24,5 +24,6 @@ export function streetStyle(mapStyle, { isDark, colors }, os) {
   return {
     mapType: 'standard',
     customMapStyle: [...(isDark ? night(colors) : []), ...(isMuted ? MUTED : [])],
+    userInterfaceStyle,
   };
 }

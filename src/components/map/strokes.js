@@ -17,6 +17,7 @@ const linesOf = (items) => items.map(({ positions }) => positions);
 export const casingStroke = (runs) => ({
   color: GRADE_CASING.color,
   width: CASING_WIDTH,
+  isCasing: true,
   lines: linesOf(wholeSegments(runs)),
 });
 

@@ -5,6 +5,7 @@ import { METRES_PER_DEGREE, wrapLon } from '../../utils/geo.js';
 
 const RADIANS = Math.PI / 180;
 const MAX_MERCATOR_LAT = 85;
+const WORLD_PX_AT_ZOOM_0 = 256;
 const SCALES = { min: 0.05, max: 100_000 };
 
 // Ground metres per pixel, when following a rider and at the closest that a route is fitted.
@@ -63,15 +64,18 @@ export const zoomedScale = (scale, factor) => clamp(scale / factor, SCALES.min, 
 export const pannedCentre = ({ centre, scale }, { x, y }) =>
   fromPlane(centre, { x: x * scale, y: y * scale });
 
-export function regionOf(camera, { width, height }) {
+/** A strip one pixel high, so that its width alone sets the scale, whatever margins the map adds above and below. */
+export function regionOf(camera, { width }) {
   const edge = (y) => pannedCentre(camera, { x: 0, y }).lat;
   return {
     latitude: camera.centre.lat,
     longitude: camera.centre.lon,
-    latitudeDelta: edge(-height / 2) - edge(height / 2),
+    latitudeDelta: edge(-0.5) - edge(0.5),
     longitudeDelta: Math.min(359, (camera.scale * width) / METRES_PER_DEGREE),
   };
 }
+
+export const zoomOf = ({ scale }) => Math.log2((360 * METRES_PER_DEGREE) / (WORLD_PX_AT_ZOOM_0 * scale));
 
 export const cameraOf = ({ latitude, longitude, longitudeDelta }, { width }) => ({
   centre: { lat: latitude, lon: longitude },

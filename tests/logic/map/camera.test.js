@@ -5,6 +5,7 @@ import {
   groundMetresPerPixel,
   regionOf,
   toPixel,
+  zoomOf,
 } from '../../../src/logic/map/camera';
 import { scaleBar } from '../../../src/logic/map/scaleBar';
 import { positionAt } from '../../../src/utils/geo';
@@ -33,6 +34,10 @@ test("a camera survives the trip through a native map's region", () => {
     centre: camera.centre,
     scale: expect.closeTo(camera.scale),
   });
+});
+
+test("Google's zoom 17 is 1.19 m a pixel at the equator", () => {
+  expect(zoomOf({ scale: 1.194 })).toBeCloseTo(17);
 });
 
 test.each([
