@@ -1,9 +1,22 @@
 import Slider from '@react-native-community/slider';
+import { useRef } from 'react';
 import { useLook } from '../../context/LookContext';
 import { TOUCH } from '../../styles/tokens';
 
 export default function SliderTrack({ label, valueText, value, min, max, step, onSlide, onRelease }) {
   const { colors } = useLook();
+  const isHeld = useRef(false);
+
+  function hold() {
+    isHeld.current = true;
+    onSlide();
+  }
+
+  function release(next) {
+    isHeld.current = false;
+    onRelease(next);
+  }
+
   return (
     <Slider
       accessibilityLabel={label}
@@ -17,8 +30,10 @@ export default function SliderTrack({ label, valueText, value, min, max, step, o
       minimumTrackTintColor={colors.accentInk}
       maximumTrackTintColor={colors.outline}
       thumbTintColor={colors.accentInk}
-      onSlidingStart={onSlide}
-      onSlidingComplete={onRelease}
+      onSlidingStart={hold}
+      // A screen reader or a keyboard moves the thumb with no slide around it.
+      onValueChange={(next) => isHeld.current || onRelease(next)}
+      onSlidingComplete={release}
     />
   );
 }

@@ -1,8 +1,12 @@
 import { Platform, ScrollView } from 'react-native';
+import { useFieldInView } from './useFieldInView';
 
 // A browser scrolls from the keyboard only what can take the focus.
 const focus = Platform.OS === 'web' ? { tabIndex: 0 } : null;
 
 export default function Scroller(props) {
-  return <ScrollView keyboardShouldPersistTaps="handled" {...focus} {...props} />;
+  const fieldInView = useFieldInView();
+  // Android and browsers reveal a field by themselves.
+  const revealing = Platform.OS === 'ios' ? fieldInView : null;
+  return <ScrollView keyboardShouldPersistTaps="handled" {...focus} {...revealing} {...props} />;
 }
