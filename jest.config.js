@@ -19,16 +19,24 @@ const common = {
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/.cache/'],
 };
 
+const phone = { ...common, setupFiles: ['<rootDir>/tests/support/phoneSetup.js'] };
+
 export default {
   testTimeout: 30_000,
   projects: [
     { ...common, displayName: 'node', testMatch: ['<rootDir>/tests/{logic,scripts}/**/*.test.js'] },
     {
-      ...common,
+      ...phone,
       displayName: 'phone',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/tests/{services,screens}/**/*.test.js'],
-      setupFiles: ['<rootDir>/tests/support/phoneSetup.js'],
+    },
+    // The preset above is an iPhone's. The whole app runs again on Android's files.
+    {
+      ...phone,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/tests/screens/app/*.test.js'],
     },
   ],
 };

@@ -1,7 +1,7 @@
 import { locator } from '../doubles/packages/expo-location';
 import { killApp } from './phone';
 
-const asLocation = ({ t, lat, lon, altM, accuracyM, altAccuracyM, speedMps }) => ({
+export const asLocation = ({ t, lat, lon, altM, accuracyM, altAccuracyM, speedMps }) => ({
   timestamp: t,
   coords: {
     latitude: lat,

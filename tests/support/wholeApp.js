@@ -1,0 +1,118 @@
+// The phone's own App on the system of the Jest project, as a rider meets it. Any console warning fails the test.
+import { freshPhone, setAppState, wait } from './phoneSystem';
+import { START_T } from './rides';
+import { asLocation } from './runningApp';
+
+const VIEW_SIZE = { x: 0, y: 0, width: 390, height: 600 };
+
+const ANDROID_14 = 34;
+const ANDROID_PICKERS = ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker'];
+
+// React Navigation's stack causes this one, in development builds only.
+const LIBRARY_NOTICE = /^InteractionManager has been deprecated/;
+
+// Each test has a fresh app, and so a fresh React.
+const testing = () => require('@testing-library/react-native/pure');
+
+let screen = null;
+let complaints = [];
+
+function installPhone(hasGoogleMapsKey) {
+  require('react-native-gesture-handler/jestSetup');
+  jest.doMock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+  );
+  jest.doMock('expo-constants', () => {
+    const actual = jest.requireActual('expo-constants');
+    const constants = { ...actual.default, expoConfig: { extra: { hasGoogleMapsKey } } };
+    return { ...actual, __esModule: true, default: constants };
+  });
+  const { AppState, NativeModules, Platform, UIManager } = require('react-native');
+  AppState.currentState = 'active';
+  UIManager.getViewManagerConfig = (name) => (name === 'RNSScreen' ? {} : undefined);
+  for (const name of ANDROID_PICKERS) NativeModules[name] = { open: jest.fn() };
+  if (Platform.OS !== 'android') return;
+  Object.defineProperty(Platform, 'Version', { value: ANDROID_14 });
+  NativeModules.PermissionsAndroid = {
+    checkPermission: async () => true,
+    requestPermission: async () => 'granted',
+  };
+}
+
+// Jest lays nothing out, so each view that asks is told one size.
+function layOut(laidOut) {
+  const asks = (view) => typeof view.type === 'string' && view.props.onLayout && !laidOut.has(view);
+  for (const view of screen.UNSAFE_root.findAll(asks)) {
+    laidOut.add(view);
+    view.props.onLayout({ persist() {}, nativeEvent: { layout: VIEW_SIZE } });
+  }
+}
+
+export async function openApp({ hasGoogleMapsKey = false } = {}) {
+  await freshPhone();
+  installPhone(hasGoogleMapsKey);
+  const { act, fireEvent, renderAsync } = testing();
+  jest.setSystemTime(START_T);
+  complaints = [];
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(' ')));
+  }
+  require('../../index');
+  const App = require('../../App').default;
+  screen = await renderAsync(<App />);
+  const laidOut = new WeakSet();
+
+  async function settle() {
+    for (let i = 0; i < 4; i++) {
+      await act(async () => layOut(laidOut));
+      await act(() => wait(0.5));
+    }
+  }
+
+  async function perform(action) {
+    await act(async () => void action());
+    await settle();
+  }
+
+  await settle();
+  return {
+    screen,
+    act,
+    fireEvent,
+    perform,
+    press: (name, role = 'button') => perform(() => fireEvent.press(screen.getByRole(role, { name }))),
+    type: (label, text) => perform(() => fireEvent.changeText(screen.getByLabelText(label), text)),
+    setAppState: (state) => perform(() => setAppState(state)),
+    /** Gives each fix to the location task at its own time, taking the first as now. */
+    async ride(fixes) {
+      const { runTasks } = require('expo-task-manager');
+      const shiftMs = Date.now() - fixes[0].t;
+      for (const fix of fixes) {
+        const t = fix.t + shiftMs;
+        await act(async () => {
+          await wait(Math.max(0, t - Date.now()) / 1000);
+          await runTasks({ data: { locations: [asLocation({ ...fix, t })] } });
+        });
+      }
+      await settle();
+    },
+  };
+}
+
+/** Opens the app on Record, with one device. */
+export async function openOnRecord(options) {
+  const app = await openApp(options);
+  await app.press('I understand');
+  await app.type('Name', 'Everyday chair');
+  await app.press('Add device');
+  return app;
+}
+
+export async function closeApp() {
+  await screen?.unmountAsync();
+  jest.clearAllTimers();
+  console.error.mockRestore();
+  console.warn.mockRestore();
+  expect(complaints.filter((text) => !LIBRARY_NOTICE.test(text))).toEqual([]);
+}
