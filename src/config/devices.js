@@ -30,6 +30,7 @@ export const SERVICE_CATEGORIES = {
 
 // Stands for "no device" wherever a device id is chosen. No real id looks like it.
 export const UNASSIGNED = 'unassigned';
+export const UNASSIGNED_NAME = 'Unassigned';
 
 export const MAX_NAME_LENGTH = 80;
 

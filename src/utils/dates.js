@@ -15,3 +15,6 @@ export const timeText = (t, utcOffsetMin = utcOffsetMinAt(t)) => wallClock(t, ut
 export const dayText = (day) => format(parseISO(day), 'd MMM yyyy');
 
 export const weekdayText = (day) => format(parseISO(day), 'EEE d MMM yyyy');
+
+export const periodText = ({ fromDay, toDay }) =>
+  fromDay === toDay ? dayText(fromDay) : `${dayText(fromDay)} to ${dayText(toDay)}`;

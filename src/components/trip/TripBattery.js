@@ -11,9 +11,6 @@ import Section from '../layout/Section';
 import AppText from '../text/AppText';
 import FigureGrid from '../text/FigureGrid';
 
-export const hasBatteryFigures = ({ consumedAh, energyWh, peakWatts, minVolts }) =>
-  [consumedAh, energyWh, peakWatts, minVolts].some((value) => value !== null);
-
 export default function TripBattery({ trip, units }) {
   const figures = [
     { label: 'Trip use', ...ampHoursFigure(trip.consumedAh, trip.consumptionPartial) },

@@ -5,6 +5,7 @@ import {
   MAX_BATTERY_VOLTS,
   MAX_CAPACITY_AH,
   MAX_NAME_LENGTH,
+  UNASSIGNED_NAME,
 } from '../../config/devices.js';
 import { amountUpTo, choiceField, textUpTo, typedNumberField } from './fields.js';
 import { typedNumberText } from './typedNumber.js';
@@ -71,7 +72,7 @@ export const batteryText = ({ batteryChemistry, nominalVoltage, capacityAh }) =>
     .join(', ');
 
 /** The choices of whose a trip or a report is. */
-export const ownerChoices = (devices) => [
+export const ownerChoices = (devices, unassignedValue = null) => [
   ...devices.map(({ id, name }) => ({ value: id, label: name })),
-  { value: null, label: 'Unassigned' },
+  { value: unassignedValue, label: UNASSIGNED_NAME },
 ];

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { UNASSIGNED_NAME } from '../../config/devices.js';
 import { MAX_TITLE_LENGTH } from '../../config/recording.js';
 import { timeText, weekdayText } from '../../utils/dates.js';
 import { noteField, textUpTo } from './fields.js';
@@ -10,10 +11,13 @@ export const tripTextSchema = z.object({
 
 export const averageSpeedMps = ({ distanceM, movingSec }) => (movingSec > 0 ? distanceM / movingSec : null);
 
+export const hasBatteryFigures = ({ consumedAh, energyWh, minVolts }) =>
+  [consumedAh, energyWh, minVolts].some((value) => value !== null);
+
 export const tripTitle = ({ title }) => title || 'Untitled trip';
 
 export const tripDeviceText = ({ isDemo, deviceName }) =>
-  isDemo ? 'Demo ride' : (deviceName ?? 'Unassigned');
+  isDemo ? 'Demo ride' : (deviceName ?? UNASSIGNED_NAME);
 
 /** When it started, by the clock of the place where it was ridden. */
 export const tripStartText = ({ day, startedAt, utcOffsetMin }) =>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { UNASSIGNED } from '../../config/devices.js';
-import { dayText } from '../../utils/dates.js';
+import { dayText, periodText } from '../../utils/dates.js';
+import { ownerChoices } from './device.js';
 import { dayField, withDaysInOrder } from './fields.js';
 
 export const NO_FILTER = { deviceId: null, fromDay: null, toDay: null };
@@ -11,14 +12,13 @@ export const tripFilterSchema = withDaysInOrder(
 
 export const deviceChoices = (devices) => [
   { value: null, label: 'All devices' },
-  ...devices.map(({ id, name }) => ({ value: id, label: name })),
-  { value: UNASSIGNED, label: 'Unassigned' },
+  ...ownerChoices(devices, UNASSIGNED),
 ];
 
 function daysText({ fromDay, toDay }) {
   if (!fromDay) return toDay && `Up to ${dayText(toDay)}`;
   if (!toDay) return `From ${dayText(fromDay)}`;
-  return fromDay === toDay ? dayText(fromDay) : `${dayText(fromDay)} to ${dayText(toDay)}`;
+  return periodText({ fromDay, toDay });
 }
 
 /** What a filter lets through, in words. It is empty when that is everything. */

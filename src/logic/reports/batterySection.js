@@ -1,4 +1,4 @@
-import { BATTERY_CHEMISTRIES, BATTERY_EVENT_KINDS } from '../../config/devices.js';
+import { BATTERY_EVENT_KINDS } from '../../config/devices.js';
 import { figure } from '../../utils/units.js';
 import {
   ampHoursFigure,
@@ -7,6 +7,8 @@ import {
   midpointFigure,
   voltsFigure,
 } from '../monitor/figures.js';
+import { batteryText } from '../records/device.js';
+import { hasBatteryFigures } from '../records/trip.js';
 import { dayColumn, figureColumn, noteColumn, textColumn } from './columns.js';
 import { largestOf, lowestOf, sumOf, total } from './totals.js';
 import { batteryUseColumns } from './tripColumns.js';
@@ -20,13 +22,6 @@ const EVENT_COLUMNS = [
 
 const USE_NOTE =
   'From the shunt monitor. “At least” means that it was not heard for the whole ride. Lowest voltage is the lowest heard, usually under load. Midpoint deviation is calculated from the midpoint voltage.';
-
-const wasMeasured = ({ consumedAh, energyWh, minVolts }) => (consumedAh ?? energyWh ?? minVolts) !== null;
-
-function describeBattery({ batteryChemistry, nominalVoltage, capacityAh }) {
-  const ratings = [nominalVoltage && `${nominalVoltage} V`, capacityAh && `${capacityAh} Ah`];
-  return [BATTERY_CHEMISTRIES[batteryChemistry], ...ratings].filter(Boolean).join(' · ');
-}
 
 function totalsOf(measured, units) {
   if (measured.length === 0) return [];
@@ -44,7 +39,7 @@ function totalsOf(measured, units) {
 }
 
 export function batterySection({ device, trips, batteryEvents }, { units }) {
-  const measured = trips.filter(wasMeasured);
+  const measured = trips.filter(hasBatteryFigures);
   const unmeasured = trips.length - measured.length;
   const coverage =
     unmeasured > 0 ? ` The monitor was heard on ${measured.length} of ${trips.length} rides.` : '';
@@ -62,7 +57,7 @@ export function batterySection({ device, trips, batteryEvents }, { units }) {
     note: measured.length > 0 ? USE_NOTE + coverage : null,
   };
   return {
-    summary: device && describeBattery(device),
+    summary: device && batteryText(device),
     totals: totalsOf(measured, units),
     tables: device ? [events, use] : [use],
   };

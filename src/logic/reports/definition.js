@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { REPORT_SECTIONS } from '../../config/reports.js';
-import { dayField } from '../records/fields.js';
+import { dayField, withDaysInOrder } from '../records/fields.js';
 
 const SECTION_KEYS = Object.keys(REPORT_SECTIONS);
 
 /** What a report asks for. A null `deviceId` is the Unassigned trips, and both days are included. */
-export const reportSchema = z
-  .object({
+export const reportSchema = withDaysInOrder(
+  z.object({
     deviceId: z.string().min(1).nullable(),
     fromDay: dayField,
     toDay: dayField,
@@ -15,11 +15,8 @@ export const reportSchema = z
       .min(1, 'Choose at least one section.')
       .transform((chosen) => SECTION_KEYS.filter((key) => chosen.includes(key))),
     hasCoordinates: z.boolean(),
-  })
-  .refine(({ fromDay, toDay }) => fromDay <= toDay, {
-    path: ['toDay'],
-    error: 'The last day cannot be before the first.',
-  });
+  }),
+);
 
 export const reportAsRow = (report) => ({
   ...report,

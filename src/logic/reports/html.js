@@ -1,9 +1,9 @@
 import escapeHtml from 'escape-html';
-import { dayText } from '../../utils/dates.js';
+import { dayText, periodText } from '../../utils/dates.js';
 import { figureText } from '../../utils/units.js';
 import { readableColumns } from './columns.js';
 import { PAGE_STYLE } from './pageStyle.js';
-import { periodText, subtitleText } from './report.js';
+import { subtitleText } from './report.js';
 import { recordSteps, textStep } from './steps.js';
 
 // All text reaches the page through this one function.

@@ -1,7 +1,7 @@
-import { DEVICE_TYPES, SERVICE_CATEGORIES } from '../../config/devices.js';
+import { DEVICE_TYPES, SERVICE_CATEGORIES, UNASSIGNED_NAME } from '../../config/devices.js';
 import { OBSERVATION_CATEGORIES } from '../../config/recording.js';
 import { REPORT_SECTIONS } from '../../config/reports.js';
-import { dayText } from '../../utils/dates.js';
+import { periodText } from '../../utils/dates.js';
 import { distanceFigure, durationFigure, figure } from '../../utils/units.js';
 import { batterySection } from './batterySection.js';
 import { dayColumn, figureColumn, instantColumn, noteColumn, textColumn } from './columns.js';
@@ -74,9 +74,6 @@ const SECTION_BUILDERS = {
   observations: observationsSection,
 };
 
-export const periodText = ({ fromDay, toDay }) =>
-  fromDay === toDay ? dayText(fromDay) : `${dayText(fromDay)} to ${dayText(toDay)}`;
-
 export const subtitleText = (report) => [report.deviceType, periodText(report)].filter(Boolean).join(' · ');
 
 /**
@@ -87,7 +84,7 @@ export function buildReport(definition, records, { units, today }) {
   const { device } = records;
   const { fromDay, toDay, hasCoordinates } = definition;
   return {
-    title: device?.name ?? 'Unassigned',
+    title: device?.name ?? UNASSIGNED_NAME,
     deviceType: device && DEVICE_TYPES[device.type],
     fromDay,
     toDay,

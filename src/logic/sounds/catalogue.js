@@ -1,3 +1,5 @@
+import { figureText } from '../../utils/units.js';
+import { chargeFigure } from '../monitor/figures.js';
 import { progressText } from './progressText.js';
 
 // A sound cuts short one of the same or a lower rank, and is dropped while a higher one plays.
@@ -31,7 +33,7 @@ export const SOUNDS = {
     rank: RANK.urgent,
     tone: 'warning',
     icon: 'battery-dead',
-    text: ({ socPct }) => `Battery low: ${Math.round(socPct)}% left`,
+    text: ({ socPct }) => `Battery low: ${figureText(chargeFigure(socPct))} left`,
   },
   movingWhilePaused: {
     pref: 'pausedSoundOn',

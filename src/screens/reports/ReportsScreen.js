@@ -6,9 +6,10 @@ import EmptyState from '../../components/layout/EmptyState';
 import Loaded from '../../components/layout/Loaded';
 import Page, { pageBody } from '../../components/layout/Page';
 import AppText from '../../components/text/AppText';
+import { UNASSIGNED_NAME } from '../../config/devices';
 import { REPORT_SECTIONS } from '../../config/reports';
-import { periodText } from '../../logic/reports/report';
 import { useReports } from '../../store/reports';
+import { periodText } from '../../utils/dates';
 
 const NONE_YET = 'No saved reports yet. Make one for your own records, or to send to a technician.';
 
@@ -17,7 +18,7 @@ function SavedReport({ report: { id, createdAt, deviceName, ...definition }, onO
     <Card isDivided>
       <ListRow
         icon="document-text-outline"
-        title={deviceName ?? 'Unassigned'}
+        title={deviceName ?? UNASSIGNED_NAME}
         detail={periodText(definition)}
         onPress={() => onOpen(definition)}
       >

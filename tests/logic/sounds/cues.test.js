@@ -106,7 +106,7 @@ describe('low battery', () => {
   test.each([
     { levels: [35, 30, 25, 20, 5], sounded: [30, 20] },
     { levels: [15, 14], sounded: [15] },
-    { levels: [31, 29.7, 30.3, 29.7, 33, 29], sounded: [30] },
+    { levels: [31, 29.7, 30.3, 29.7, 33, 29], sounded: [29] },
     { levels: [19, 90, 30], sounded: [19, 30] },
     { levels: [19, 26, 20], sounded: [19, 20] },
     { levels: [29, null, 29], sounded: [29] },
@@ -186,4 +186,12 @@ test('whatever the signal does, lost and back take turns', () => {
     fc.property(legs, (all) => ['gps', 'monitor'].every((signal) => takesTurns(ride(...all), signal))),
     { seed: 5, numRuns: 50 },
   );
+});
+
+test('a cue gives the charge that Record shows, rounded down', () => {
+  const figures = { socPct: 29.9, count: 1, units: 'metric', elapsedSec: 600 };
+  expect(['lowBattery', 'progress'].map((sound) => describeCue({ sound, ...figures }).text)).toEqual([
+    'Battery low: 29% left',
+    '1 kilometre in 10 minutes. Battery 29%.',
+  ]);
 });
