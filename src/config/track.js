@@ -59,7 +59,7 @@ export const SPEED = {
   // and only while the position advances more slowly than this.
   zeroDoubtMps: 0.5,
   // A step this much shorter than the pace would give had a rest in it.
-  unbrokenShare: 0.55,
+  unbrokenShare: 0.5,
   staleSec: 6,
 };
 
@@ -83,6 +83,8 @@ export const MOTION = {
   restMemorySec: 240,
   // A stop is proved by falling `stopProofM` behind a speed that is a share of the pace, and at least `stopMps`.
   stopMps: 0.2,
+  // Speed is noisier where the accuracy is poor, so there the least stopping speed rises towards MOVING_MPS.
+  stopMpsPerAccuracyM: 0.035,
   stopPaceShare: 0.4,
   stopProofM: 0.7,
   maxHeld: 12,

@@ -2,7 +2,15 @@
 // and are then passed on or dropped, so waiting for proof loses neither distance nor time.
 import { MAX_RIDER_MPS, MOTION, MOVING_MPS, OUTAGE } from '../../config/track.js';
 import { haversineM } from '../../utils/geo.js';
-import { blendPosition, byAccuracy, round, roundPosition, secondsBetween, speedBetween } from './maths.js';
+import {
+  blendPosition,
+  byAccuracy,
+  clamp,
+  round,
+  roundPosition,
+  secondsBetween,
+  speedBetween,
+} from './maths.js';
 import { createPace, stepPace } from './pace.js';
 
 export const createMotion = () => ({
@@ -47,13 +55,14 @@ const restAt = (sample) => ({
   rest: { since: sample, centre: roundPosition(sample) },
 });
 
+function stopSpeedMps({ pace }, { accuracyM, isMeasured }) {
+  const leastMps = clamp(MOTION.stopMpsPerAccuracyM * accuracyM, MOTION.stopMps, MOVING_MPS);
+  return clamp(MOTION.stopPaceShare * pace.mps, leastMps, isMeasured ? MOVING_MPS : Infinity);
+}
+
 function whileRolling(motion, sample) {
-  const slowShareMps = MOTION.stopPaceShare * motion.pace.mps;
-  const stopMps = Math.max(
-    MOTION.stopMps,
-    sample.isMeasured ? Math.min(MOVING_MPS, slowShareMps) : slowShareMps,
-  );
-  const proof = motion.proof + ((stopMps - sample.speedMps) * sample.sec) / MOTION.stopProofM;
+  const proof =
+    motion.proof + ((stopSpeedMps(motion, sample) - sample.speedMps) * sample.sec) / MOTION.stopProofM;
   const held = addHeld(motion.held, sample);
   if (proof <= 0) return roll(motion, held);
   if (proof < 1) return { motion: { ...motion, held, proof }, moves: [] };
@@ -61,9 +70,9 @@ function whileRolling(motion, sample) {
 }
 
 function setOff(motion, held) {
-  // Noise just before the start is slower than the riding that proved it.
+  // Drift just before the start is slower than the riding that proved it.
   const slowMps = MOTION.stopPaceShare * held.at(-1).speedMps;
-  const first = held.findIndex((sample) => sample.speedMps >= slowMps);
+  const first = held.findIndex((sample) => sample.isMeasured || sample.speedMps >= slowMps);
   return roll(motion, held.slice(first), [halt(held[first - 1] ?? motion.last, 'start')]);
 }
 

@@ -1,6 +1,6 @@
 // Works out the speed at each fix: the phone's own where it can be believed, else from the positions.
 import { MAX_RIDER_MPS, MOVING_MPS, OUTAGE, SPEED } from '../../config/track.js';
-import { median, round, secondsBetween, speedBetween, sumOf } from './maths.js';
+import { blend, median, round, secondsBetween, speedBetween, sumOf } from './maths.js';
 import { createScale, learnScale, scaleRatio } from './speedScale.js';
 
 export const createSpeed = () => ({ recent: [], lastReadingT: null, scale: createScale() });
@@ -28,7 +28,10 @@ function acrossLongStep([fromMps, toMps], stepMps, sec) {
   if (fasterMps < MOVING_MPS) return { speedMps: sec < OUTAGE.minSec ? slowerMps : stepMps, sec };
   if (slowerMps < MOVING_MPS) return { speedMps: fasterMps, sec: sec * Math.min(1, stepMps / fasterMps) };
   const speedMps = (slowerMps + fasterMps) / 2;
-  return { speedMps, sec: stepMps >= SPEED.unbrokenShare * speedMps ? sec : (sec * stepMps) / speedMps };
+  // The nearer the step comes to what the pace would cover, the more of the shortfall was a corner and not a rest.
+  const coveredShare = stepMps / speedMps;
+  const directness = blend(1, SPEED.unbrokenShare, coveredShare / SPEED.unbrokenShare);
+  return { speedMps, sec: sec * Math.min(1, coveredShare / directness) };
 }
 
 function fromReadings({ recent, scale }, sec) {
