@@ -8,8 +8,8 @@ import { measureRoute } from './routeFigures.js';
 import { readText } from './text.js';
 import { countText, numberText, shortened } from './wording.js';
 
-// Reading and parsing take about as long as storing.
-const PARSED_FRACTION = 0.5;
+// Reading and parsing take longer than storing.
+const PARSED_FRACTION = 0.7;
 
 export const looksLikeGpx = (opening) => opening.startsWith('<') && /<(\w+:)?gpx\b/i.test(opening);
 
@@ -66,9 +66,7 @@ function* noticesOf({ misplaced, mistimed }) {
 
 /** Each track or route becomes a trip. `originalId` names the trip that this app wrote it from, if any. */
 export async function* readGpx(source, onRead) {
-  let text = '';
-  for await (const piece of readText(source, (fraction) => onRead(fraction * PARSED_FRACTION))) text += piece;
-  const gpx = parseGpx(text);
+  const gpx = await parseGpx(readText(source, (fraction) => onRead(fraction * PARSED_FRACTION)));
   check(gpx);
   const routes = gpx.tracks.map((track) => ({ ...track, ...measureRoute(track.points) }));
   const observations = shareOutWaypoints(gpx.waypoints, routes);
