@@ -11,7 +11,7 @@ export const FILE_TYPES = {
 // Five years of two-hour daily rides with a monitor come to about 1,000 MB.
 export const MAX_EXPORT_BYTES = 4000 * MEGABYTE;
 
-// A GPX file is parsed whole. A 24-hour track at one point a second is about 30 MB.
+// A GPX file's points are all held in memory. A 24-hour track at one point a second is about 30 MB.
 export const MAX_GPX_BYTES = 50 * MEGABYTE;
 
 export const MAX_GPX_TRACKS = 5000;
@@ -24,11 +24,11 @@ export const MAX_RECORDS = 200_000;
 export const MAX_LINE_LENGTH = MEGABYTE;
 
 export const ROWS_PER_LINE = 1000;
-export const READ_CHUNK_BYTES = 256 * 1024;
+export const READ_CHUNK_BYTES = 128 * 1024;
 export const WRITE_CHUNK_LENGTH = 256 * 1024;
 
 // An import writes about this many rows in a transaction, which is as long as the recorder can be kept waiting.
-export const ROWS_PER_TRANSACTION = 2000;
+export const ROWS_PER_TRANSACTION = 10_000;
 
 export const MAX_FILE_NAME_LENGTH = 60;
 

@@ -27,12 +27,32 @@ export function storeTrip(fields) {
   });
 }
 
-/** The number of rows in each table that has any. */
+/** Every trip's 'points' or 'samples', in the order of the trips' ids. */
+export const storedRows = (type) =>
+  database().read(async (db) => {
+    const { readRows } = require('../../src/services/database/tripRows');
+    const all = [];
+    for (const { id } of await db.getAllAsync('SELECT id FROM trips ORDER BY id')) {
+      for (let [first, hasMore] = [all.length, true]; hasMore;) {
+        const found = await readRows(db, id, type, all.length - first);
+        all.push(...found.rows);
+        hasMore = found.hasMore;
+      }
+    }
+    return all;
+  });
+
+/** The number of rows in each table that has any, with the batches counted as `trackPoints` and `powerSamples`. */
 export const rowCounts = () =>
   database().read(async (db) => {
-    const counts = {};
+    const unpacked = (type) => `rowBatches, json_each(rowBatches.json) WHERE rowBatches.type = '${type}'`;
+    const sources = { trackPoints: unpacked('points'), powerSamples: unpacked('samples') };
     for (const { name } of await db.getAllAsync("SELECT name FROM sqlite_master WHERE type = 'table'")) {
-      const { count } = await db.getFirstAsync(`SELECT count(*) AS count FROM ${name}`);
+      if (name !== 'rowBatches') sources[name] = name;
+    }
+    const counts = {};
+    for (const [name, source] of Object.entries(sources)) {
+      const { count } = await db.getFirstAsync(`SELECT count(*) AS count FROM ${source}`);
       if (count > 0) counts[name] = count;
     }
     return counts;

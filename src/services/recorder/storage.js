@@ -1,6 +1,6 @@
 import { createRecorder } from '../../logic/recorder/state';
 import { deleteRow, insertRow, updateRow } from '../database/rows';
-import { appendToTrip, storeSketch } from '../database/tripRows';
+import { appendToTrip, deleteSamples, storeSketch } from '../database/tripRows';
 
 const tripState = ({ phase }) => (phase === 'recording' ? 'recording' : 'paused');
 
@@ -42,11 +42,6 @@ export async function storeProgress(db, { stored, state, rows }, clock) {
 }
 
 const clearParts = (db) => db.runAsync('DELETE FROM recorderParts');
-
-const deleteSamples = (db, tripId) =>
-  db.runAsync('DELETE FROM powerSamples WHERE tripSerial = (SELECT serial FROM trips WHERE id = ?)', [
-    tripId,
-  ]);
 
 export async function storeFinished(db, tripId, finished, { title, deviceId }) {
   const { figures, points, sketch, keepsReadings } = finished;

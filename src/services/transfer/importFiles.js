@@ -6,13 +6,19 @@ import { openPicked, releasePicked } from '../files/picked';
 import { idsIn, publishImport } from './publish';
 import { checkNoOpenTrip, createStage, discardStaged } from './staging';
 import { RECORD_TABLES } from './tables';
-import { causeOf, checkNotCancelled, progressTeller } from './task';
+import { breathe, causeOf, checkNotCancelled, progressTeller } from './task';
 
 // Two imports at once would discard each other's staged trips.
 const enqueue = createQueue();
 
 /** Frees the storage of an import that the app was closed during. */
 export const clearUnfinishedImport = () => enqueue(discardStaged);
+
+// A phone reads a file without ever leaving the JavaScript thread.
+const pacedSource = (source, signal) => ({
+  ...source,
+  readBytes: (from, length) => breathe(signal).then(() => source.readBytes(from, length)),
+});
 
 async function importSource(source, { onProgress, signal }) {
   checkNotCancelled(signal);
@@ -22,7 +28,7 @@ async function importSource(source, { onProgress, signal }) {
   tell(0);
   const stage = createStage(await read((db) => idsIn(db, 'trips')));
   const [records, notices] = [[], []];
-  for await (const entry of readFile(source, tell)) {
+  for await (const entry of readFile(pacedSource(source, signal), tell)) {
     checkNotCancelled(signal);
     if (entry.type === 'notice') notices.push(entry.text);
     else if (entry.type in RECORD_TABLES) records.push(entry);

@@ -1,13 +1,7 @@
-import { ROWS_PER_LINE } from '../../config/files';
 import { reportFromRow } from '../../logic/reports/definition';
 import { read } from '../database/database';
-import { POINT_FIELDS, SAMPLE_FIELDS } from '../database/tripRows';
+import { readRows } from '../database/tripRows';
 import { RECORD_TABLES } from './tables';
-
-const BATCH_SOURCES = {
-  points: { table: 'trackPoints', fields: POINT_FIELDS },
-  samples: { table: 'powerSamples', fields: SAMPLE_FIELDS },
-};
 
 /** Every saved trip, newest first, with just enough to choose it by. */
 export const listTripChoices = () =>
@@ -54,28 +48,20 @@ export function readLibrary(tripIds) {
 }
 
 // An export takes many turns at the database, and a trip with some rows gone must not pass for a whole one.
-const readOfTrip = ({ id }, sql, values) =>
-  read(async (db) => {
-    const trip = await db.getFirstAsync('SELECT serial FROM trips WHERE id = ?', [id]);
-    if (!trip) throw new Error('A trip was deleted while it was being exported. Try again.');
-    return db.getAllAsync(sql, values(trip.serial));
-  });
-
 async function* batchesOf(trip, type) {
-  const { table, fields } = BATCH_SOURCES[type];
-  const sql = `SELECT ordinal, ${fields.join(', ')} FROM ${table}
-    WHERE tripSerial = ? AND ordinal > ? ORDER BY ordinal LIMIT ${ROWS_PER_LINE}`;
-  let rows = [];
-  do {
-    const after = rows.at(-1)?.ordinal ?? -1;
-    rows = await readOfTrip(trip, sql, (serial) => [serial, after]);
-    if (rows.length > 0) yield { type, rows };
-  } while (rows.length === ROWS_PER_LINE);
+  for (let [skipped, hasMore] = [0, true]; hasMore;) {
+    const found = await read((db) => readRows(db, trip.id, type, skipped));
+    if (!found) throw new Error('A trip was deleted while it was being exported. Try again.');
+    if (found.rows.length > 0) yield { type, rows: found.rows };
+    skipped += found.rows.length;
+    hasMore = found.hasMore;
+  }
 }
 
-async function* observationsOf(trip) {
+// A deleted trip shows when its points are read, which is always after this.
+async function* observationsOf({ id }) {
   const sql = 'SELECT * FROM observations WHERE tripId = ? ORDER BY rowid';
-  for (const record of await readOfTrip(trip, sql, () => [trip.id])) yield { type: 'observation', record };
+  for (const record of await read((db) => db.getAllAsync(sql, [id]))) yield { type: 'observation', record };
 }
 
 /** Each trip's entry, then its entries of the given types, read a batch at a time. */

@@ -6,6 +6,12 @@ export function checkNotCancelled(signal) {
   if (signal?.aborted) throw new Error('It was cancelled.');
 }
 
+/** Lets the screen draw and take a tap on Cancel. */
+export async function breathe(signal) {
+  await new Promise((resolve) => setTimeout(resolve));
+  checkNotCancelled(signal);
+}
+
 /** Passes on only changes of a whole percent, so that a screen redraws at most a hundred times. */
 export function progressTeller(onProgress, details) {
   let toldPct = -1;
@@ -35,7 +41,6 @@ export async function* pacedText(steps, rowCount, { onProgress, signal }) {
     if (rows === 0) continue;
     written += rows;
     tell(written / rowCount);
-    await new Promise((resolve) => setTimeout(resolve));
-    checkNotCancelled(signal);
+    await breathe(signal);
   }
 }

@@ -3,7 +3,7 @@ import { keychain } from '../../doubles/packages/expo-secure-store';
 import { State, radio, resetRadio, setRadioState } from '../../doubles/packages/react-native-ble-plx';
 import { killApp } from '../../support/phone';
 import { READOUT_OFF_FRAME, SHUNT, SHUNT_KEY, broadcast } from '../../support/shunt';
-import { CHAIR, rowCounts, storeTrip } from '../../support/storedTrips';
+import { CHAIR, storedRows, storeTrip } from '../../support/storedTrips';
 import { freshPhone, setAppState, wait } from '../../support/phoneSystem';
 
 const OTHER = { ...SHUNT, address: 'C3:1F:00:00:00:02' };
@@ -73,12 +73,13 @@ test('a trip’s use survives a locked screen and a restart, and the key is stor
   await startFeed();
   await broadcast(5, { consumedAh: -3.5 });
   await control('stop');
-  const tables = await Promise.all(Object.keys(await rowCounts()).map(rowsOf));
+  const schema = (await rowsOf('sqlite_master')).filter(({ type }) => type === 'table');
+  const tables = await Promise.all(schema.map(({ name }) => rowsOf(name)));
   expect(JSON.stringify([tables, [...storedItems], await app().getRecorder()])).not.toContain(SHUNT_KEY);
 
   await app().saveRecording({ title: 'Shops', deviceId });
   expect(await rowsOf('trips')).toMatchObject([{ consumedAh: 2.5, consumptionPartial: 0, peakWatts: 120 }]);
-  expect(await rowsOf('powerSamples')).toMatchObject(Array(10).fill({ watts: 120, midpointDevPct: 1 }));
+  expect(await storedRows('samples')).toMatchObject(Array(10).fill({ watts: 120, midpointDevPct: 1 }));
 });
 
 test('it follows the open trip’s device, and then the active one', async () => {
@@ -111,7 +112,7 @@ test.each([
   await control('stop');
   await app().saveRecording({ title: 'Shops', deviceId: await choose() });
   expect(await rowsOf('trips')).toMatchObject([{ consumedAh }]);
-  expect(await rowsOf('powerSamples')).toHaveLength(samples);
+  expect(await storedRows('samples')).toHaveLength(samples);
 });
 
 test('a reading from before the clock was set back is not shown as live', async () => {

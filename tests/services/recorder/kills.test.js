@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { freshInstall } from '../../support/phone';
 import { PHONES, START_T, go, rest, simulateRide } from '../../support/rides';
 import { freezeClock, launchApp } from '../../support/runningApp';
+import { storedRows } from '../../support/storedTrips';
 
 const LEGS = [
   rest(5),
@@ -33,7 +34,7 @@ async function savedTrip(fixes, mishaps) {
   const [{ id, ...trip }] = await app.rows('SELECT * FROM trips');
   return {
     trip,
-    points: await app.rows('SELECT * FROM trackPoints'),
+    points: await storedRows('points'),
     sketches: await app.rows('SELECT runs, series FROM tripSketches'),
     observations: await app.rows('SELECT t, lat, lon FROM observations'),
   };

@@ -3,6 +3,7 @@ import { locator } from '../../doubles/packages/expo-location';
 import { freshInstall } from '../../support/phone';
 import { START_T, go, simulateRide } from '../../support/rides';
 import { freezeClock, launchApp } from '../../support/runningApp';
+import { storedRows } from '../../support/storedTrips';
 
 // 600 m, one fix a second: fix N is 2N metres along.
 const { events: fixes } = simulateRide([go(600, 2)]);
@@ -70,7 +71,7 @@ test('overlapping calls, a reversed batch, fractional times and an iOS error cha
     app.deliver(fractional.slice(100)),
   ]);
   expect(await finish(app)).toMatchObject({ segments: 1, distanceM: expect.closeTo(600, 0) });
-  expect(await app.rows("SELECT t FROM trackPoints WHERE typeof(t) <> 'integer'")).toEqual([]);
+  expect((await storedRows('points')).filter(({ t }) => !Number.isInteger(t))).toEqual([]);
 });
 
 test('a trip that lay dead comes back paused where it ended, even if a fix beats the screen', async () => {
@@ -159,9 +160,9 @@ test('a full disk is reported, Save keeps the trip open, and nothing is lost onc
   disk.isFull = false;
   expect((await finish(app)).distanceM).toBeCloseTo(600, 0);
   expect(await app.rows('SELECT text FROM observations')).toEqual([{ text: 'Steep' }]);
-  expect(
-    await app.rows('SELECT min(t) AS first, count(*) - count(DISTINCT t) AS doubled FROM trackPoints'),
-  ).toEqual([{ first: START_T, doubled: 0 }]);
+  const times = (await storedRows('points')).map(({ t }) => t);
+  expect(times[0]).toBe(START_T);
+  expect(times).toEqual([...new Set(times)]);
 });
 
 test('Start twice, and Save twice, act once', async () => {
@@ -179,7 +180,7 @@ test('Discard leaves no row', async () => {
   await app.addObservation({ category: 'other', text: 'Gone' });
   await app.stopTrip();
   await app.discardTrip();
-  for (const table of ['trips', 'trackPoints', 'observations', 'recorderParts']) {
+  for (const table of ['trips', 'rowBatches', 'observations', 'recorderParts']) {
     expect(await app.rows(`SELECT * FROM ${table}`)).toEqual([]);
   }
 });

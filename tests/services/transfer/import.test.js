@@ -15,7 +15,7 @@ const startTrip = () => recorder().record([{ type: 'start', t: Date.now(), id: '
 let long;
 beforeAll(async () => {
   const ride = { device: 'Chair', distanceM: 2000, everySec: 1, consumedAh: 1 };
-  long = await buildExportFile({ devices: [{ name: 'Chair' }], trips: Array(6).fill(ride) });
+  long = await buildExportFile({ devices: [{ name: 'Chair' }], trips: Array(12).fill(ride) });
 });
 beforeEach(freshInstall);
 

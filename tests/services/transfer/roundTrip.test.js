@@ -7,6 +7,7 @@ import {
 } from '../../../src/config/devices';
 import { OBSERVATION_CATEGORIES } from '../../../src/config/recording';
 import { freshInstall } from '../../support/phone';
+import { storedRows } from '../../support/storedTrips';
 import { exportFile, importText, query } from '../../support/transfer';
 
 const keyOf = (labels) => fc.constantFrom(...Object.keys(labels));
@@ -156,14 +157,10 @@ async function everyRecord() {
   ]) {
     tables[table] = await query(`SELECT * FROM ${table} ORDER BY id`);
   }
-  for (const table of ['trackPoints', 'powerSamples']) {
-    tables[table] = await query(
-      `SELECT id, ${table}.* FROM ${table} JOIN trips ON serial = tripSerial ORDER BY id, ordinal`,
-    );
-  }
+  for (const type of ['points', 'samples']) tables[type] = await storedRows(type);
   return Object.entries(tables).map(([table, rows]) => [
     table,
-    rows.map(({ serial, tripSerial, outline, ...row }) => row),
+    rows.map(({ serial, outline, ...row }) => row),
   ]);
 }
 
