@@ -17,14 +17,27 @@ export const store = configureStore({
 const mirrorPrefs = (prefs) => store.dispatch(prefsSlice.actions.changed(prefs));
 const mirrorRecorder = (recorder) => store.dispatch(recorderSlice.actions.changed(mirrorOf(recorder, now())));
 
-// Android queues all that is drawn with the screen off, and would replay hours of it at the next unlock.
-function mirrorUnlessDark(recorder) {
-  const staysDark = !recorder.state.isScreenOn && !store.getState().recorder.view.isScreenOn;
-  if (!staysDark) mirrorRecorder(recorder);
+let isRecordInFront = true;
+let unmirrored = null;
+
+// Drawing what nobody sees drains the battery. Android also queues all that is drawn with the screen off,
+// and would replay hours of it at the next unlock.
+function mirrorIfSeen(recorder) {
+  const { view, writeError } = store.getState().recorder;
+  const { isScreenOn } = recorder.state;
+  const isSeen = isScreenOn && (isRecordInFront || recorder.writeError !== writeError);
+  unmirrored = isSeen || isScreenOn !== view.isScreenOn ? null : recorder;
+  if (!unmirrored) mirrorRecorder(recorder);
+}
+
+/** Only Record draws the recorder, so the mirror rests while another screen is in front. */
+export function setRecordInFront(isInFront) {
+  isRecordInFront = isInFront;
+  if (unmirrored) mirrorIfSeen(unmirrored);
 }
 
 onPrefsChange(mirrorPrefs);
-onRecorderChange(mirrorUnlessDark);
+onRecorderChange(mirrorIfSeen);
 onRecordsChange(() => store.dispatch(reloadQueries()));
 
 /** Opens the database and fills the store. It rejects if that fails, and may be called again. */

@@ -5,6 +5,7 @@ import BatteryNotice from './BatteryNotice';
 import PowerFigures from './PowerFigures';
 import { ElapsedRow, LargeFigures, MotionFigures } from './RideFigures';
 import TripNotice from './TripNotice';
+import { useRestWhenCovered } from './useRestWhenCovered';
 
 const TIGHT = { paddingHorizontal: 14, paddingVertical: 12 };
 
@@ -12,6 +13,7 @@ const TIGHT = { paddingHorizontal: 14, paddingVertical: 12 };
 export default function Dashboard({ onEquipment }) {
   const isLarge = usePrefs().layout === 'largeNumerals';
   const monitor = useShownMonitor();
+  useRestWhenCovered();
   return (
     <>
       <TripNotice />

@@ -1,5 +1,5 @@
 import { DEFAULT_PREFS } from '../../config/prefs';
-import { HEARTBEAT_MS } from '../../config/recording';
+import { HEARTBEAT_MS, SHARE_COMMIT_WITHIN_MS } from '../../config/recording';
 import { closeRecording, finishRecording } from '../../logic/recorder/finish';
 import { stepRecorder } from '../../logic/recorder/step';
 import { createListeners } from '../../utils/listeners';
@@ -11,11 +11,12 @@ import { getPrefs } from '../prefs';
 import { readRecorder, storeDiscarded, storeFinished, storeProgress } from './storage';
 
 const SENSOR_EVENTS = new Set(['fix', 'pressure', 'readout', 'relink']);
+const PATIENT_EVENTS = new Set(['pressure', 'readout', 'tick']);
 
 const enqueue = createQueue();
 const changes = createListeners();
 
-// `state` runs ahead of `stored` only while writes fail. `rows` holds what they have yet to add.
+// `state` runs ahead of `stored` while writes fail, or readings wait for a fix. `rows` holds what is yet to be added.
 let session = null;
 
 const noRows = () => ({ points: [], samples: [], observations: [] });
@@ -65,12 +66,17 @@ function apply(event, settings) {
 const belongs = ({ event, isDemo }) =>
   !SENSOR_EVENTS.has(event.type) || isDemo === (session.state.trip?.isDemo ?? false);
 
+// Pressure and power come as often as fixes do, and a commit for each would treble the writes to the phone's storage.
+const canWaitForFix = (entries) =>
+  entries.every(({ event }) => PATIENT_EVENTS.has(event.type)) &&
+  Math.abs(now() - session.lastRanT) < SHARE_COMMIT_WITHIN_MS;
+
 async function takeBatch(entries) {
   // Preferences that cannot be read must not cost a fix.
   const settings = await getPrefs().catch(() => DEFAULT_PREFS);
   const sounds = entries.flatMap((entry) => (belongs(entry) ? apply(entry.event, settings) : []));
   if (session.state.trip) holdClock(now());
-  await commit();
+  if (sounds.length > 0 || !canWaitForFix(entries)) await commit();
   changes.tell(snapshot(session));
   return sounds;
 }
