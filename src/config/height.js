@@ -71,6 +71,12 @@ export const GRADE = {
   steepestMaxSigma: 1.5,
 };
 
-export const CLIMB = { minSwingM: 1, fullSmoothingSwingM: 8, slopePct: 3, overshootShare: 0.2 };
+export const CLIMB = {
+  minSwingM: 1,
+  fullSmoothingSwingM: 8,
+  slopePct: 3,
+  overshootShare: 0.2,
+  maxUnseenM: 15,
+};
 
 export const CHIME = { steepForM: 5, easedShare: 0.5, easedZ: 0.7 };

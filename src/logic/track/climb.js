@@ -1,16 +1,13 @@
 // Ascent and descent. A swing counts once it exceeds the noise, and is then followed to its turning point.
 import { CLIMB } from '../../config/height.js';
 
-export const createClimb = () => ({ ascentM: null, descentM: null, swing: null });
+export const createClimb = () => ({ ascentM: 0, descentM: 0, swing: null, finestSwingM: null });
 
 export const restartClimb = (climb) => ({ ...climb, swing: null });
 
 const swingFrom = (levelM, kind, direction) => ({ kind, direction, lowM: levelM, highM: levelM });
 
-export function stepClimb(climb, { levelM, kind, gradePct, minSwingM }) {
-  if (minSwingM === null) return climb;
-  const { swing } = climb;
-  const [ascentM, descentM] = [climb.ascentM ?? 0, climb.descentM ?? 0];
+function followSwing({ ascentM, descentM, swing }, { levelM, kind, gradePct, minSwingM }) {
   // What GPS drifted within its wide margin must not count under the barometer's narrow one.
   const isMidSlope = swing !== null && swing.direction * gradePct >= CLIMB.slopePct;
   if (swing?.kind !== kind && !isMidSlope) return { ascentM, descentM, swing: swingFrom(levelM, kind, 0) };
@@ -33,4 +30,18 @@ export function stepClimb(climb, { levelM, kind, gradePct, minSwingM }) {
     descentM,
     swing: { ...swing, kind, lowM: Math.min(lowM, levelM), highM: Math.max(highM, levelM) },
   };
+}
+
+export function stepClimb(climb, ground) {
+  if (ground.minSwingM === null) return climb;
+  return {
+    ...followSwing(climb, ground),
+    finestSwingM: Math.min(climb.finestSwingM ?? Infinity, ground.minSwingM),
+  };
+}
+
+/** Both are null where nothing was counted and the noise could have hidden a real hill. */
+export function climbFigures({ ascentM, descentM, finestSwingM }) {
+  const isTelling = ascentM + descentM > 0 || (finestSwingM !== null && finestSwingM <= CLIMB.maxUnseenM);
+  return isTelling ? { ascentM, descentM } : { ascentM: null, descentM: null };
 }

@@ -1,6 +1,6 @@
 // The trip's figures. They grow only as points become final, so taking a point back needs no undoing.
 import { haversineM } from '../../utils/geo.js';
-import { createClimb, restartClimb, stepClimb } from './climb.js';
+import { climbFigures, createClimb, restartClimb, stepClimb } from './climb.js';
 import { round } from './maths.js';
 
 export const createTotals = () => ({
@@ -29,6 +29,5 @@ export function addToTotals(totals, previous, point, ground) {
 
 export const figuresOf = ({ climb, ...figures }) => ({
   ...figures,
-  ascentM: climb.ascentM,
-  descentM: climb.descentM,
+  ...climbFigures(climb),
 });

@@ -46,6 +46,11 @@ test.each([
   expectNear(ride.stateAt(steep.at(-1).t).distanceM, 350, slackM);
 });
 
+test('a hill that is lost in the noise gives dashes, and not a flat trip', () => {
+  const ride = recordRide(HILL, { phone: { ...PHONES.android, altitudeM: 20 }, seed: 2 });
+  expect(ride).toMatchObject({ ascentM: null, descentM: null, maxGradePct: null });
+});
+
 describe('the 10 m rule', () => {
   test.each([10.5, 0, -1, null])(
     'an altitude accuracy of %p gives dashes, even with a barometer',
