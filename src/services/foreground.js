@@ -43,11 +43,12 @@ let started = false;
 export async function startForeground() {
   await reopenTrip();
   if (started) return;
-  await keepOutOfCloudBackup();
   started = true;
   AppState.addEventListener('change', followAppState);
   await followAppState(AppState.currentState);
   startMonitorFeed();
+  // A refusal must not shut the rider out of an open trip, and the next start asks again.
+  keepOutOfCloudBackup().catch(() => {});
   // What it would free is in no list, and the next import clears it too.
   clearUnfinishedImport().catch(() => {});
 }

@@ -1,4 +1,5 @@
 // The phone's own App on the system of the Jest project, as a rider meets it. Any console warning fails the test.
+import { killApp } from './phone';
 import { freshPhone, setAppState, wait } from './phoneSystem';
 import { START_T } from './rides';
 import { asLocation } from './runningApp';
@@ -17,7 +18,7 @@ const testing = () => require('@testing-library/react-native/pure');
 let screen = null;
 let complaints = [];
 
-function installPhone(hasGoogleMapsKey) {
+function installPhone({ hasGoogleMapsKey = false, appState = 'active' }) {
   require('react-native-gesture-handler/jestSetup');
   jest.doMock(
     'react-native-safe-area-context',
@@ -29,7 +30,7 @@ function installPhone(hasGoogleMapsKey) {
     return { ...actual, __esModule: true, default: constants };
   });
   const { AppState, NativeModules, Platform, UIManager } = require('react-native');
-  AppState.currentState = 'active';
+  AppState.currentState = appState;
   UIManager.getViewManagerConfig = (name) => (name === 'RNSScreen' ? {} : undefined);
   for (const name of ANDROID_PICKERS) NativeModules[name] = { open: jest.fn() };
   if (Platform.OS !== 'android') return;
@@ -49,15 +50,10 @@ function layOut(laidOut) {
   }
 }
 
-export async function openApp({ hasGoogleMapsKey = false } = {}) {
-  await freshPhone();
-  installPhone(hasGoogleMapsKey);
+async function launch(t, options) {
+  installPhone(options);
   const { act, fireEvent, renderAsync } = testing();
-  jest.setSystemTime(START_T);
-  complaints = [];
-  for (const level of ['error', 'warn']) {
-    jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(' ')));
-  }
+  jest.setSystemTime(t);
   require('../../index');
   const App = require('../../App').default;
   screen = await renderAsync(<App />);
@@ -100,6 +96,28 @@ export async function openApp({ hasGoogleMapsKey = false } = {}) {
   };
 }
 
+export async function openApp(options = {}) {
+  await freshPhone();
+  complaints = [];
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(' ')));
+  }
+  return launch(START_T, options);
+}
+
+async function quit() {
+  await screen?.unmountAsync();
+  jest.clearAllTimers();
+}
+
+/** Kills the app and starts it again. */
+export async function reopenApp({ afterSec, ...options }) {
+  const t = Date.now() + afterSec * 1000;
+  await quit();
+  killApp();
+  return launch(t, options);
+}
+
 /** Opens the app on Record, with one device. */
 export async function openOnRecord(options) {
   const app = await openApp(options);
@@ -110,8 +128,7 @@ export async function openOnRecord(options) {
 }
 
 export async function closeApp() {
-  await screen?.unmountAsync();
-  jest.clearAllTimers();
+  await quit();
   console.error.mockRestore();
   console.warn.mockRestore();
   expect(complaints.filter((text) => !LIBRARY_NOTICE.test(text))).toEqual([]);

@@ -61,7 +61,7 @@ function RouteMap(props) {
   return (
     <View onLayout={onLayout} style={[{ overflow: 'hidden', backgroundColor: colors.mapBlank }, style]}>
       {view.camera && (
-        <View role="img" aria-label={label} style={StyleSheet.absoluteFill}>
+        <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
           <BaseMap
             camera={view.camera}
             frame={frame}

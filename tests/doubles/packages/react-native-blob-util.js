@@ -4,6 +4,7 @@ export default {
   fs: { dirs: { DocumentDir: '/app data/Documents' } },
   ios: {
     async excludeFromBackupKey(path) {
+      if (globalThis.refusesBackupKey) throw new Error('EUNSPECIFIED');
       globalThis.pathsKeptOutOfBackup.push(path);
     },
   },

@@ -26,6 +26,17 @@ test('a sheet has a height, and puts away a keyboard that would hide it', async 
   expect(dismiss).toHaveBeenCalled();
 });
 
+test('a field that the keyboard would cover is scrolled into view, where the system does not do it', async () => {
+  const { Platform, ScrollView, TextInput } = native();
+  await app.press('Start');
+  await app.press('Stop');
+  const field = { measureLayout: (_, tell) => tell(0, 400, 350, 52) };
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
+  const shrinking = { persist() {}, nativeEvent: { layout: { width: 390, height: 200 } } };
+  await app.perform(() => app.fireEvent(app.screen.getByLabelText('Title'), 'layout', shrinking));
+  expect(ScrollView.prototype.scrollTo.mock.calls).toEqual(Platform.OS === 'ios' ? [[{ y: 276 }]] : []);
+});
+
 test("a screen reader's change to a slider is kept, and a drag is kept only at its end", async () => {
   const { getPrefs } = require('../../../src/services/prefs');
   const send = (event, value) =>
