@@ -72,7 +72,7 @@ test('a failed save is shown and keeps what was typed', async () => {
   await testing().fireEventAsync.changeText(screen.getByLabelText('Resting voltage (V)'), '12,6');
   disk.isFull = true;
   await press('Save');
-  expect(screen.getByText(/disk is full/)).toBeTruthy();
+  expect(screen.getByText(/not enough free storage/)).toBeTruthy();
   await press('OK');
   expect(screen.getByDisplayValue('12,6')).toBeTruthy();
   expect(await rowCounts()).toEqual({ devices: 1 });

@@ -22,7 +22,12 @@ test('a failing transaction leaves nothing, and does not undo one that overlaps 
 test('a full disk is reported as such', async () => {
   await folderIds();
   disk.isFull = true;
-  await expect(load().write(addFolder('a'))).rejects.toThrow('disk is full');
+  await expect(load().write(addFolder('a'))).rejects.toThrow('not enough free storage');
+});
+
+test('so is a browser that refuses more room', async () => {
+  const refused = () => Promise.reject(new Error('Error code 10: disk I/O error'));
+  await expect(load().write(refused)).rejects.toThrow('may be full');
 });
 
 test('a database that cannot be opened is reported, kept, and opened on a later try', async () => {

@@ -53,7 +53,7 @@ describe('the library', () => {
     await listTracks();
     disk.isFull = true;
     const { refused } = await importFiles(song('One.mp3'));
-    expect(refused[0].reason).toMatch(/disk is full/);
+    expect(refused[0].reason).toMatch(/not enough free storage/);
     expect(storage.files.size).toBe(0);
   });
 

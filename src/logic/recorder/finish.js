@@ -14,7 +14,8 @@ export function finishRecording(state, deviceId) {
   const usage = keepsReadings ? state.usage : createUsage(trip.startedAt);
   const powerSeries = keepsReadings ? state.powerSeries : createPowerSeries();
   const { points, totals } = finishTrack(track);
-  const elapsedSec = Math.round(timeline.earlierMs / 1000);
+  // Rounded as on Record, so that Save changes no figure.
+  const elapsedSec = Math.floor(timeline.earlierMs / 1000);
   return {
     figures: {
       ...totals,

@@ -3,8 +3,13 @@ import { FIRST_RECORD_DAY, LAST_RECORD_DAY } from '../../config/devices.js';
 import { MAX_NOTE_LENGTH } from '../../config/recording.js';
 import { readTypedNumber } from './typedNumber.js';
 
+// Pasted text can hold a NUL, at which SQLite would cut it off.
 export const textUpTo = (maxLength) =>
-  z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`);
+  z
+    .string()
+    .overwrite((text) => text.replaceAll('\0', ''))
+    .trim()
+    .max(maxLength, `Use ${maxLength} characters or fewer.`);
 
 export const noteField = textUpTo(MAX_NOTE_LENGTH);
 

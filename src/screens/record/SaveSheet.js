@@ -62,9 +62,7 @@ export default function SaveSheet({ trip, onSaved }) {
 
   const save = handleSubmit(async (details) => {
     const tripId = await saveTrip(details).catch((error) => {
-      throw new Error(
-        `The trip is not saved yet, and is still open. Free some storage and try again. (${error.message})`,
-      );
+      throw new Error(`The trip is not saved yet, and is still open. ${error.message}`);
     });
     if (tripId) onSaved(tripId);
   });

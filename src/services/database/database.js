@@ -1,3 +1,4 @@
+import { causeOf } from '../../utils/failure';
 import { createListeners } from '../../utils/listeners';
 import { createQueue } from '../../utils/queue';
 import { openConnection } from './connection';
@@ -54,8 +55,11 @@ export function read(work) {
 /** A transaction that makes no screen reload, for what is written every second. */
 export const writeQuietly = (work) => read((db) => inTransaction(db, work));
 
+/** A transaction that the rider asked for. Its failure has a message that is ready to show. */
 export async function write(work) {
-  const result = await writeQuietly(work);
+  const result = await writeQuietly(work).catch((error) => {
+    throw new Error(causeOf(error), { cause: error });
+  });
   changes.tell();
   return result;
 }

@@ -1,4 +1,5 @@
 import { MAX_TRACK_GB } from '../../config/music';
+import { causeOf } from '../../utils/failure';
 import { createQueue } from '../../utils/queue';
 import { write } from '../database/database';
 import { deleteRow } from '../database/rows';
@@ -42,7 +43,7 @@ export async function importMusic() {
   return enqueue(async () => {
     const refused = [];
     for (const file of files) {
-      const reason = await importTrack(file).catch((error) => `It could not be saved: ${error.message}`);
+      const reason = await importTrack(file).catch((error) => `It could not be saved. ${causeOf(error)}`);
       if (reason) refused.push({ name: file.name, reason });
       releasePicked(file);
     }

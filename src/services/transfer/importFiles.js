@@ -1,12 +1,13 @@
 import { readFile } from '../../logic/files/readFile';
 import { importSummary } from '../../logic/files/wording';
+import { causeOf } from '../../utils/failure';
 import { createQueue } from '../../utils/queue';
 import { read, write } from '../database/database';
 import { openPicked, releasePicked } from '../files/picked';
 import { idsIn, publishImport } from './publish';
 import { checkNoOpenTrip, createStage, discardStaged } from './staging';
 import { RECORD_TABLES } from './tables';
-import { breathe, causeOf, checkNotCancelled, progressTeller } from './task';
+import { breathe, checkNotCancelled, progressTeller } from './task';
 
 // Two imports at once would discard each other's staged trips.
 const enqueue = createQueue();

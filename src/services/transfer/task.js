@@ -1,6 +1,6 @@
-// Long jobs take `{ onProgress, signal }`. `onProgress` gets `{ fraction }`, and an aborted signal stops the job.
+import { causeOf } from '../../utils/failure';
 
-const SYSTEM_FULL = /ENOSPC|no space|not enough space|out of space|disk is full|quota/i;
+// Long jobs take `{ onProgress, signal }`. `onProgress` gets `{ fraction }`, and an aborted signal stops the job.
 
 export function checkNotCancelled(signal) {
   if (signal?.aborted) throw new Error('It was cancelled.');
@@ -22,9 +22,6 @@ export function progressTeller(onProgress, details) {
     onProgress?.({ ...details, fraction });
   };
 }
-
-export const causeOf = ({ message }) =>
-  SYSTEM_FULL.test(message) ? 'There is not enough free storage. Make some room and try again.' : message;
 
 /** Gives an export's failure a message that is ready to show. */
 export const explainingFailure = (exporting) =>

@@ -39,6 +39,11 @@ test('Keep recording after Stop goes on in a new segment', () => {
   expect(figures).toMatchObject({ segments: 2, elapsedSec: 200, distanceM: expect.closeTo(200, 0) });
 });
 
+test('the saved duration is the elapsed time that the save sheet showed', () => {
+  const { figures, looks } = ride(at('stop', 100.7), at('look', 105));
+  expect([looks[0].elapsedSec, figures.elapsedSec]).toEqual([100, 100]);
+});
+
 test('a clock set back gives no negative time', () => {
   expect(ride(at('pause', -3600), at('resume', -7200), at('stop', -7000)).figures).toMatchObject({
     elapsedSec: 0,

@@ -69,3 +69,10 @@ test('a trip needs a title, and its text has a stated limit', () => {
     notes: 'Use 4000 characters or fewer.',
   });
 });
+
+test('a NUL in pasted text is dropped, and not what follows it', () => {
+  expect(tripTextSchema.parse({ title: 'To\0 town', notes: 'a\0b' })).toEqual({
+    title: 'To town',
+    notes: 'ab',
+  });
+});

@@ -154,7 +154,7 @@ test('a full disk is reported, Save keeps the trip open, and nothing is lost onc
   await app.deliver(fixes);
   await app.addObservation({ category: 'ramp', text: 'Steep' });
   expect((await app.getRecorder()).writeError).toMatch('full');
-  await expect(finish(app)).rejects.toThrow('full');
+  await expect(finish(app)).rejects.toThrow('not enough free storage');
   expect((await app.view()).phase).toBe('stopped');
 
   disk.isFull = false;
