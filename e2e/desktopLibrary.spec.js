@@ -1,7 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { buildExportFile } from '../tests/support/library.js';
 import { button, choose, expect, expectFigure, press } from './support/app.js';
 import {
+  dragFiles,
   openDesktop,
   openDesktopWith,
   saveFolderName,
@@ -20,15 +20,6 @@ const TRIPS = [
 const GPX = `<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1"><trk><name>Planned</name><trkseg>
   <trkpt lat="53.35" lon="-6.26"/><trkpt lat="53.351" lon="-6.26"/></trkseg></trk></gpx>`;
 
-async function drag(page, files, eventTypes) {
-  const dataTransfer = await page.evaluateHandle((list) => {
-    const transfer = new DataTransfer();
-    for (const { name, content } of list) transfer.items.add(new File([content], name));
-    return transfer;
-  }, files);
-  for (const type of eventTypes) await page.getByRole('main').dispatchEvent(type, { dataTransfer });
-}
-
 test('dropped files are each imported or refused by name, and a second drop adds nothing', async ({
   page,
   launcher,
@@ -38,16 +29,16 @@ test('dropped files are each imported or refused by name, and a second drop adds
   const notice = (name) => page.getByRole('alert').filter({ hasText: name });
   await openDesktop(page, launcher.url);
 
-  await drag(page, files, ['dragenter']);
+  await dragFiles(page, files, ['dragenter']);
   await expect(page.getByText('Drop to import')).toBeVisible();
-  await drag(page, files, ['drop']);
+  await dragFiles(page, files, ['drop']);
   await expect(notice('backup.jsonl')).toContainText('Added 3 trips');
   await expect(notice('empty.gpx')).toContainText(/Not imported.*empty/);
   await expect(notice('route.gpx')).toContainText('Added 1 trip');
   await expect(page.getByText('Drop to import')).toBeHidden();
   await press(page, 'Done');
 
-  await drag(page, files, ['dragenter', 'drop']);
+  await dragFiles(page, files, ['dragenter', 'drop']);
   await press(page, 'Done');
   await expect(tripButtons(page)).toHaveText(['Bakery', 'allotment', 'Canal', 'Planned']);
 });
@@ -154,27 +145,3 @@ test('a trip is renamed, and units apply everywhere after a restart', async ({ p
   await page.reload();
   await expect(page.getByRole('row').filter({ hasText: 'Towpath' })).toContainText('0.62 mi');
 });
-
-for (const theme of ['Dark', 'Light', 'High contrast']) {
-  test(`axe finds no fault in the ${theme} theme`, async ({ page, launcher }) => {
-    const expectNoFault = async () =>
-      expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
-    const trips = [
-      { title: 'Hill', gradePct: 7, consumedAh: 2.5, observations: [{ text: 'High kerb' }] },
-      ...TRIPS,
-    ];
-    await openDesktopWith(page, launcher.url, { trips });
-    await press(page, 'Settings');
-    await choose(page, theme);
-    await expectNoFault();
-    await press(page, 'Disclaimer');
-    await expect(page.getByText(/medical device/)).toBeVisible();
-    await press(page, 'Back');
-    await press(page, 'Done');
-    await select(page, 'Hill');
-    await expectNoFault();
-    await press(page, 'Hill');
-    await expect(page.getByText('High kerb')).toBeVisible();
-    await expectNoFault();
-  });
-}

@@ -1,8 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { STAND_IN_KEY } from '../src/logic/monitor/standIn.js';
 import {
   button,
-  choose,
   expect,
   expectFigure,
   figure,
@@ -173,19 +171,3 @@ test('the range waits for three measured trips, and says so', async ({ page }) =
   await expectFigure(page, 'Range', '19 km');
   await expect(shown(page, /An estimate/)).toBeVisible();
 });
-
-for (const theme of ['dark', 'light', 'highContrast']) {
-  test(`Connected equipment has no axe violations in the ${theme} theme`, async ({ page }) => {
-    const violations = async () => (await new AxeBuilder({ page }).analyze()).violations;
-    await openSetup(page, { prefs: { theme } });
-    await press(page, 'Set-up in VictronConnect');
-    await press(page, 'Use this key');
-    await expect(button(page, 'Link')).toBeEnabled();
-    expect(await violations()).toEqual([]);
-
-    await choose(page, 'Low charge');
-    await press(page, 'Link');
-    await expect(shown(page, 'Live')).toBeVisible();
-    expect(await violations()).toEqual([]);
-  });
-}

@@ -13,8 +13,8 @@ export const test = base.extend({
   },
 });
 
-/** Opens the app past onboarding. Unless `hasRealGps`, the rides in ride.js supply its positions and clock. */
-export async function openApp(page, { prefs, textScale = 1, hasRealGps = false, url = '/' } = {}) {
+/** Call it before the app opens. Unless `hasRealGps`, the rides in ride.js supply its positions and clock. */
+export async function prepareApp(page, { prefs, textScale = 1, hasRealGps = false }) {
   await page.addInitScript(
     ([json, scale]) => {
       if (!localStorage.getItem('prefs')) localStorage.setItem('prefs', json);
@@ -25,6 +25,11 @@ export async function openApp(page, { prefs, textScale = 1, hasRealGps = false, 
     [JSON.stringify({ disclaimerAcceptedAt: 1, ...prefs }), textScale],
   );
   if (!hasRealGps) await installRideBench(page);
+}
+
+/** Opens the app past onboarding. */
+export async function openApp(page, { url = '/', ...options } = {}) {
+  await prepareApp(page, options);
   await page.goto(url);
   await expect(page.getByRole('tab', { name: 'Record' })).toBeVisible();
 }

@@ -60,3 +60,12 @@ export async function saveFolderName(page, name) {
   await page.getByRole('textbox', { name: 'Folder name' }).fill(name);
   await press(page, 'Save');
 }
+
+export async function dragFiles(page, files, eventTypes) {
+  const dataTransfer = await page.evaluateHandle((list) => {
+    const transfer = new DataTransfer();
+    for (const { name, content } of list) transfer.items.add(new File([content], name));
+    return transfer;
+  }, files);
+  for (const type of eventTypes) await page.getByRole('main').dispatchEvent(type, { dataTransfer });
+}

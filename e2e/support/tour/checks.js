@@ -1,0 +1,54 @@
+// Each check gives a sentence for each fault that it finds on the page as it stands.
+import { AxeBuilder } from '@axe-core/playwright';
+import { button } from '../app.js';
+import { findLayoutFaults } from './layoutFaults.js';
+import { LONG_NAMES } from './records.js';
+
+// Not the app's own tokens, so that shrinking those fails here.
+const TARGET_PX = { any: 48, main: 64, mainGap: 20 };
+
+const VERDICTS = /\b(?:(?:in)?accessible|(?:un)?safe(?:r|st|ly)?|wheelchair.friendly|step.free)\b/gi;
+
+/** All of axe's usual rules, with its rule for target size, and 7:1 text in high contrast. */
+export async function axeFaults(page, theme) {
+  const rules = {
+    'target-size': { enabled: true },
+    'color-contrast-enhanced': { enabled: theme === 'highContrast' },
+  };
+  // Its other mode opens a second page for each run, for frames that this app does not have.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ rules, resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+/** Small, clipped or overlapping controls and words. Only a rider's own long name may be cut short. */
+export const layoutFaults = (page) =>
+  page.evaluate(findLayoutFaults, { minTargetPx: TARGET_PX.any, mayBeShortened: Object.values(LONG_NAMES) });
+
+/** Words, shown or spoken, that would judge a route for the rider. */
+export async function wordingFaults(page) {
+  const words = await page.evaluate(() => {
+    const spoken = [...document.querySelectorAll('[aria-label]')].map(({ ariaLabel }) => ariaLabel);
+    return [document.body.innerText, ...spoken].join('\n');
+  });
+  return (words.match(VERDICTS) ?? []).map((word) => `It says “${word}”`);
+}
+
+const gapBetween = (a, b) =>
+  Math.max(b.x - a.x - a.width, a.x - b.x - b.width, b.y - a.y - a.height, a.y - b.y - b.height);
+
+/** The buttons of these names are for use on the move: high, well apart and in sight without scrolling. */
+export async function mainControlFaults(page, names) {
+  const boxes = await Promise.all(names.map((name) => button(page, name).boundingBox()));
+  const faults = [];
+  for (const [i, box] of boxes.entries()) {
+    if (Math.round(box.height) < TARGET_PX.main) faults.push(`“${names[i]}” is only ${box.height} high`);
+    if (Math.round(box.y + box.height) > page.viewportSize().height)
+      faults.push(`“${names[i]}” is out of sight`);
+    for (const [j, earlier] of boxes.slice(0, i).entries()) {
+      if (Math.round(gapBetween(earlier, box)) < TARGET_PX.mainGap)
+        faults.push(`“${names[i]}” is too near “${names[j]}”`);
+    }
+  }
+  return faults;
+}

@@ -1,0 +1,15 @@
+import { test } from './support/app.js';
+import { withNoRecords, withRecords } from './support/tour/keeping.js';
+import { aTrip, firstRun } from './support/tour/riding.js';
+import { PHONE_SIZES, walkTour } from './support/tour/walk.js';
+
+const CHAPTERS = {
+  'the first run': firstRun,
+  'a trip with a monitor': aTrip,
+  'with no records': withNoRecords,
+  'with records': withRecords,
+};
+
+test.describe.configure({ mode: 'parallel' });
+
+walkTour(test.extend({ appUrl: '/' }), CHAPTERS, PHONE_SIZES);
