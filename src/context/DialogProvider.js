@@ -1,21 +1,24 @@
 import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import ButtonRow from '../components/controls/ButtonRow';
 import PillButton from '../components/controls/PillButton';
 import Sheet from '../components/layout/Sheet';
 import AppText from '../components/text/AppText';
+import { LOW_BELOW_HEIGHT } from '../styles/tokens';
 import { DialogContext } from './DialogContext';
 import { SheetStack } from './SheetStack';
 
 function Question({ title, text, choices, cancel = 'Cancel', onAnswer }) {
-  const buttons = (
-    <>
-      {choices.map(({ value, label, kind }) => (
-        <PillButton key={label} label={label} kind={kind} onPress={() => onAnswer(value)} />
-      ))}
-      <PillButton label={cancel} onPress={() => onAnswer(null)} />
-    </>
-  );
+  const isLow = useWindowDimensions().height < LOW_BELOW_HEIGHT;
+  const buttons = [...choices, { value: null, label: cancel }].map(({ value, label, kind }) => (
+    <PillButton key={label} label={label} kind={kind} onPress={() => onAnswer(value)} />
+  ));
   return (
-    <Sheet title={title} onClose={() => onAnswer(null)} footer={buttons}>
+    <Sheet
+      title={title}
+      onClose={() => onAnswer(null)}
+      footer={isLow ? <ButtonRow isMain>{buttons}</ButtonRow> : buttons}
+    >
       {text ? <AppText tone="inkSoft">{text}</AppText> : null}
     </Sheet>
   );

@@ -1,14 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, useWindowDimensions } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider, useTheme } from 'react-native-paper';
 import { PALETTES } from '../styles/palettes';
 import { useTextScale } from '../styles/textScale';
 
 // On a narrow screen, or in large text, icons beside words give up their room.
 const CROWDED = { belowWidth: 350, fromTextScale: 1.3 };
 
-const LookContext = createContext(null);
+// An iPhone's text sizes go past 350%, where one word is wider than the screen.
+const MAX_TEXT_SCALE = 2;
 
 function useReducedMotion() {
   const [isReduced, setIsReduced] = useState(false);
@@ -20,38 +21,36 @@ function useReducedMotion() {
   return isReduced;
 }
 
-function paperTheme({ isDark, colors, reducesMotion }) {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
-  return {
-    ...base,
-    animation: { scale: reducesMotion ? 0 : 1 },
-    colors: {
-      ...base.colors,
-      primary: colors.accentInk,
-      surface: colors.panel,
-      surfaceVariant: colors.well,
-      onSurface: colors.ink,
-      backdrop: colors.scrim,
-    },
-  };
+function paperTheme(palette) {
+  const base = palette.isDark ? MD3DarkTheme : MD3LightTheme;
+  return { ...base, ...palette, colors: { ...base.colors, ...palette.colors } };
 }
 
 export function LookProvider({ theme, children }) {
-  const textScale = useTextScale();
+  const textScale = Math.min(useTextScale(), MAX_TEXT_SCALE);
   const reducesMotion = useReducedMotion();
   const isCrowded = useWindowDimensions().width < CROWDED.belowWidth || textScale >= CROWDED.fromTextScale;
   const look = useMemo(
-    () => ({ ...PALETTES[theme], textScale, isCrowded, reducesMotion }),
+    () => ({ ...paperTheme(PALETTES[theme]), textScale, isCrowded, reducesMotion }),
     [theme, textScale, isCrowded, reducesMotion],
   );
-  const paper = useMemo(() => paperTheme(look), [look]);
   return (
-    <LookContext value={look}>
+    <ThemeProvider theme={look}>
       <StatusBar style={look.isDark ? 'light' : 'dark'} />
-      <ThemeProvider theme={paper}>{children}</ThemeProvider>
-    </LookContext>
+      {children}
+    </ThemeProvider>
   );
 }
 
 /** `{ colors, isDark, outlineWidth, textScale, isCrowded, reducesMotion }` */
-export const useLook = () => useContext(LookContext);
+export const useLook = () => useTheme();
+
+/** Raises the text size within it to `minScale`, unless the rider's own is larger. */
+export function LargerText({ minScale, children }) {
+  const look = useLook();
+  const larger = useMemo(
+    () => ({ ...look, textScale: Math.max(look.textScale, minScale) }),
+    [look, minScale],
+  );
+  return <ThemeProvider theme={larger}>{children}</ThemeProvider>;
+}

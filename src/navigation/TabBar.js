@@ -1,8 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Tappable from '../components/controls/Tappable';
 import AppText from '../components/text/AppText';
 import Icon from '../components/text/Icon';
 import { useLook } from '../context/LookContext';
+
+// iOS knows no tab role. To VoiceOver and Voice Control, tabs are buttons in a tab bar.
+const ROLES = Platform.select({
+  ios: { bar: { accessibilityRole: 'tabbar' }, tab: { role: 'button' } },
+  default: { bar: { role: 'tablist' }, tab: { role: 'tab' } },
+});
 
 export default function TabBar({ state, navigation, insets, icons, isRail }) {
   const { colors } = useLook();
@@ -14,14 +20,14 @@ export default function TabBar({ state, navigation, insets, icons, isRail }) {
       role="navigation"
       style={[placement, { backgroundColor: colors.panel, borderColor: colors.hairline }]}
     >
-      <View role="tablist" style={isRail ? styles.rail : styles.bar}>
+      <View {...ROLES.bar} style={isRail ? styles.rail : styles.bar}>
         {state.routes.map(({ key, name }, i) => {
           const isCurrent = i === state.index;
           const tone = isCurrent ? 'accentInk' : 'inkSoft';
           return (
             <Tappable
               key={key}
-              role="tab"
+              {...ROLES.tab}
               aria-label={name}
               aria-selected={isCurrent}
               onPress={() => navigation.navigate(name)}

@@ -10,8 +10,11 @@ const MARKS = {
   checkbox: { on: 'checkbox', off: 'square-outline' },
 };
 
-/** One choice among several. `role` is radio or checkbox. */
-export default function Chip({ label, isChosen, role = 'radio', onPress }) {
+// What the mark, the padding and the edges take.
+const TRIM_WIDTH = 50;
+
+/** One choice among several. `role` is radio or checkbox, and `maxWidth` is that of its group. */
+export default function Chip({ label, isChosen, role = 'radio', maxWidth, onPress }) {
   const { colors, outlineWidth } = useLook();
   const frame = {
     borderWidth: outlineWidth,
@@ -27,7 +30,11 @@ export default function Chip({ label, isChosen, role = 'radio', onPress }) {
       style={[styles.chip, frame]}
     >
       <Icon name={MARKS[role][isChosen ? 'on' : 'off']} size={18} tone={isChosen ? 'accentInk' : 'inkSoft'} />
-      <AppText variant="strong" tone={isChosen ? 'accentInk' : 'ink'}>
+      <AppText
+        variant="strong"
+        tone={isChosen ? 'accentInk' : 'ink'}
+        room={maxWidth && maxWidth - TRIM_WIDTH}
+      >
         {label}
       </AppText>
     </Tappable>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Labelled from '../forms/Labelled';
+import { useSize } from '../layout/useSize';
 import Chip from './Chip';
 
 const listOf = (options) =>
@@ -7,6 +8,7 @@ const listOf = (options) =>
 
 /** `options` maps values to labels, or lists `{ value, label }`. With `isMultiple`, `value` is a list. */
 export default function ChoiceGroup({ label, hint, error, options, value, onChange, isMultiple = false }) {
+  const [size, onLayout] = useSize();
   const isChosen = (option) => (isMultiple ? value.includes(option) : value === option);
   const toggled = (option) =>
     isChosen(option) ? value.filter((other) => other !== option) : [...value, option];
@@ -15,6 +17,7 @@ export default function ChoiceGroup({ label, hint, error, options, value, onChan
       <View
         role={isMultiple ? 'group' : 'radiogroup'}
         aria-label={label}
+        onLayout={onLayout}
         style={{ flexDirection: 'row', flexWrap: 'wrap', gap: 8 }}
       >
         {listOf(options).map((option) => (
@@ -22,6 +25,7 @@ export default function ChoiceGroup({ label, hint, error, options, value, onChan
             key={String(option.value)}
             role={isMultiple ? 'checkbox' : 'radio'}
             label={option.label}
+            maxWidth={size?.width}
             isChosen={isChosen(option.value)}
             onPress={() => onChange(isMultiple ? toggled(option.value) : option.value)}
           />

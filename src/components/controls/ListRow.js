@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '../../context/LookContext';
 import { RADII } from '../../styles/tokens';
+import { useSize } from '../layout/useSize';
 import AppText from '../text/AppText';
 import Icon from '../text/Icon';
 import Tappable from './Tappable';
 
 /** A row of a card. With `onPress` it is a button, and ends in a chevron unless it has its own `trailing`. */
 export default function ListRow({ icon, title, detail, trailing, children, style, onPress, ...props }) {
-  const { colors, isCrowded } = useLook();
+  const { colors, isCrowded, textScale } = useLook();
+  const [size, onLayout] = useSize();
   const Row = onPress ? Tappable : View;
   return (
     <Row style={[styles.row, style]} {...(onPress && { onPress })} {...props}>
@@ -16,8 +18,10 @@ export default function ListRow({ icon, title, detail, trailing, children, style
           <Icon name={icon} tone="accentInk" />
         </View>
       )}
-      <View style={styles.words}>
-        <AppText variant="strong">{title}</AppText>
+      <View style={styles.words} onLayout={textScale > 1 ? onLayout : undefined}>
+        <AppText variant="strong" room={size?.width}>
+          {title}
+        </AppText>
         {detail ? (
           <AppText variant="note" tone="inkSoft">
             {detail}

@@ -41,10 +41,12 @@ export default function PillButton({
           style={styles.sheen}
         />
       )}
-      {icon && !isCrowded && <Icon name={icon} size={isMain ? 24 : 20} tone={look.iconInk} />}
-      <AppText variant={isMain ? 'action' : 'strong'} tone={look.ink} style={styles.label}>
-        {label}
-      </AppText>
+      {icon && !(isCrowded && label) && <Icon name={icon} size={isMain ? 24 : 20} tone={look.iconInk} />}
+      {label && (
+        <AppText variant={isMain ? 'action' : 'button'} tone={look.ink} style={styles.label}>
+          {label}
+        </AppText>
+      )}
     </Tappable>
   );
 }

@@ -10,6 +10,9 @@ const SpringingPressable = Animated.createAnimatedComponent(Pressable);
 // A tremor can carry the finger well off a control before it lifts.
 const PRESS_RETENTION = 40;
 
+// A browser draws an outline only around the focus, but a phone would draw one with a width all the time.
+const FOCUS_RING = { outlineOffset: 2, ...(Platform.OS === 'web' && { outlineWidth: 3 }) };
+
 /**
  * The base of every control. A double tap acts once, unless the control `repeats`. An async `onPress`
  * runs once at a time, and its failure is shown to the rider.
@@ -52,7 +55,7 @@ export default function Tappable({ onPress, repeats = false, role = 'button', st
       onKeyDown={pressOnSpace}
       pressRetentionOffset={PRESS_RETENTION}
       style={[
-        { minHeight: TOUCH.min, minWidth: TOUCH.min, outlineColor: colors.focusRing, outlineOffset: 2 },
+        { minHeight: TOUCH.min, minWidth: TOUCH.min, outlineColor: colors.focusRing, ...FOCUS_RING },
         style,
         { opacity: between([1, 0.75]), transform: [{ scale: between([1, reducesMotion ? 1 : 0.97]) }] },
       ]}

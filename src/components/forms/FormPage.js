@@ -27,15 +27,19 @@ export default function FormPage({ title, schema, values, onSave, deletion, chil
     if (await dialogs.confirm(question)) await leaveAfter(deletion.onDelete());
   }
 
-  return (
-    <Page title={title} onBack={() => navigation.goBack()}>
-      {children(control)}
+  const footer = (
+    <>
       {Object.keys(formState.errors).length > 0 && (
         <AppText variant="note" tone="dangerInk" style={{ textAlign: 'center' }}>
           Not saved. Check the marked fields.
         </AppText>
       )}
       <PillButton kind="gold" label="Save" onPress={handleSubmit((fields) => leaveAfter(onSave(fields)))} />
+    </>
+  );
+  return (
+    <Page title={title} onBack={() => navigation.goBack()} footer={footer}>
+      {children(control)}
       {deletion && (
         <PillButton kind="danger" icon="trash-outline" label={deletion.label} onPress={askToDelete} />
       )}

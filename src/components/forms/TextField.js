@@ -17,6 +17,7 @@ export default function TextField({ control, name, label, hint, style, ...input 
         ref={ref}
         aria-label={label}
         aria-invalid={Boolean(error)}
+        accessibilityHint={error?.message ?? hint}
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}

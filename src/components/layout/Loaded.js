@@ -18,6 +18,7 @@ export default function Loaded({ query, children }) {
   if (query.data === undefined) {
     return (
       <ActivityIndicator
+        accessible
         aria-label="Loading"
         color={colors.accentInk}
         size="large"

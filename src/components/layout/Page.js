@@ -4,6 +4,10 @@ import { useLook } from '../../context/LookContext';
 import { PAGE_GUTTER, PAGE_MAX_WIDTH } from '../../styles/tokens';
 import Scroller from './Scroller';
 import TitleBar from './TitleBar';
+import { useSize } from './useSize';
+
+// Above the keyboard of a phone lying flat, a pinned footer would leave no room for the field.
+const PINS_FROM_HEIGHT = 300;
 
 const column = { width: '100%', maxWidth: PAGE_MAX_WIDTH, alignSelf: 'center' };
 
@@ -15,16 +19,25 @@ export default function Page({ title, onBack, actions, footer, scrolls = true, c
   const { colors } = useLook();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  const [size, onLayout] = useSize();
+  const isPinned = !scrolls || !size || size.height >= PINS_FROM_HEIGHT;
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.canvas }]}>
-      <View role="main" style={[styles.fill, insets]}>
+      <View role="main" onLayout={onLayout} style={[styles.fill, insets]}>
         <TitleBar title={title} onBack={onBack} actions={actions} style={column} />
         {scrolls ? (
-          <Scroller contentContainerStyle={pageBody}>{children}</Scroller>
+          <Scroller contentContainerStyle={pageBody}>
+            {children}
+            {isPinned ? null : footer}
+          </Scroller>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+        {footer && isPinned ? (
+          <View style={{ borderTopWidth: 1, borderColor: colors.hairline }}>
+            <View style={[column, styles.footer]}>{footer}</View>
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,5 +1,5 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '../../context/LookContext';
 import { outOfReach, useIsCovered } from '../../context/SheetStack';
@@ -19,22 +19,36 @@ function SheetBody({ title, onClose, footer, children }) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [room, onLayout] = useSize();
+  const [size, onSheetLayout] = useSize();
   const isCovered = useIsCovered();
   const titleRef = useSheetFocus(isCovered ? null : onClose);
   const floats = width >= FLOATS_FROM.width && height >= FLOATS_FROM.height;
   const surface = { backgroundColor: colors.panel, borderColor: colors.hairline, marginTop: insets.top + 12 };
+  const isFull = size && room && size.height + surface.marginTop >= room.height - 1;
   const paddingBottom = PAGE_GUTTER + (floats ? 0 : insets.bottom);
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }} {...outOfReach(isCovered)}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      {...outOfReach(isCovered)}
+    >
       <View onLayout={onLayout} style={{ flex: 1, justifyContent: floats ? 'center' : 'flex-end' }}>
         <View
           role="dialog"
           aria-modal
           aria-label={title}
+          onLayout={onSheetLayout}
           style={[styles.sheet, !floats && styles.docked, surface]}
         >
           <Scroller contentContainerStyle={[styles.body, !footer && { paddingBottom }]}>
-            <AppText ref={titleRef} role="heading" aria-level={1} variant="title">
+            <AppText
+              ref={titleRef}
+              role="heading"
+              aria-level={1}
+              variant="title"
+              room={size && size.width - 2 * PAGE_GUTTER}
+            >
               {title}
             </AppText>
             {children}
@@ -42,7 +56,11 @@ function SheetBody({ title, onClose, footer, children }) {
           {footer ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              style={[styles.pinned, { maxHeight: FOOTER_SHARE * (room?.height ?? height) }]}
+              style={[
+                styles.pinned,
+                { borderColor: isFull ? colors.hairline : colors.panel },
+                { maxHeight: FOOTER_SHARE * (room?.height ?? height) },
+              ]}
               contentContainerStyle={[styles.footer, { paddingBottom }]}
             >
               {footer}
@@ -56,26 +74,15 @@ function SheetBody({ title, onClose, footer, children }) {
 
 /** Open while it is mounted. A stray touch outside does not close it; Back and Escape call `onClose`. */
 export default function Sheet(props) {
+  // Not Paper's Modal, which is one live region to TalkBack, and has a dead Close button for VoiceOver.
   return (
     <Portal>
-      <Modal
-        visible
-        dismissable={false}
-        dismissableBackButton
-        onDismiss={props.onClose}
-        style={styles.edgeToEdge}
-        contentContainerStyle={styles.backdrop}
-      >
-        <SheetBody {...props} />
-      </Modal>
+      <SheetBody {...props} />
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  edgeToEdge: { marginTop: 0, marginBottom: 0 },
-  // On iOS, Paper hands a height on to the inner layer of its surface, but not a flex.
-  backdrop: { height: '100%', shadowOpacity: 0, elevation: 0 },
   sheet: {
     flexShrink: 1,
     width: '100%',
@@ -87,6 +94,6 @@ const styles = StyleSheet.create({
   },
   docked: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   body: { gap: 16, padding: PAGE_GUTTER, paddingTop: 24, paddingBottom: 8 },
-  pinned: { flexGrow: 0, flexShrink: 0 },
+  pinned: { flexGrow: 0, flexShrink: 0, borderTopWidth: 1 },
   footer: { gap: TOUCH.mainGap, paddingTop: 12, paddingHorizontal: PAGE_GUTTER },
 });

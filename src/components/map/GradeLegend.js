@@ -8,7 +8,7 @@ const BANDS = GRADE_BANDS_FROM_PCT.map((fromPct, i) => {
   return { ...GRADE_STROKES[i], text: toPct ? `${fromPct}–${toPct}` : `${fromPct}+ %` };
 });
 
-export default function GradeLegend({ hasUnknown = false }) {
+export default function GradeLegend({ hasUnknown = false, isStacked }) {
   const entries = hasUnknown ? [...BANDS, { ...UNKNOWN_GRADE_STROKE, text: 'unknown' }] : BANDS;
-  return <StrokeKey label="Grade" entries={entries} />;
+  return <StrokeKey label="Grade" entries={entries} isStacked={isStacked} />;
 }

@@ -3,8 +3,8 @@ import { useLook } from '../../context/LookContext';
 import { GRADE_CASING, RADII } from '../../styles/tokens';
 import AppText from '../text/AppText';
 
-/** A map's legend. `entries` lists `{ color, width, text }`. */
-export default function StrokeKey({ label, entries }) {
+/** A map's legend. `entries` lists `{ color, width, text }`. `isStacked` puts each text under its swatch. */
+export default function StrokeKey({ label, entries, isStacked = false }) {
   const { colors } = useLook();
   return (
     <View
@@ -14,7 +14,7 @@ export default function StrokeKey({ label, entries }) {
       style={[styles.key, { backgroundColor: colors.panel, borderColor: colors.hairline }]}
     >
       {entries.map(({ color, width, text }) => (
-        <View key={text} style={styles.entry}>
+        <View key={text} style={isStacked ? styles.stackedEntry : styles.entry}>
           <View
             style={[styles.swatch, { height: width + GRADE_CASING.extraWidth, backgroundColor: color }]}
           />
@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  stackedEntry: { alignItems: 'center', justifyContent: 'flex-end', gap: 1 },
   swatch: {
     width: 16,
     borderRadius: RADII.pill,

@@ -1,43 +1,42 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useLook } from '../../context/LookContext';
+import { fittingScale, widthInEms } from '../../styles/fitting';
 import { LETTERING, letteringStyle } from '../../styles/lettering';
 import { DASH, figureText } from '../../utils/units';
 import AppText from './AppText';
 
-// Generous widths of Inter's characters, as shares of the font size.
-const DIGIT_WIDTH = 0.64;
-const MARK_WIDTH = 0.28;
 const UNIT_SHARE = 0.42;
 const MIN_UNIT_PX = 14;
 
-const widthInEms = (text) =>
-  [...text].reduce((ems, sign) => ems + ('.: /'.includes(sign) ? MARK_WIDTH : DIGIT_WIDTH), 0);
-
-function fittingScale(variant, textScale, width, value, unit) {
+// A unit grows more slowly than its number.
+function unitSizeOf(variant, scale) {
   const { size } = LETTERING[variant];
-  const unitWidth =
-    widthInEms(`${unit} `) * Math.max(MIN_UNIT_PX, size * UNIT_SHARE * Math.min(1, 26 / size + 0.25));
-  const fits = (width - (unit ? unitWidth : 0)) / (widthInEms(value) * size);
-  // Whole steps, so that a figure does not shiver as its digits change.
-  return Math.min(textScale, Math.max(0.5, Math.floor(fits * 10) / 10));
+  return Math.max(MIN_UNIT_PX, scale * UNIT_SHARE * Math.min(size, LETTERING.figureSmall.size + size / 4));
 }
+
+const widthOf = (value, unit, variant) => (scale) =>
+  widthInEms(value) * LETTERING[variant].size * scale +
+  (unit ? widthInEms(` ${unit}`) * unitSizeOf(variant, scale) : 0);
 
 /** A label over a big number. Given its `width`, a long number steps down in size to fit. */
 function Figure({ label, value, unit = '', note, variant = 'figureSmall', tone = 'ink', width = Infinity }) {
   const { textScale } = useLook();
-  const lettering = letteringStyle(variant, fittingScale(variant, textScale, width, value, unit));
+  const scale = fittingScale(textScale, width, widthOf(value, unit, variant));
+  const lettering = letteringStyle(variant, scale);
   const { lineHeight } = letteringStyle(variant, Math.min(textScale, 1.5));
-  const unitSize = Math.max(
-    MIN_UNIT_PX,
-    lettering.fontSize * UNIT_SHARE * Math.min(1, 26 / LETTERING[variant].size + 0.25),
-  );
+  const unitSize = unitSizeOf(variant, scale);
   const spoken = [value === DASH ? 'not available' : figureText({ value, unit }), note]
     .filter(Boolean)
     .join(', ');
   return (
     <View accessible role="group" aria-label={`${label}: ${spoken}`}>
-      <AppText variant="eyebrow" tone="inkSoft">
+      <AppText
+        variant="eyebrow"
+        tone="inkSoft"
+        room={width}
+        style={{ lineHeight: letteringStyle('eyebrow', textScale).lineHeight }}
+      >
         {label}
       </AppText>
       <AppText

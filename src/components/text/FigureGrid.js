@@ -13,10 +13,13 @@ export default function FigureGrid({ figures, columns = 2, minCellWidth = 84, va
     ? Math.floor((size.width + GAP) / (minCellWidth * Math.min(textScale, 1.6) + GAP))
     : columns;
   const count = Math.max(1, Math.min(columns, roomFor));
-  const width = size ? size.width / count - (count > 1 ? GAP / 2 : 0) : undefined;
-  const cell = { width: `${Math.floor(1000 / count) / 10}%` };
+  const width = size ? Math.floor((size.width - GAP * (count - 1)) / count) : undefined;
+  const cell = { width: width ?? `${Math.floor(100 / count)}%` };
   return (
-    <View onLayout={onLayout} style={{ flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP }}>
+    <View
+      onLayout={onLayout}
+      style={{ flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP, columnGap: size ? GAP : 0 }}
+    >
       {figures.map((figure) => (
         <View key={figure.label} style={cell}>
           <Figure variant={variant} width={width} {...figure} />

@@ -1,11 +1,11 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useLook } from '../../context/LookContext';
 import { RADII } from '../../styles/tokens';
 import ButtonRow from '../controls/ButtonRow';
 import PillButton from '../controls/PillButton';
 import AppText from './AppText';
 import Icon from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICONS = {
   accent: 'sparkles-outline',
@@ -26,9 +26,7 @@ export default function Notice({
 }) {
   const { colors } = useLook();
   const ink = `${tone}Ink`;
-  useEffect(() => {
-    if (announces) AccessibilityInfo.announceForAccessibility(title ?? text);
-  }, [announces, title, text]);
+  useAnnouncement(announces && [title, text].filter(Boolean).join('. '));
   return (
     <View
       role={announces ? 'alert' : undefined}

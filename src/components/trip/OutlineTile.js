@@ -6,12 +6,13 @@ import { decodeOutline } from '../../logic/sketch/sketch';
 import { RADII } from '../../styles/tokens';
 
 const SIZE = { width: 64, height: 64 };
+const FRAME = { ...SIZE, top: 0 };
 const MARGIN_PX = 10;
 
 function pathOf(lines) {
-  const camera = fitCamera(lines, SIZE, MARGIN_PX);
+  const camera = fitCamera(lines, FRAME, MARGIN_PX);
   const pixelText = (position) => {
-    const { x, y } = toPixel(camera, SIZE, position);
+    const { x, y } = toPixel(camera, FRAME, position);
     return `${x.toFixed(1)} ${y.toFixed(1)}`;
   };
   return lines.map((line) => `M${line.map(pixelText).join('L')}`).join('');

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLook } from '../../context/LookContext';
 import { filterText, NO_FILTER } from '../../logic/records/tripFilter';
 import { RADII } from '../../styles/tokens';
+import ButtonRow from '../controls/ButtonRow';
 import PillButton from '../controls/PillButton';
 import SquareButton from '../controls/SquareButton';
 import AppText from '../text/AppText';
@@ -21,15 +22,10 @@ export default function TripFilterBar({ filter, devices, onChange, children }) {
 
   return (
     <View style={{ gap: 12 }}>
-      <View style={styles.buttons}>
-        <PillButton
-          icon="funnel-outline"
-          label="Filter"
-          onPress={() => setIsOpen(true)}
-          style={{ flexGrow: 1 }}
-        />
+      <ButtonRow>
+        <PillButton icon="funnel-outline" label="Filter" onPress={() => setIsOpen(true)} />
         {children}
-      </View>
+      </ButtonRow>
       {text ? (
         <View style={[styles.inForce, { backgroundColor: colors.accentTint }]}>
           <AppText variant="strong" tone="accentInk" style={{ flex: 1 }}>
@@ -46,7 +42,6 @@ export default function TripFilterBar({ filter, devices, onChange, children }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
   inForce: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,5 @@
 import { deviceChoices, tripFilterSchema } from '../../logic/records/tripFilter';
+import ButtonRow from '../controls/ButtonRow';
 import ChoiceGroup from '../controls/ChoiceGroup';
 import PillButton from '../controls/PillButton';
 import DayPicker from '../forms/DayPicker';
@@ -6,10 +7,16 @@ import FormField from '../forms/FormField';
 import { useCheckedForm } from '../forms/useCheckedForm';
 import Sheet from '../layout/Sheet';
 
-function FilterForm({ filter, devices, onApply, onClose }) {
+export default function TripFilterSheet({ filter, devices, onApply, onClose }) {
   const { control, handleSubmit } = useCheckedForm(tripFilterSchema, filter);
+  const buttons = (
+    <ButtonRow>
+      <PillButton kind="gold" label="Show trips" onPress={handleSubmit((next) => onApply(next))} />
+      <PillButton label="Cancel" onPress={onClose} />
+    </ButtonRow>
+  );
   return (
-    <>
+    <Sheet title="Filter trips" onClose={onClose} footer={buttons}>
       <FormField
         as={ChoiceGroup}
         control={control}
@@ -19,16 +26,6 @@ function FilterForm({ filter, devices, onApply, onClose }) {
       />
       <FormField as={DayPicker} control={control} name="fromDay" label="First day" isOptional />
       <FormField as={DayPicker} control={control} name="toDay" label="Last day" isOptional />
-      <PillButton kind="gold" label="Show trips" onPress={handleSubmit((next) => onApply(next))} />
-      <PillButton label="Cancel" onPress={onClose} />
-    </>
-  );
-}
-
-export default function TripFilterSheet(props) {
-  return (
-    <Sheet title="Filter trips" onClose={props.onClose}>
-      <FilterForm {...props} />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ListRow from '../../components/controls/ListRow';
 import Card from '../../components/layout/Card';
+import { useSize } from '../../components/layout/useSize';
 import AppText from '../../components/text/AppText';
 import Icon from '../../components/text/Icon';
 import Notice from '../../components/text/Notice';
@@ -20,6 +21,20 @@ const MIDPOINT_NOTE =
 const MODELS_NOTE =
   'Built for the Victron SmartShunt 300\u00a0A. The 500\u00a0A model is untested. The app only listens, and never changes the monitor’s settings.';
 
+function Step({ number, text }) {
+  const [size, onLayout] = useSize();
+  return (
+    <View accessible style={styles.step}>
+      <AppText variant="strong" tone="accentInk" style={styles.number}>
+        {number}
+      </AppText>
+      <View onLayout={onLayout} style={{ flex: 1 }}>
+        <AppText room={size?.width}>{text}</AppText>
+      </View>
+    </View>
+  );
+}
+
 export default function SetupGuide({ startsOpen }) {
   const [isOpen, setIsOpen] = useState(startsOpen);
   return (
@@ -34,12 +49,7 @@ export default function SetupGuide({ startsOpen }) {
       {isOpen && (
         <>
           {STEPS.map((step, i) => (
-            <View key={step} accessible style={styles.step}>
-              <AppText variant="strong" tone="accentInk" style={styles.number}>
-                {i + 1}
-              </AppText>
-              <AppText>{step}</AppText>
-            </View>
+            <Step key={step} number={i + 1} text={step} />
           ))}
           <Notice title="Midpoint wiring" text={MIDPOINT_NOTE} />
           <AppText variant="note" tone="inkSoft">

@@ -5,15 +5,14 @@ import RouteMap from '../../components/map/RouteMap';
 import AppText from '../../components/text/AppText';
 import Icon from '../../components/text/Icon';
 import { useLook } from '../../context/LookContext';
-import { recordsInBackground } from '../../services/location/updates';
 import { usePrefs } from '../../store/prefs';
 import { selectNewestRuns, selectRider, useRecorder } from '../../store/recorder';
+import { BROWSER_LIMITS } from '../browserLimits';
 
-const LEGEND = <GradeLegend />;
+const LEGENDS = { inLine: <GradeLegend />, stacked: <GradeLegend isStacked /> };
+// The legend in one line, beside the zoom buttons.
+const IN_LINE_FROM_WIDTH = 360;
 const MIN_HEIGHT_FOR_WORDS = 150;
-
-const BROWSER_LIMITS =
-  'In a browser, a trip records only while this page is in front, and no real battery monitor can be heard.';
 
 function NoPosition({ insets }) {
   const { colors, textScale } = useLook();
@@ -34,7 +33,7 @@ function NoPosition({ insets }) {
             <AppText variant="strong" style={styles.words}>
               Your route will be drawn here
             </AppText>
-            {!recordsInBackground && (
+            {BROWSER_LIMITS && (
               <AppText variant="note" tone="inkSoft" style={styles.words}>
                 {BROWSER_LIMITS}
               </AppText>
@@ -54,15 +53,22 @@ export default function LiveMap({ insets }) {
   const pins = useRecorder((recorder) => recorder.pins ?? undefined);
   const newestRuns = useRecorder(selectNewestRuns);
   const rider = useRecorder(selectRider);
-  if (!rider) return <NoPosition insets={insets} />;
+  const [size, onLayout] = useSize();
+  const legend = size?.width < IN_LINE_FROM_WIDTH ? LEGENDS.stacked : LEGENDS.inLine;
   return (
-    <RouteMap
-      key={tripId}
-      label="Live map"
-      legend={tripId ? LEGEND : null}
-      style={styles.fill}
-      {...{ runs, newestRuns, pins, rider, units, mapStyle, insets }}
-    />
+    <View onLayout={onLayout} style={styles.fill}>
+      {rider ? (
+        <RouteMap
+          key={tripId}
+          label="Live map"
+          legend={tripId ? legend : null}
+          style={styles.fill}
+          {...{ runs, newestRuns, pins, rider, units, mapStyle, insets }}
+        />
+      ) : (
+        <NoPosition insets={insets} />
+      )}
+    </View>
   );
 }
 

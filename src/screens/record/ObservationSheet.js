@@ -33,12 +33,10 @@ export default function ObservationSheet({ spot, onAdded, onClose }) {
   }
 
   const buttons = (
-    <>
-      <ButtonRow>
-        <PillButton kind="gold" label="Add note only" disabled={!hasText} onPress={addAs('other')} />
-        <PillButton label="Cancel" onPress={close} />
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      <PillButton kind="gold" label="Add note only" disabled={!hasText} onPress={addAs('other')} />
+      <PillButton label="Cancel" onPress={close} />
+    </ButtonRow>
   );
   return (
     <Sheet title="Add observation" onClose={close} footer={buttons}>

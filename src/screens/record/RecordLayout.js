@@ -3,11 +3,12 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Scroller from '../../components/layout/Scroller';
 import AppText from '../../components/text/AppText';
-import { useLook } from '../../context/LookContext';
-import { PAGE_GUTTER, PAGE_MAX_WIDTH, RADII, TOUCH } from '../../styles/tokens';
+import { LargerText, useLook } from '../../context/LookContext';
+import { LOW_BELOW_HEIGHT, PAGE_GUTTER, PAGE_MAX_WIDTH, RADII, TOUCH } from '../../styles/tokens';
 
 const TOP_ROW_MARGIN = 12;
-const LOW_BELOW_HEIGHT = 500;
+// A tablet is mounted further from the eye, and has the room.
+const TABLET = { fromSide: 600, textScale: 1.4 };
 
 /**
  * A panel over a map, or beside it in landscape. Short of room, the map shrinks, then the figures scroll.
@@ -19,6 +20,7 @@ export default function RecordLayout({ renderMap, top, toast, figures, controls 
   const { width, height } = useWindowDimensions();
   const isWide = width > height;
   const isLow = isWide && height < LOW_BELOW_HEIGHT;
+  const isTablet = Math.min(width, height) >= TABLET.fromSide;
   const insets = useMemo(
     () => ({ top: safe.top + TOUCH.min + 2 * TOP_ROW_MARGIN, bottom: isWide ? 0 : RADII.sheet }),
     [safe.top, isWide],
@@ -31,15 +33,15 @@ export default function RecordLayout({ renderMap, top, toast, figures, controls 
       <AppText role="heading" aria-level={1} style={styles.unseen}>
         Record
       </AppText>
-      <View
-        style={
-          isWide
-            ? styles.mapSide
-            : { flex: 1, minHeight: insets.top + insets.bottom, marginBottom: -insets.bottom }
-        }
-      >
-        {renderMap(insets)}
-        <View style={[styles.overMap, { top: safe.top + TOP_ROW_MARGIN }]}>{top}</View>
+      <View style={isWide ? styles.mapSide : styles.map}>
+        {/* The row and the toast set the map's least height, so that they never cover a figure. */}
+        <View style={[styles.map, { paddingTop: safe.top }]}>
+          <View style={[StyleSheet.absoluteFill, { bottom: -insets.bottom }]}>{renderMap(insets)}</View>
+          <View style={styles.overMap}>
+            {top}
+            {toast}
+          </View>
+        </View>
         {isLow && controlRows}
       </View>
       <View style={[isWide ? side : styles.sheet, surface]}>
@@ -47,11 +49,10 @@ export default function RecordLayout({ renderMap, top, toast, figures, controls 
           style={isWide ? null : styles.hugging}
           contentContainerStyle={[styles.column, styles.figures]}
         >
-          {figures}
+          <LargerText minScale={isTablet ? TABLET.textScale : 0}>{figures}</LargerText>
         </Scroller>
         {!isLow && controlRows}
       </View>
-      <View style={[styles.overMap, { top: insets.top - 4 }]}>{toast}</View>
     </View>
   );
 }
@@ -60,9 +61,10 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   row: { flexDirection: 'row' },
   unseen: { position: 'absolute', width: 1, height: 1, opacity: 0, overflow: 'hidden' },
-  overMap: { position: 'absolute', left: 12, right: 12, pointerEvents: 'box-none' },
-  mapSide: { flex: 1, minWidth: 310 },
-  side: { flex: 1, maxWidth: 420, borderLeftWidth: 1 },
+  map: { flexGrow: 1 },
+  overMap: { gap: 4, padding: TOP_ROW_MARGIN, paddingBottom: 8, pointerEvents: 'box-none' },
+  mapSide: { flex: 1, minWidth: 320 },
+  side: { flex: 1, maxWidth: 520, borderLeftWidth: 1 },
   sheet: {
     flexShrink: 1,
     overflow: 'hidden',

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { useAnnouncement } from '../../components/text/useAnnouncement';
 import { currentSpot, startTrip } from '../../services/recorder/controls';
 import { useRecorder, useRecorderView } from '../../store/recorder';
 import CueToast from './CueToast';
@@ -25,6 +26,7 @@ export default function RecordScreen({ navigation }) {
   const [trouble, setTrouble] = useState(null);
   const [spot, setSpot] = useState(null);
   usePreview();
+  useAnnouncement(cue === OBSERVATION_ADDED && cue.text);
 
   const start = async () => setTrouble(await startTrip());
   const observe = async () => setSpot(await currentSpot());

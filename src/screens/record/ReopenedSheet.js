@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import ButtonRow from '../../components/controls/ButtonRow';
 import PillButton from '../../components/controls/PillButton';
 import Sheet from '../../components/layout/Sheet';
 import AppText from '../../components/text/AppText';
@@ -22,8 +23,10 @@ export default function ReopenedSheet({ trip, phase }) {
   const started = `${timeText(startedAt, utcOffsetMin)} on ${dayText(dayAt(startedAt, utcOffsetMin))}`;
   const buttons = (
     <>
-      <PillButton isMain kind="gold" icon="play" label="Resume" onPress={() => resumeTrip().then(close)} />
-      <PillButton isMain icon="checkmark" label="Save" onPress={stopTrip} />
+      <ButtonRow isMain>
+        <PillButton isMain kind="gold" icon="play" label="Resume" onPress={() => resumeTrip().then(close)} />
+        <PillButton isMain icon="checkmark" label="Save" onPress={stopTrip} />
+      </ButtonRow>
       {isPaused && <PillButton label="Stay paused" onPress={close} />}
     </>
   );

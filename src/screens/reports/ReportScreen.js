@@ -20,7 +20,7 @@ const FORMATS = [
 const DELETE_QUESTION = {
   title: 'Delete this report?',
   text: 'Its trips and records stay as they are.',
-  action: 'Delete report',
+  action: 'Delete',
 };
 
 export default function ReportScreen({ navigation, route }) {
@@ -50,7 +50,7 @@ export default function ReportScreen({ navigation, route }) {
     <Page
       title="Report"
       onBack={() => navigation.goBack()}
-      actions={savedId ? [{ icon: 'trash-outline', label: 'Delete', onPress: confirmAndDelete }] : []}
+      actions={savedId ? [{ icon: 'trash-outline', label: 'Delete report', onPress: confirmAndDelete }] : []}
       scrolls={false}
       footer={
         <ExportButtons

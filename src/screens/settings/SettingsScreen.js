@@ -4,8 +4,10 @@ import Page from '../../components/layout/Page';
 import Section from '../../components/layout/Section';
 import { hasStreetMap } from '../../components/map/StreetMap';
 import AppText from '../../components/text/AppText';
+import Notice from '../../components/text/Notice';
 import { LAYOUT_CHOICES, MAP_STYLE_CHOICES, THEME_CHOICES, UNIT_CHOICES } from '../../config/prefs';
 import { usePrefs } from '../../store/prefs';
+import { BROWSER_LIMITS } from '../browserLimits';
 import PrefChoice from './PrefChoice';
 import PrefSwitch from './PrefSwitch';
 
@@ -43,6 +45,7 @@ export default function SettingsScreen({ navigation }) {
             detail="While a trip is open"
           />
         </Card>
+        {BROWSER_LIMITS && <Notice icon="globe-outline" text={BROWSER_LIMITS} />}
       </Section>
       <Section title="Display">
         <Card>

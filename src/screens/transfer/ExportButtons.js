@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import ButtonRow from '../../components/controls/ButtonRow';
 import PillButton from '../../components/controls/PillButton';
 import { useFileTask } from './useFileTask';
 
@@ -6,23 +6,19 @@ import { useFileTask } from './useFileTask';
 export default function ExportButtons({ formats, onExport, disabled }) {
   const { run, sheet } = useFileTask();
   return (
-    <View style={styles.row}>
-      {formats.map(({ format, ...button }) => (
-        <PillButton
-          key={format}
-          icon="share-outline"
-          disabled={disabled}
-          style={styles.button}
-          onPress={() => run('Exporting', (task) => onExport(format, task))}
-          {...button}
-        />
-      ))}
+    <>
+      <ButtonRow>
+        {formats.map(({ format, ...button }) => (
+          <PillButton
+            key={format}
+            icon="share-outline"
+            disabled={disabled}
+            onPress={() => run('Exporting', (task) => onExport(format, task))}
+            {...button}
+          />
+        ))}
+      </ButtonRow>
       {sheet}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  button: { flexGrow: 1, maxWidth: '100%' },
-});
