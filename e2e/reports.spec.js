@@ -83,8 +83,8 @@ test('a saved report outlives a restart, and can be deleted', async ({ page }) =
   await openTab(page, 'Reports');
   await press(page, /1 Jun 2026 to 30 Jun 2026/);
   await expectFigure(page, 'Trips', '3');
-  await press(page, 'Delete');
   await press(page, 'Delete report');
+  await press(page, 'Delete');
   await expect(page.getByText('No saved reports yet')).toBeVisible();
 });
 

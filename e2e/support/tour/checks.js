@@ -39,7 +39,8 @@ const gapBetween = (a, b) =>
 
 /** The buttons of these names are for use on the move: high, well apart and in sight without scrolling. */
 export async function mainControlFaults(page, names) {
-  const boxes = await Promise.all(names.map((name) => button(page, name).boundingBox()));
+  const front = page.locator('[role=dialog], [role=main]').filter({ visible: true }).last();
+  const boxes = await Promise.all(names.map((name) => button(front, name).boundingBox()));
   const faults = [];
   for (const [i, box] of boxes.entries()) {
     if (Math.round(box.height) < TARGET_PX.main) faults.push(`“${names[i]}” is only ${box.height} high`);
@@ -52,3 +53,21 @@ export async function mainControlFaults(page, names) {
   }
   return faults;
 }
+
+/** What has the keyboard's focus must be ringed, and not hidden behind anything. */
+export const focusFaults = (page) =>
+  page.evaluate(() => {
+    const focused = document.activeElement;
+    // Past the last control, the focus leaves the page.
+    if (focused === document.body) return [];
+    const name = `“${focused.ariaLabel ?? focused.textContent.slice(0, 40)}”`;
+    const { outlineStyle, outlineWidth } = getComputedStyle(focused);
+    const { x, y, width, height } = focused.getBoundingClientRect();
+    const isInSight = [y + 2, y + height - 2].some((edgeY) =>
+      focused.contains(document.elementFromPoint(x + width / 2, edgeY)),
+    );
+    return [
+      (outlineStyle === 'none' || parseFloat(outlineWidth) === 0) && `${name} has no focus ring`,
+      !isInSight && `${name} has the focus out of sight`,
+    ].filter(Boolean);
+  });

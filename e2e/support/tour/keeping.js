@@ -20,7 +20,7 @@ export async function withNoRecords({ page, stopAt, look }) {
   await openTab(page, 'Reports');
   await stopAt('Reports, empty', 'No saved reports yet');
   await openTab(page, 'Settings');
-  await stopAt('Settings', 'Trip layout');
+  await stopAt('Settings', 'no real battery monitor can be heard');
   await press(page, startingWith('Mobility devices'));
   await stopAt('Devices and battery, empty', 'then link its battery monitor');
   await press(page, 'Back');
@@ -126,7 +126,7 @@ async function reports({ page, stopAt }) {
   await press(page, 'Preview');
   await stopAt('Report', button(page, 'Save report'));
   await press(page, 'Save report');
-  await press(page, /^Delete/);
+  await press(page, 'Delete report');
   await stopAt('Delete report question', 'Delete this report?');
   await press(page, 'Cancel');
   await press(page, 'Back');

@@ -11,7 +11,7 @@ export function findLayoutFaults({ minTargetPx, mayBeShortened }) {
 
   const isShown = (element) =>
     element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
-    !element.closest('[inert], svg, [data-testid=modal-backdrop]');
+    !element.closest('[inert], svg');
   const nameOf = (element) => `“${(element.ariaLabel ?? element.textContent).slice(0, 40)}”`;
   const overlapOn = ({ from, to }, a, b) => Math.min(a[to], b[to]) - Math.max(a[from], b[from]);
   const overlaps = (a, b) => AXES.every((axis) => overlapOn(axis, a, b) > SLACK_PX);
@@ -47,6 +47,8 @@ export function findLayoutFaults({ minTargetPx, mayBeShortened }) {
   function controlPiece(element) {
     const { offsetWidth: width, offsetHeight: height } = element;
     if (Math.min(width, height) < minTargetPx) faults.add(`${nameOf(element)} is only ${width} by ${height}`);
+    if (!element.matches('input, textarea') && !element.textContent)
+      faults.add(`${nameOf(element)} is blank`);
     const { seen, isCut } = trace(element.getBoundingClientRect().toJSON(), element.parentElement);
     if (isCut) faults.add(`${nameOf(element)} is clipped`);
     return { element, seen, name: nameOf(element) };
@@ -78,8 +80,10 @@ export function findLayoutFaults({ minTargetPx, mayBeShortened }) {
     });
   }
 
-  const pieces = [...document.querySelectorAll(CONTROLS)].filter(isShown).map(controlPiece);
-  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const front = [...document.querySelectorAll('[aria-modal=true]')].findLast(isShown) ?? document.body;
+  if (front.querySelector('[d*=NaN]')) faults.add('A drawing is blank');
+  const pieces = [...front.querySelectorAll(CONTROLS)].filter(isShown).map(controlPiece);
+  const texts = document.createTreeWalker(front, NodeFilter.SHOW_TEXT);
   while (texts.nextNode()) {
     const { parentElement } = texts.currentNode;
     // Icons, map pins and the sign behind a swiped row are hidden from screen readers, and are not prose.

@@ -80,7 +80,7 @@ export async function aTrip({ page, stopAt, look }) {
   await stopAt('Record, paused in large numerals', 'Paused', ['Add observation', 'Resume', 'Stop']);
 
   await page.reload();
-  await stopAt('Reopened trip', 'Your trip is still open', ['Save']);
+  await stopAt('Reopened trip', 'Your trip is still open', ['Resume', 'Save']);
   await tap(button(page.getByRole('dialog'), 'Resume'));
   await whileDatabaseFails(page, async () => {
     await ride(page, { metres: 10 });
