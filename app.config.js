@@ -81,7 +81,8 @@ export default {
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
     ['expo-secure-store', { faceIDPermission: false }],
-    'expo-localization',
+    // The app is in English, and a right-to-left phone would mirror it and the marks on its map.
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
   ],
