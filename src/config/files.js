@@ -35,3 +35,6 @@ export const MAX_FILE_NAME_LENGTH = 60;
 // A GPX file has no figures, so they are worked out from its points. Smaller changes than these are noise.
 export const GPX_CLIMB_STEP_M = 5;
 export const GPX_SPEED_WINDOW_SEC = 5;
+
+// A rider often notes something after arriving, which is after the route's last point.
+export const GPX_WAYPOINT_SLACK_MS = 60 * 60_000;

@@ -1,3 +1,4 @@
+import { GPX_WAYPOINT_SLACK_MS } from '../../config/files.js';
 import { MAX_NOTE_LENGTH, OBSERVATION_CATEGORIES } from '../../config/recording.js';
 import { wrapLon } from '../../utils/geo.js';
 import { shortened } from './wording.js';
@@ -30,7 +31,16 @@ function nearestRoute(landmarks, waypoint) {
   return nearest;
 }
 
-/** Each route's observations. A waypoint goes to the route under way at its time, else to the nearest. */
+function nearestInTime(spans, t) {
+  let [nearest, nearestMs] = [null, GPX_WAYPOINT_SLACK_MS];
+  for (const { fromT, toT, index } of spans) {
+    const apartMs = Math.max(0, fromT - t, t - toT);
+    if (apartMs < nearestMs) [nearest, nearestMs] = [index, apartMs];
+  }
+  return nearest;
+}
+
+/** Each route's observations. A waypoint goes to the route ridden at about its time, else to the nearest. */
 export function shareOutWaypoints(waypoints, routes) {
   const landmarks = routes.length > 1 ? landmarksOf(routes) : [];
   const spans = routes
@@ -39,8 +49,8 @@ export function shareOutWaypoints(waypoints, routes) {
   const shares = routes.map(() => []);
   for (const waypoint of waypoints) {
     const { t } = waypoint;
-    const underWay = t === null ? null : spans.find(({ fromT, toT }) => fromT <= t && t <= toT);
-    shares[underWay?.index ?? nearestRoute(landmarks, waypoint)].push(observationOf(waypoint));
+    const ridden = t === null ? null : nearestInTime(spans, t);
+    shares[ridden ?? nearestRoute(landmarks, waypoint)].push(observationOf(waypoint));
   }
   return shares;
 }

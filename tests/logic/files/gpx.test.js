@@ -141,6 +141,17 @@ describe('reading', () => {
     ]);
   });
 
+  test('a waypoint noted after arriving stays with its trip, though another took the same street', async () => {
+    const rideAt = (hour) => track(point(1, at(`${hour}:00:00`)), point(1.001, at(`${hour}:02:00`)));
+    const waypoint = `<wpt lat="1.001" lon="0">${at('17:05:00')}<name>Door</name></wpt>`;
+    const entries = await entriesIn(document(waypoint + rideAt('09') + rideAt('17')));
+    expect(entries.filter(({ record }) => record).map(({ type }) => type)).toEqual([
+      'trip',
+      'trip',
+      'observation',
+    ]);
+  });
+
   test('a loop and the same loop the other way round are different trips', async () => {
     const loop = [0, 1, 3, 2, 0].map((lat) => point(lat));
     const [there, back] = await tripsIn(track(...loop) + track(...loop.toReversed()));
