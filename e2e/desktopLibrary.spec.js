@@ -109,10 +109,14 @@ test('folders are made, renamed and deleted, and their trips are kept', async ({
 
 test('the keyboard alone imports, selects, opens, files and comes back', async ({ page, launcher }) => {
   const { keyboard } = page;
-  await openDesktopWith(page, launcher.url, { trips: TRIPS });
+  // Asked for early, because Playwright takes a moment to start catching pickers and a key press does not wait.
   const chooser = page.waitForEvent('filechooser');
+  await openDesktop(page, launcher.url);
   await keyboard.press('ControlOrMeta+o');
-  await (await chooser).setFiles([]);
+  const buffer = Buffer.from(await buildExportFile({ trips: TRIPS }));
+  await (await chooser).setFiles({ name: 'trips.jsonl', mimeType: 'text/plain', buffer });
+  await button(page, 'Done').press('Enter');
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await button(page, 'Sort by title').focus();
   for (const key of ['ArrowDown', 'ArrowDown', 'Space']) await keyboard.press(key);
