@@ -42,17 +42,12 @@ export const storedRows = (type) =>
     return all;
   });
 
-/** The number of rows in each table that has any, with the batches counted as `trackPoints` and `powerSamples`. */
+/** The number of rows in each table that has any. */
 export const rowCounts = () =>
   database().read(async (db) => {
-    const unpacked = (type) => `rowBatches, json_each(rowBatches.json) WHERE rowBatches.type = '${type}'`;
-    const sources = { trackPoints: unpacked('points'), powerSamples: unpacked('samples') };
-    for (const { name } of await db.getAllAsync("SELECT name FROM sqlite_master WHERE type = 'table'")) {
-      if (name !== 'rowBatches') sources[name] = name;
-    }
     const counts = {};
-    for (const [name, source] of Object.entries(sources)) {
-      const { count } = await db.getFirstAsync(`SELECT count(*) AS count FROM ${source}`);
+    for (const { name } of await db.getAllAsync("SELECT name FROM sqlite_master WHERE type = 'table'")) {
+      const { count } = await db.getFirstAsync(`SELECT count(*) AS count FROM ${name}`);
       if (count > 0) counts[name] = count;
     }
     return counts;

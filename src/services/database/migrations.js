@@ -53,7 +53,7 @@ export const MIGRATIONS = [
   );
 
   CREATE TABLE trips (
-    serial INTEGER PRIMARY KEY, -- Stands for the id in the one large table, at a fraction of its size.
+    serial INTEGER PRIMARY KEY, -- Stands for the id in the two large tables, at a fraction of its size.
     id TEXT NOT NULL UNIQUE,
     deviceId TEXT REFERENCES devices (id) ON DELETE SET NULL,
     folderId TEXT REFERENCES folders (id) ON DELETE SET NULL,
@@ -94,13 +94,30 @@ export const MIGRATIONS = [
     series TEXT NOT NULL
   );
 
-  -- A trip's track points and power samples, as JSON lists of values: see tripRows.js.
-  CREATE TABLE rowBatches (
+  CREATE TABLE trackPoints (
     tripSerial INTEGER NOT NULL REFERENCES trips (serial) ON DELETE CASCADE,
-    type TEXT NOT NULL CHECK (type IN ('points', 'samples')),
-    rowsSoFar INTEGER NOT NULL, -- How many of this type the trip has, up to and with this batch.
-    json TEXT NOT NULL,
-    PRIMARY KEY (tripSerial, type, rowsSoFar)
+    ordinal INTEGER NOT NULL,
+    t INTEGER,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    altM REAL,
+    accuracyM REAL,
+    speedMps REAL,
+    gradePct REAL,
+    segment INTEGER NOT NULL,
+    PRIMARY KEY (tripSerial, ordinal)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE powerSamples (
+    tripSerial INTEGER NOT NULL REFERENCES trips (serial) ON DELETE CASCADE,
+    ordinal INTEGER NOT NULL,
+    t INTEGER NOT NULL,
+    volts REAL,
+    amps REAL,
+    watts REAL,
+    consumedAh REAL,
+    midpointDevPct REAL,
+    PRIMARY KEY (tripSerial, ordinal)
   ) WITHOUT ROWID;
 
   CREATE TABLE observations (

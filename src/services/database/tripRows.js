@@ -1,57 +1,50 @@
+import { ROWS_PER_LINE } from '../../config/files';
 import { insertRow, insertValues, updateRow } from './rows';
 
-// Each value costs a crossing between JavaScript and SQLite, and only an export reads points and samples.
-// So they are stored as they come, a batch to a value.
-
-// Stored batches depend on these: a new field goes last, and the limit is never lowered.
-const ROW_FIELDS = {
-  points: ['t', 'lat', 'lon', 'altM', 'accuracyM', 'speedMps', 'gradePct', 'segment'],
-  samples: ['t', 'volts', 'amps', 'watts', 'consumedAh', 'midpointDevPct'],
+const ROW_TYPES = {
+  points: {
+    table: 'trackPoints',
+    fields: ['t', 'lat', 'lon', 'altM', 'accuracyM', 'speedMps', 'gradePct', 'segment'],
+  },
+  samples: { table: 'powerSamples', fields: ['t', 'volts', 'amps', 'watts', 'consumedAh', 'midpointDevPct'] },
 };
-const MAX_BATCH_ROWS = 1000;
-
 const OBSERVATION_FIELDS = ['id', 't', 'lat', 'lon', 'category', 'text'];
-
-const SERIAL = '(SELECT serial FROM trips WHERE id = ?1)';
-const OF_TRIP_AND_TYPE = `FROM rowBatches WHERE tripSerial = ${SERIAL} AND type = ?2`;
-const ROW_COUNT = `(SELECT coalesce(max(rowsSoFar), 0) ${OF_TRIP_AND_TYPE})`;
 
 const valuesOf = (row, fields) => fields.map((field) => row[field]);
 
-async function appendRows(db, tripId, type, rows) {
-  for (let from = 0; from < rows.length; from += MAX_BATCH_ROWS) {
-    const batch = rows.slice(from, from + MAX_BATCH_ROWS).map((row) => valuesOf(row, ROW_FIELDS[type]));
-    await db.runAsync(`INSERT INTO rowBatches VALUES (${SERIAL}, ?2, ${ROW_COUNT} + ?3, ?4)`, [
-      tripId,
-      type,
-      batch.length,
-      JSON.stringify(batch),
-    ]);
-  }
-}
+/** A trip's `serial`, and the `rowCount` that it has in a table, whose ordinals count from 0. Null if it is gone. */
+const findRows = (db, tripId, table) =>
+  db.getFirstAsync(
+    `SELECT serial, (SELECT coalesce(max(ordinal) + 1, 0) FROM ${table} WHERE tripSerial = serial) AS rowCount
+     FROM trips WHERE id = ?`,
+    [tripId],
+  );
 
-function rowOf(values, fields) {
-  const row = {};
-  for (let i = 0; i < fields.length; i++) row[fields[i]] = values[i];
-  return row;
+// Values are bound one by one. JSON would cross faster, but the phones' SQLite rounds its numbers to 15 digits.
+async function appendRows(db, tripId, type, rows) {
+  if (rows.length === 0) return;
+  const { table, fields } = ROW_TYPES[type];
+  const { serial, rowCount } = await findRows(db, tripId, table);
+  const valueLists = rows.map((row, i) => [serial, rowCount + i, ...valuesOf(row, fields)]);
+  await insertValues(db, table, ['tripSerial', 'ordinal', ...fields], valueLists);
 }
 
 /** A trip's next 'points' or 'samples' after the `skipped` ones, as `{ rows, hasMore }`. Null if the trip is gone. */
 export async function readRows(db, tripId, type, skipped) {
-  const found = await db.getFirstAsync(
-    `SELECT ${ROW_COUNT} AS rowCount, (
-       SELECT group_concat(json ORDER BY rowsSoFar) ${OF_TRIP_AND_TYPE} AND rowsSoFar > ?3 AND rowsSoFar <= ?3 + ?4
-     ) AS batches FROM trips WHERE id = ?1`,
-    [tripId, type, skipped, MAX_BATCH_ROWS],
-  );
+  const { table, fields } = ROW_TYPES[type];
+  const found = await findRows(db, tripId, table);
   if (!found) return null;
-  const rows = JSON.parse(`[${found.batches ?? ''}]`)
-    .flat()
-    .map((values) => rowOf(values, ROW_FIELDS[type]));
+  const rows = await db.getAllAsync(
+    `SELECT ${fields.join(', ')} FROM ${table} WHERE tripSerial = ? AND ordinal >= ? ORDER BY ordinal LIMIT ?`,
+    [found.serial, skipped, ROWS_PER_LINE],
+  );
   return { rows, hasMore: skipped + rows.length < found.rowCount };
 }
 
-export const deleteSamples = (db, tripId) => db.runAsync(`DELETE ${OF_TRIP_AND_TYPE}`, [tripId, 'samples']);
+export const deleteSamples = (db, tripId) =>
+  db.runAsync('DELETE FROM powerSamples WHERE tripSerial = (SELECT serial FROM trips WHERE id = ?)', [
+    tripId,
+  ]);
 
 export async function appendToTrip(db, tripId, { points = [], samples = [], observations = [] }) {
   await appendRows(db, tripId, 'points', points);

@@ -180,7 +180,7 @@ test('Discard leaves no row', async () => {
   await app.addObservation({ category: 'other', text: 'Gone' });
   await app.stopTrip();
   await app.discardTrip();
-  for (const table of ['trips', 'rowBatches', 'observations', 'recorderParts']) {
+  for (const table of ['trips', 'trackPoints', 'observations', 'recorderParts']) {
     expect(await app.rows(`SELECT * FROM ${table}`)).toEqual([]);
   }
 });
