@@ -11,5 +11,8 @@ export const FINEST_TOLERANCE_M = 0.5;
 export const FINEST_DISTANCE_BIN_M = 10;
 export const FINEST_POWER_BIN_SEC = 5;
 
+// An outline's few points cannot show detail finer than this share of its length, so none is tried.
+export const FINEST_OUTLINE_SHARE = 1 / 1500;
+
 // Points join the sketch this many at a time, so that it is rewritten about once a minute.
 export const SKETCH_BATCH = 16;

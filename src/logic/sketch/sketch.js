@@ -1,6 +1,7 @@
 import polyline from '@mapbox/polyline';
 import {
   FINEST_DISTANCE_BIN_M,
+  FINEST_OUTLINE_SHARE,
   FINEST_POWER_BIN_SEC,
   MAX_OUTLINE_POINTS,
   SKETCH_BATCH,
@@ -60,9 +61,9 @@ export const addPower = (series, samples, startedAt) =>
   );
 
 // The encoded-polyline alphabet has no space.
-function encodeOutline({ runs, toleranceM }) {
+function encodeOutline({ runs, toleranceM }, distanceM) {
   const coarse = fitRoute(
-    { runs: wholeSegments(runs), toleranceM },
+    { runs: wholeSegments(runs), toleranceM: Math.max(toleranceM, FINEST_OUTLINE_SHARE * distanceM) },
     MAX_OUTLINE_POINTS / 4,
     MAX_OUTLINE_POINTS,
   );
@@ -79,8 +80,8 @@ export const decodeOutline = (outline) =>
     .map((line) => polyline.decode(line).map(([lat, lon]) => ({ lat, lon })));
 
 /** Speed and elevation run along metres, and power along seconds since the start. */
-export const finishSketch = ({ route, speed, elevation }, powerSeries) => ({
-  outline: encodeOutline(route),
+export const finishSketch = ({ route, speed, elevation, distanceM }, powerSeries) => ({
+  outline: encodeOutline(route, distanceM),
   runs: route.runs,
   series: {
     speed: finishSeries(speed),

@@ -12,7 +12,8 @@ import NoTrips from './NoTrips';
 import { useAskToDeleteTrip } from './useAskToDeleteTrip';
 import { useTripFilter } from './useTripFilter';
 
-const FIRST_PAGE = 20;
+// A new filter draws its whole first page at once, so that is little more than a screenful.
+const FIRST_PAGE = 8;
 
 export default function TripsScreen({ navigation }) {
   const { units } = usePrefs();
