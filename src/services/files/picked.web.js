@@ -5,3 +5,6 @@ export const openPicked = ({ name, blob }) => ({
 });
 
 export const releasePicked = ({ uri }) => URL.revokeObjectURL(uri);
+
+// A page cannot change the rider's own file, so it needs no copy.
+export const copyToCache = async (files) => files;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { File, Paths } from './expo-file-system';
+import { File, Paths, storage } from './expo-file-system';
 
 const picker = (globalThis.documentPicker ??= { next: [] });
 
@@ -16,9 +16,17 @@ function copyToCache({ name, content }) {
   return { name, size: copy.size, uri: copy.uri };
 }
 
-export async function getDocumentAsync({ multiple = false } = {}) {
+// Otherwise Android gives the rider's own file, which the app could delete.
+function leaveInPlace({ name, content }) {
+  const uri = `content://documents/${name}`;
+  const bytes = Buffer.from(content);
+  storage.files.set(uri, [bytes]);
+  return { name, size: bytes.length, uri };
+}
+
+export async function getDocumentAsync({ multiple = false, copyToCacheDirectory = true } = {}) {
   const chosen = picker.next.splice(0).slice(0, multiple ? undefined : 1);
   return chosen.length > 0
-    ? { canceled: false, assets: chosen.map(copyToCache) }
+    ? { canceled: false, assets: chosen.map(copyToCacheDirectory ? copyToCache : leaveInPlace) }
     : { canceled: true, assets: null };
 }
