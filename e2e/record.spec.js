@@ -48,7 +48,7 @@ test('acceptance 2: a pause excludes its distance and starts a new segment', asy
   await ride(page, { metres: 200 });
   await press(page, 'Pause');
   await ride(page, { metres: 100 });
-  await expect(page.getByText('You are moving, but the trip is paused')).toBeVisible();
+  await expect(page.getByText('Press Resume to count this stretch.')).toBeVisible();
   await press(page, 'Resume');
   await expect(status(page)).toContainText('Recording');
   await ride(page, { metres: 100 });

@@ -90,6 +90,7 @@ function trackOf(element, pointLists) {
     name: textOf(element, 'name'),
     description: textOf(element, 'desc'),
     originalId: textOf(element, 'extensions', 'tripid') || null,
+    isDemo: textOf(element, 'extensions', 'isdemo') === 'true',
     utcOffsetMin: numberOf(textOf(element, 'extensions', 'utcoffsetmin')) ?? (writtenOffsetMin || null),
     points,
   };

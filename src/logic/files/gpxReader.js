@@ -35,6 +35,7 @@ const tripOf = (route, fallbackTitle) => ({
   id: idOf(route),
   deviceId: null,
   folderId: null,
+  isDemo: Number(route.isDemo),
   title: shortened(route.name || fallbackTitle, MAX_TITLE_LENGTH),
   notes: shortened(route.description, MAX_NOTE_LENGTH),
   utcOffsetMin: offsetOf(route),

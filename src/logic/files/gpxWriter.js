@@ -43,8 +43,12 @@ function waypointXml(observation) {
 const pointXml = (point) =>
   `      <trkpt ${positionAttributes(point)}>${heightTag(point.altM)}${timeTag(point.t)}</trkpt>\n`;
 
-function trackOpening({ id, title, notes, utcOffsetMin }) {
-  const extensions = textTag('wtt:tripId', id) + textTag('wtt:utcOffsetMin', String(utcOffsetMin));
+function trackOpening({ id, title, notes, utcOffsetMin, isDemo }) {
+  const extensions = [
+    textTag('wtt:tripId', id),
+    textTag('wtt:utcOffsetMin', String(utcOffsetMin)),
+    textTag('wtt:isDemo', isDemo && 'true'),
+  ].join('');
   return `  <trk>\n    ${textTag('name', title)}${textTag('desc', notes)}<extensions>${extensions}</extensions>\n`;
 }
 

@@ -31,6 +31,12 @@ describe('writing', () => {
     { type: 'points', rows: [{ t: null, lat, lon, altM: null, segment: 0 }] },
   ];
 
+  test.each([0, 1])('a trip whose isDemo is %i is read back so', async (isDemo) => {
+    const [trip, points] = tripWith('Ride', 1, 1);
+    const gpx = await gpxOf([{ ...trip, record: { ...trip.record, isDemo } }, points]);
+    expect(recordsOf(await entriesIn(gpx), 'trip')).toMatchObject([{ isDemo }]);
+  });
+
   test('what XML and the schema cannot hold is left out or respelt', async () => {
     const gpx = await gpxOf(tripWith('a\u0000b\uD800c🙂', -1e-12, 179.9999999999));
     expect(gpx).toContain('<name>abc🙂</name>');
