@@ -77,7 +77,8 @@ async function launch(t, options) {
     act,
     fireEvent,
     perform,
-    press: (name, role = 'button') => perform(() => fireEvent.press(screen.getByRole(role, { name }))),
+    press: (name, role = 'button') =>
+      perform(() => fireEvent.press(screen.getByRole(roleHere(role), { name }))),
     type: (label, text) => perform(() => fireEvent.changeText(screen.getByLabelText(label), text)),
     setAppState: (state) => perform(() => setAppState(state)),
     /** Gives each fix to the location task at its own time, taking the first as now. */
@@ -95,6 +96,10 @@ async function launch(t, options) {
     },
   };
 }
+
+// iOS knows no tab role.
+const roleHere = (role) =>
+  role === 'tab' && require('react-native').Platform.OS === 'ios' ? 'button' : role;
 
 export async function openApp(options = {}) {
   await freshPhone();

@@ -29,6 +29,7 @@ function SheetBody({ title, onClose, footer, children }) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       {...outOfReach(isCovered)}

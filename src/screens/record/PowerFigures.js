@@ -46,7 +46,12 @@ export default function PowerFigures({ monitor, isLarge }) {
       {view.alarms.map((alarm) => (
         <Badge key={alarm} tone="danger" icon="alert-circle" label={alarm} />
       ))}
-      <FigureGrid figures={battery} columns={3} variant="figureTiny" minCellWidth={72} />
+      <FigureGrid
+        figures={battery}
+        columns={isLarge ? battery.length : 3}
+        variant="figureTiny"
+        minCellWidth={72}
+      />
       {range && (
         <AppText variant="note" tone="inkSoft">
           {range.note}
