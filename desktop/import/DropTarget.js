@@ -33,7 +33,12 @@ export default function DropTarget({ onDrop }) {
 
   if (enteredCount === 0) return null;
   return (
-    <View style={[styles.cover, { backgroundColor: colors.scrim }]}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label="Drop to import"
+      style={[styles.cover, { backgroundColor: colors.scrim }]}
+    >
       <View style={[styles.frame, { borderColor: colors.accentInk, backgroundColor: colors.panel }]}>
         <Icon name="download-outline" size={56} tone="accentInk" />
         <AppText variant="title">Drop to import</AppText>

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import Tappable from '../../src/components/controls/Tappable';
+import { useSize } from '../../src/components/layout/useSize';
 import AppText from '../../src/components/text/AppText';
 import { useLook } from '../../src/context/LookContext';
 import { cellStyle, TITLE_COLUMN } from './columns';
@@ -9,6 +10,7 @@ import TickBox from './TickBox';
 /** A mouse opens the trip anywhere on the row. The title is the button that does so for everyone else. */
 export default function TableRow({ trip, columns, context, isSelected, onToggle, onOpen }) {
   const { colors } = useLook();
+  const [titleSize, onTitleLayout] = useSize();
   const title = TITLE_COLUMN.textOf(trip);
   const restingFill = isSelected ? colors.accentTint : undefined;
   const rowStyle = ({ hovered }) => [
@@ -30,16 +32,19 @@ export default function TableRow({ trip, columns, context, isSelected, onToggle,
       </View>
       <View role="cell" style={cellStyle(TITLE_COLUMN)} onKeyDownCapture={selectOnSpace}>
         <Tappable id={rowButtonId(trip.id)} onPress={onOpen} style={styles.title}>
-          <AppText variant="strong" numberOfLines={2}>
-            {title}
-          </AppText>
+          <View onLayout={onTitleLayout}>
+            <AppText variant="strong" room={titleSize?.width} numberOfLines={2}>
+              {title}
+            </AppText>
+          </View>
         </Tappable>
       </View>
       {columns.map((column) => (
         <View key={column.label} role="cell" style={cellStyle(column)}>
           <AppText
             tone={column.isNumber ? 'ink' : 'inkSoft'}
-            numberOfLines={2}
+            // Only names may be cut short.
+            numberOfLines={column.sorts ? undefined : 2}
             style={column.isNumber && styles.number}
           >
             {column.textOf(trip, context)}

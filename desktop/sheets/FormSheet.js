@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import ButtonRow from '../../src/components/controls/ButtonRow';
 import PillButton from '../../src/components/controls/PillButton';
 import { useCheckedForm } from '../../src/components/forms/useCheckedForm';
 import Sheet from '../../src/components/layout/Sheet';
@@ -31,16 +32,16 @@ export default function FormSheet({ title, schema, values, onSave, onClose, chil
   }
 
   async function cancel() {
-    const question = { title: 'Close without saving?', action: 'Discard changes', cancel: 'Keep editing' };
+    const question = { title: 'Leave without saving?', action: 'Discard changes', cancel: 'Keep editing' };
     if (!isDirty || (await dialogs.confirm(question))) onClose();
   }
 
   const save = handleSubmit(saveAndClose);
   const buttons = (
-    <>
+    <ButtonRow>
       <PillButton kind="gold" label="Save" onPress={save} />
       <PillButton label="Cancel" onPress={cancel} />
-    </>
+    </ButtonRow>
   );
   return (
     <Sheet title={title} onClose={cancel} footer={buttons}>

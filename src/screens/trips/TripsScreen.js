@@ -34,7 +34,6 @@ export default function TripsScreen({ navigation }) {
         icon="flame-outline"
         label="Activity map"
         onPress={() => navigation.navigate('ActivityMap', { filter })}
-        style={{ flexGrow: 1 }}
       />
     </TripFilterBar>
   );
