@@ -1,5 +1,6 @@
 import { read, write } from './database/database';
 import { deleteRow, insertRow, updateRow } from './database/rows';
+import { clearOutbox } from './files/outbox';
 import { newId } from './ids';
 import { forgetMonitorKey } from './monitor/keyStore';
 
@@ -61,4 +62,5 @@ export async function deleteDevice(id, { keepTrips }) {
     await deleteRow(db, 'devices', id);
     await ensureActiveDevice(db);
   });
+  clearOutbox();
 }

@@ -8,6 +8,7 @@ import { countRows } from '../logic/reports/steps';
 import { dayAt } from '../utils/dates';
 import { read, write } from './database/database';
 import { deleteRow, insertRow } from './database/rows';
+import { clearOutbox } from './files/outbox';
 import { sharePdf, shareText } from './files/share';
 import { newId } from './ids';
 import { getPrefs } from './prefs';
@@ -46,7 +47,10 @@ export const saveReport = (definition) =>
     await insertRow(db, 'reports', { ...reportAsRow(definition), id: newId(), createdAt: Date.now() });
   });
 
-export const deleteReport = (id) => write((db) => deleteRow(db, 'reports', id));
+export async function deleteReport(id) {
+  await write((db) => deleteRow(db, 'reports', id));
+  clearOutbox();
+}
 
 /** The records that a report draws on. Those of a section that was not chosen are not even read. */
 export function readReportRecords({ deviceId, fromDay, toDay, sections }) {

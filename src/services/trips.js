@@ -2,6 +2,7 @@ import { UNASSIGNED } from '../config/devices';
 import { heatLines } from '../logic/activity/heat';
 import { read, write } from './database/database';
 import { updateRow } from './database/rows';
+import { clearOutbox } from './files/outbox';
 
 const TRIP_ROWS = `SELECT trips.*, (SELECT name FROM devices WHERE id = deviceId) AS deviceName FROM trips`;
 
@@ -67,12 +68,14 @@ export function getTrip(id) {
 /** Changes any of `title`, `notes` and `folderId`. */
 export const editTrip = (id, fields) => write((db) => updateRow(db, 'trips', id, fields));
 
-export const deleteTrips = (ids) =>
-  write((db) =>
+export async function deleteTrips(ids) {
+  await write((db) =>
     db.runAsync("DELETE FROM trips WHERE id IN (SELECT value FROM json_each(?)) AND state = 'saved'", [
       JSON.stringify(ids),
     ]),
   );
+  clearOutbox();
+}
 
 export const deleteTrip = (id) => deleteTrips([id]);
 

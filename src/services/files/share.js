@@ -1,10 +1,11 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { FILE_TYPES } from '../../config/files';
 import { inChunks } from '../../logic/files/text';
 import { createQueue } from '../../utils/queue';
+import { freshOutbox } from './outbox';
 
 const A4_POINTS = { width: 595, height: 842 };
 const LETTER_POINTS = { width: 612, height: 792 };
@@ -15,17 +16,9 @@ const IOS_MARGIN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
 
 const enqueue = createQueue();
 
-// The receiving app may still be reading after the share sheet closes, so a file stays until the next one.
-function emptyOutbox() {
-  const outbox = new Directory(Paths.cache, 'outbox');
-  if (outbox.exists) outbox.delete();
-  outbox.create();
-  return outbox;
-}
-
 function share(name, { extension, mimeType, uti }, fill) {
   return enqueue(async () => {
-    const file = new File(emptyOutbox(), `${name}.${extension}`);
+    const file = new File(freshOutbox(), `${name}.${extension}`);
     try {
       await fill(file);
       await shareAsync(file.uri, { mimeType, UTI: uti, dialogTitle: name });

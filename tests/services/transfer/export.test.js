@@ -93,3 +93,15 @@ test('with nothing saved there is nothing to share', async () => {
   freshInstall();
   await expect(exportFile('export', null)).rejects.toThrow('no saved trips');
 });
+
+test.each([
+  ['trip', () => require('../../../src/services/trips').deleteTrip('late-ride')],
+  ['device', () => require('../../../src/services/devices').deleteDevice('chair', { keepTrips: true })],
+  ['report', () => require('../../../src/services/reports').deleteReport('any')],
+])('deleting a %s also removes the copy that was kept for the share sheet', async (_, remove) => {
+  const copies = () => [...storage.files.keys()].filter((uri) => uri.includes('/outbox/'));
+  await exportFile('export', null);
+  expect(copies()).toHaveLength(1);
+  await remove();
+  expect(copies()).toEqual([]);
+});

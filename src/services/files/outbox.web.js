@@ -1,0 +1,2 @@
+// A browser's exports go straight to its downloads, so the app keeps no copy.
+export function clearOutbox() {}
