@@ -12,11 +12,11 @@ export const SHARE_COMMIT_WITHIN_MS = 1500;
 // After a restart, a newer commit than this shows that recording went on without the screen.
 export const STILL_RECORDING_MS = 15_000;
 
-// A fix stamped this far ahead of the phone's clock would make every later fix look out of order.
-export const MAX_FIX_LEAD_MS = 5 * 60_000;
-
 // The network corrects a phone's clock by less than this, which costs a fix or two at most.
 export const CLOCK_SLACK_MS = 2000;
+
+// Fixes that keep the same lag behind the phone's clock for this long are stamped by another clock.
+export const SKEW_PROOF_MS = 3000;
 
 // An older position may be far from the rider, so an observation gets none rather than a wrong one.
 export const MAX_POSITION_AGE_MS = 5 * 60_000;

@@ -1,4 +1,5 @@
 import { CLOCK_SLACK_MS } from '../config/recording';
+import { createSkew, learnSkew } from '../logic/recorder/skew';
 
 // The recorder's time. A demo ride swaps in its own, faster clock.
 let scriptedNow = null;
@@ -19,11 +20,19 @@ export function now() {
   return held ? heldNow() : Date.now();
 }
 
-/** How far the phone's clock has been set back during the open trip, as of the last `now()`. */
-export const clockLagMs = () => held?.lagMs ?? 0;
+/** What to add to the stamps of fixes that have just come, the newest being `stampT`, to put them on this clock. */
+export function shiftOfFixes(stampT) {
+  if (!held || scriptedNow) return 0;
+  const nowT = heldNow();
+  held.skew = learnSkew(held.skew, stampT + held.lagMs, nowT);
+  return held.lagMs + held.skew.shiftMs;
+}
 
-export function holdClock(latestT, lagMs = 0) {
-  held ??= { latestT, lagMs };
+/** What `holdClock` needs to carry on after a restart. */
+export const heldClock = () => held && { lagMs: held.lagMs, skew: held.skew };
+
+export function holdClock(latestT, stored) {
+  held ??= { latestT, lagMs: 0, skew: createSkew(), ...stored };
 }
 
 export function releaseClock() {

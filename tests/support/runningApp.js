@@ -29,9 +29,9 @@ export function launchApp({ isInFront = true } = {}) {
     runTasks,
     rows: (sql, values = []) => read((db) => db.getAllAsync(sql, values)),
     view: async () => viewRecorder((await getRecorder()).state, Date.now()),
-    /** One call of the location task. The clock moves on to the newest fix. */
-    deliver(fixes) {
-      jest.setSystemTime(fixes.reduce((newest, { t }) => Math.max(newest, t), Date.now()));
+    /** One call of the location task. The clock moves on to the newest fix, or else to `arrivalT`. */
+    deliver(fixes, arrivalT) {
+      jest.setSystemTime(arrivalT ?? fixes.reduce((newest, { t }) => Math.max(newest, t), Date.now()));
       return runTasks({ data: { locations: fixes.map(asLocation) } });
     },
   };

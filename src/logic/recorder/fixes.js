@@ -1,12 +1,13 @@
-import { MAX_FIX_LEAD_MS } from '../../config/recording.js';
+import { CLOCK_SLACK_MS } from '../../config/recording.js';
 
 /** A phone's or a browser's location as a recorder event. Unknown values stay as they came. */
-export function fixOf({ timestamp, coords }, nowT, clockLagMs = 0) {
+export function fixOf({ timestamp, coords }, nowT, shiftMs = 0) {
   // iOS timestamps have fractions.
-  const t = Math.round(timestamp + clockLagMs);
+  const t = Math.round(timestamp + shiftMs);
   return {
     type: 'fix',
-    t: t - nowT > MAX_FIX_LEAD_MS ? nowT : t,
+    // A stamp from the future would make every later fix look out of order.
+    t: t - nowT > CLOCK_SLACK_MS ? nowT : t,
     lat: coords.latitude,
     lon: coords.longitude,
     altM: coords.altitude ?? null,
@@ -16,5 +17,5 @@ export function fixOf({ timestamp, coords }, nowT, clockLagMs = 0) {
   };
 }
 
-export const fixesOf = (locations, nowT, clockLagMs) =>
-  locations.map((location) => fixOf(location, nowT, clockLagMs)).sort((a, b) => a.t - b.t);
+export const fixesOf = (locations, nowT, shiftMs) =>
+  locations.map((location) => fixOf(location, nowT, shiftMs)).sort((a, b) => a.t - b.t);

@@ -5,7 +5,7 @@ import { stepRecorder } from '../../logic/recorder/step';
 import { createListeners } from '../../utils/listeners';
 import { createQueue } from '../../utils/queue';
 import { playSounds } from '../audio/sounds';
-import { clockLagMs, holdClock, now, releaseClock } from '../clock';
+import { heldClock, holdClock, now, releaseClock } from '../clock';
 import { read, write, writeQuietly } from '../database/database';
 import { getPrefs } from '../prefs';
 import { readRecorder, storeDiscarded, storeFinished, storeProgress } from './storage';
@@ -26,8 +26,8 @@ const snapshot = ({ state, lastRanT, writeError }) => ({ state, lastRanT, writeE
 function inTurn(job) {
   return enqueue(async () => {
     if (!session) {
-      const { state, lastRanT, lagMs } = await read(readRecorder);
-      if (state.trip) holdClock(lastRanT, lagMs);
+      const { state, lastRanT, clock } = await read(readRecorder);
+      if (state.trip) holdClock(lastRanT, clock);
       session = sessionAt(state, lastRanT);
     }
     return job();
@@ -41,7 +41,7 @@ function hasNews({ state, stored, rows, lastRanT }, t) {
   return isOverdue || hasRows || Object.keys(state).some((name) => state[name] !== stored[name]);
 }
 
-const storeSession = (db, t) => storeProgress(db, session, { lastRanT: t, lagMs: clockLagMs() });
+const storeSession = (db, t) => storeProgress(db, session, { lastRanT: t, clock: heldClock() });
 
 async function commit() {
   const { state } = session;

@@ -4,15 +4,15 @@ import { appendToTrip, deleteSamples, storeSketch } from '../database/tripRows';
 
 const tripState = ({ phase }) => (phase === 'recording' ? 'recording' : 'paused');
 
-/** The recorder as it was last committed, when that was, and how far behind the phone's clock stood. */
+/** The recorder as it was last committed, when that was, and how its clock stood to the phone's. */
 export async function readRecorder(db) {
   const rows = await db.getAllAsync('SELECT name, json FROM recorderParts');
   const {
     lastRanT = null,
-    lagMs,
+    clock,
     ...parts
   } = Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)]));
-  return { state: { ...createRecorder(), ...parts }, lastRanT, lagMs };
+  return { state: { ...createRecorder(), ...parts }, lastRanT, clock };
 }
 
 async function storeParts(db, parts) {
@@ -28,7 +28,7 @@ const existingDeviceId = async (db, id) =>
   (await db.getFirstAsync('SELECT id FROM devices WHERE id = ?', [id]))?.id ?? null;
 
 /** Brings the database from the `stored` state to `state`, adding the rows made in between. */
-export async function storeProgress(db, { stored, state, rows }, clock) {
+export async function storeProgress(db, { stored, state, rows }, times) {
   const { trip, timeline } = state;
   if (!stored.trip) {
     const deviceId = await existingDeviceId(db, trip.deviceId);
@@ -38,7 +38,7 @@ export async function storeProgress(db, { stored, state, rows }, clock) {
   }
   await appendToTrip(db, trip.id, rows);
   const changed = Object.entries(state).filter(([name, part]) => !stored.trip || part !== stored[name]);
-  await storeParts(db, [...changed, ...Object.entries(clock)]);
+  await storeParts(db, [...changed, ...Object.entries(times)]);
 }
 
 const clearParts = (db) => db.runAsync('DELETE FROM recorderParts');

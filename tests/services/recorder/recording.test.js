@@ -148,6 +148,34 @@ test.each([
   expect((await app.getRecorder()).state.trip.startedAt).toBe(Date.now());
 });
 
+test.each([
+  ['fast', 180],
+  ['slow', -180],
+  ['a day out', 86_400],
+])(
+  "a phone whose clock is %s against the fixes' still records, and pauses at the right place",
+  async (_, aheadSec) => {
+    secondsIn(aheadSec);
+    let app = await startedApp();
+    for (const [sec, fix] of fixes.entries()) {
+      if (sec === 50) app = launchApp({ isInFront: false });
+      await app.deliver([fix], START_T + (sec + aheadSec) * 1000);
+      if (sec === 100) await app.pauseTrip();
+      if (sec === 200) await app.resumeTrip();
+    }
+    expect((await app.view()).gps).toBe('good');
+    const { distanceM, ...trip } = await finish(app);
+    expect(trip).toMatchObject({ segments: 2, elapsedSec: 200 });
+    expect(Math.abs(distanceM - 400)).toBeLessThanOrEqual(10);
+  },
+);
+
+test('a backlog that drains one fix at a time keeps its own times', async () => {
+  const app = await startedApp();
+  for (const [i, fix] of fixes.entries()) await app.deliver([fix], START_T + 300_000 + 50 * i);
+  expect(await finish(app)).toMatchObject({ segments: 1, movingSec: 300, distanceM: expect.closeTo(600, 0) });
+});
+
 test('a full disk is reported, Save keeps the trip open, and nothing is lost once there is room', async () => {
   const app = await startedApp();
   disk.isFull = true;
