@@ -24,7 +24,9 @@ test('acceptance 9: on a phone, Export PDF opens the share sheet with what the p
   await freshPhone();
   const serviceRecords = [{ note: 'New brakes' }, { note: 'New tyres' }];
   const trips = Array(3).fill({ title: 'Market run', device: 'Chair' });
-  await importText(await buildExportFile({ devices: [{ name: 'Chair', serviceRecords }], trips }));
+  const file = await buildExportFile({ devices: [{ name: 'Chair', serviceRecords }], trips });
+  // An import pauses on a timer between its batches.
+  await Promise.all([importText(file), wait(1)]);
 
   // A fresh phone has a fresh React.
   const { act, fireEvent, renderAsync } = require('@testing-library/react-native/pure');
