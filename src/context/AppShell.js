@@ -1,6 +1,8 @@
 import { useFonts } from 'expo-font';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+// In a browser this follows the focus, and must be listening before the first sheet is opened.
+import '../components/layout/useSheetFocus';
 import { FONTS } from '../styles/lettering';
 import { PALETTES } from '../styles/palettes';
 import DialogProvider from './DialogProvider';
