@@ -6,8 +6,8 @@ export const MOVED_OFF_FIXES = 3;
 
 export const HEARTBEAT_MS = 5000;
 
-// A reading that comes this soon after a commit is stored with the next one.
-export const SHARE_COMMIT_WITHIN_MS = 1500;
+// A reading that comes this soon after a fix waits to be stored with the next one.
+export const NEXT_FIX_WITHIN_MS = 2000;
 
 // After a restart, a newer commit than this shows that recording went on without the screen.
 export const STILL_RECORDING_MS = 15_000;

@@ -1,5 +1,5 @@
 import { DEFAULT_PREFS } from '../../config/prefs';
-import { HEARTBEAT_MS, SHARE_COMMIT_WITHIN_MS } from '../../config/recording';
+import { HEARTBEAT_MS, NEXT_FIX_WITHIN_MS } from '../../config/recording';
 import { closeRecording, finishRecording } from '../../logic/recorder/finish';
 import { stepRecorder } from '../../logic/recorder/step';
 import { createListeners } from '../../utils/listeners';
@@ -67,9 +67,11 @@ const belongs = ({ event, isDemo }) =>
   !SENSOR_EVENTS.has(event.type) || isDemo === (session.state.trip?.isDemo ?? false);
 
 // Pressure and power come as often as fixes do, and a commit for each would treble the writes to the phone's storage.
-const canWaitForFix = (entries) =>
-  entries.every(({ event }) => PATIENT_EVENTS.has(event.type)) &&
-  Math.abs(now() - session.lastRanT) < SHARE_COMMIT_WITHIN_MS;
+function canWaitForFix(entries) {
+  const { newestT } = session.state.gps;
+  const isFixDue = newestT !== null && Math.abs(now() - newestT) < NEXT_FIX_WITHIN_MS;
+  return isFixDue && entries.every(({ event }) => PATIENT_EVENTS.has(event.type));
+}
 
 async function takeBatch(entries) {
   // Preferences that cannot be read must not cost a fix.

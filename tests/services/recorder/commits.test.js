@@ -39,10 +39,11 @@ test('pressure, power and a fix share one commit a second, and no sample is lost
   expect(await storedRows('samples')).toHaveLength(fixes.length);
 });
 
-test('with no fixes, a kill would cost at most two readings', async () => {
-  await startedApp();
-  for (let sec = 0; sec < 10; sec++) {
-    await sendReadings(sec);
-    expect((await storedRows('samples')).length).toBeGreaterThanOrEqual(sec - 1);
-  }
+test('with no fixes every reading is stored at once, and when fixes end a reading waits two seconds at most', async () => {
+  const app = await startedApp();
+  await sendReadings(0);
+  expect(await storedRows('samples')).toHaveLength(1);
+  await app.deliver([fixes[1]]);
+  for (const sec of [1, 2, 3]) await sendReadings(sec);
+  expect(await storedRows('samples')).toHaveLength(4);
 });
