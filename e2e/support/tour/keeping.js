@@ -68,7 +68,7 @@ async function trips({ page, stopAt }) {
   await page.getByRole('textbox', { name: 'Notes' }).fill('Changed');
   await whileDatabaseFails(page, async () => {
     await press(page, 'Save');
-    await stopAt('A failed save', 'The disk is full');
+    await stopAt('A failed save', 'That did not work');
   });
   await press(page, 'OK');
   await press(page, 'Back');

@@ -10,6 +10,7 @@ import { useSheetFocus } from './useSheetFocus';
 import { useSize } from './useSize';
 
 const MAX_WIDTH = 520;
+const MARGIN = 12;
 // The buttons stay in sight, but never crowd out a field above the keyboard.
 const FOOTER_SHARE = 0.5;
 const FLOATS_FROM = { width: 700, height: 600 };
@@ -23,8 +24,9 @@ function SheetBody({ title, onClose, footer, children }) {
   const isCovered = useIsCovered();
   const titleRef = useSheetFocus(isCovered ? null : onClose);
   const floats = width >= FLOATS_FROM.width && height >= FLOATS_FROM.height;
-  const surface = { backgroundColor: colors.panel, borderColor: colors.hairline, marginTop: insets.top + 12 };
-  const isFull = size && room && size.height + surface.marginTop >= room.height - 1;
+  const [marginTop, marginBottom] = [insets.top + MARGIN, floats ? insets.bottom + MARGIN : 0];
+  const surface = { backgroundColor: colors.panel, borderColor: colors.hairline, marginTop, marginBottom };
+  const isFull = size && room && marginTop + size.height + marginBottom >= room.height - 1;
   const paddingBottom = PAGE_GUTTER + (floats ? 0 : insets.bottom);
   return (
     <KeyboardAvoidingView

@@ -1,14 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import PillButton from '../../components/controls/PillButton';
 import SquareButton from '../../components/controls/SquareButton';
+import { useSize } from '../../components/layout/useSize';
+import { useLook } from '../../context/LookContext';
 import { ringBell } from '../../services/audio/sounds';
 import { pauseTrip, resumeTrip, startDemoTrip, stopTrip } from '../../services/recorder/controls';
 import { usePrefs } from '../../store/prefs';
 import { RADII, TOUCH } from '../../styles/tokens';
 
+// In narrower rows, such as those under the map of a phone lying flat, the words need the icons' room.
+const ICONS_FROM_WIDTH = 310;
+
 /** Two rows that keep their place whatever the trip is doing. */
 export default function TripControls({ phase, onStart, onObserve }) {
   const { bellOn } = usePrefs();
+  const { textScale } = useLook();
+  const [size, onLayout] = useSize();
+  const fit = size?.width < ICONS_FROM_WIDTH * Math.sqrt(textScale) && { icon: null };
   const isIdle = phase === 'idle';
   const upper = isIdle
     ? { icon: 'sparkles-outline', label: 'Try a demo ride', onPress: startDemoTrip }
@@ -19,9 +27,9 @@ export default function TripControls({ phase, onStart, onObserve }) {
   }[phase] ?? { icon: 'play', label: 'Resume', onPress: resumeTrip };
 
   return (
-    <View style={styles.rows}>
+    <View onLayout={onLayout} style={styles.rows}>
       <View style={styles.row}>
-        <PillButton isMain {...upper} style={styles.wide} />
+        <PillButton isMain {...upper} {...fit} style={styles.wide} />
         {bellOn && (
           <SquareButton
             icon="notifications"
@@ -34,9 +42,17 @@ export default function TripControls({ phase, onStart, onObserve }) {
         )}
       </View>
       <View style={styles.row}>
-        <PillButton isMain kind="gold" {...main} style={styles.wide} />
+        <PillButton isMain kind="gold" {...main} {...fit} style={styles.wide} />
         {!isIdle && (
-          <PillButton isMain kind="danger" icon="stop" label="Stop" onPress={stopTrip} style={styles.stop} />
+          <PillButton
+            isMain
+            kind="danger"
+            icon="stop"
+            label="Stop"
+            {...fit}
+            onPress={stopTrip}
+            style={styles.stop}
+          />
         )}
       </View>
     </View>

@@ -17,7 +17,7 @@ function SectionOpening({ title, summary, totals }) {
       {summary ? <AppText tone="inkSoft">{summary}</AppText> : null}
       {totals.length > 0 && (
         <Card>
-          <FigureGrid figures={totals} minCellWidth={130} />
+          <FigureGrid figures={totals} minCellWidth={110} />
         </Card>
       )}
     </View>
