@@ -31,7 +31,8 @@ export async function prepareApp(page, { prefs, textScale = 1, hasRealGps = fals
 export async function openApp(page, { url = '/', ...options } = {}) {
   await prepareApp(page, options);
   await page.goto(url);
-  await expect(page.getByRole('tab', { name: 'Record' })).toBeVisible();
+  // A trip that was left open puts a sheet over the tabs.
+  await expect(page.getByRole('tab', { name: 'Record', includeHidden: true })).toBeVisible();
 }
 
 // A little more than the app's own limits for a double tap.
