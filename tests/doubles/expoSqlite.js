@@ -78,10 +78,6 @@ class NativeDatabase {
     nativeStatement.statement = this.db.prepare(source);
   }
 
-  async isInTransactionAsync() {
-    return isInTransaction(this.db);
-  }
-
   async closeAsync() {
     this.db = null;
   }

@@ -19,6 +19,13 @@ test('a failing transaction leaves nothing, and does not undo one that overlaps 
   expect(await folderIds()).toEqual(['kept']);
 });
 
+test('a transaction that was left open costs one write, not every later one', async () => {
+  await load().read((db) => db.execAsync("BEGIN; INSERT INTO folders VALUES ('stray', '')"));
+  await expect(load().write(addFolder('a'))).rejects.toThrow('transaction');
+  await load().write(addFolder('a'));
+  expect(await folderIds()).toEqual(['a']);
+});
+
 test('a full disk is reported as such', async () => {
   await folderIds();
   disk.isFull = true;

@@ -10,14 +10,14 @@ const changes = createListeners();
 let connection = null;
 
 async function inTransaction(db, work) {
-  await db.execAsync('BEGIN IMMEDIATE');
   try {
+    await db.execAsync('BEGIN IMMEDIATE');
     const result = await work(db);
     await db.execAsync('COMMIT');
     return result;
   } catch (error) {
-    // A full disk rolls back by itself, and a second rollback would hide that error behind its own.
-    if (await db.isInTransactionAsync()) await db.execAsync('ROLLBACK');
+    // A full disk rolls back by itself, and then this fails. A rollback that was needed is tried again at the next write.
+    await db.execAsync('ROLLBACK').catch(() => {});
     throw error;
   }
 }
