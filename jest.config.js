@@ -22,8 +22,8 @@ const common = {
 const phone = { ...common, setupFiles: ['<rootDir>/tests/support/phoneSetup.js'] };
 
 export default {
-  // With an empty cache, a file's first test also waits for React Native to be compiled.
-  testTimeout: 180_000,
+  // With an empty cache, a file's first test also waits minutes for the app to be compiled.
+  testTimeout: 400_000,
   projects: [
     { ...common, displayName: 'node', testMatch: ['<rootDir>/tests/{logic,scripts}/**/*.test.js'] },
     {

@@ -8,9 +8,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// With an empty cache, compiling the screens takes most of the usual limit.
-jest.setTimeout(120_000);
-
 // Each test has a fresh app, and so a fresh React.
 const testing = () => require('@testing-library/react-native/pure');
 

@@ -9,9 +9,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// Loading the whole app for the first time is slow.
-jest.setTimeout(120_000);
-
 const definition = {
   deviceId: 'device Chair',
   fromDay: '2026-06-01',

@@ -13,9 +13,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// With an empty cache, compiling the kit takes most of the usual limit.
-jest.setTimeout(90_000);
-
 const wrapper = ({ children }) => <AppShell theme="dark">{children}</AppShell>;
 const passSecond = () => act(() => jest.advanceTimersByTimeAsync(1000));
 const announced = () =>

@@ -11,9 +11,6 @@ jest.mock(
 const testing = () => require('@testing-library/react-native/pure');
 const settle = () => testing().act(() => wait(1));
 
-// With an empty cache, compiling the screen takes most of the usual limit.
-jest.setTimeout(90_000);
-
 beforeEach(async () => {
   await freshPhone();
   resetMotion();

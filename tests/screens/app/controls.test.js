@@ -2,9 +2,6 @@ import { PERMISSIONS, locator } from '../../doubles/packages/expo-location';
 import { go, simulateRide } from '../../support/rides';
 import { closeApp, openOnRecord } from '../../support/wholeApp';
 
-// With an empty cache, compiling the whole app takes minutes.
-jest.setTimeout(400_000);
-
 const native = () => require('react-native');
 const hostOfType = (type) => app.screen.UNSAFE_root.findAll((view) => view.type === type)[0];
 

@@ -1,9 +1,6 @@
 import { go, simulateRide } from '../../support/rides';
 import { closeApp, openOnRecord } from '../../support/wholeApp';
 
-// With an empty cache, compiling the whole app takes minutes.
-jest.setTimeout(400_000);
-
 afterEach(closeApp);
 
 const FIXES = simulateRide([go(300, 3)]).events;

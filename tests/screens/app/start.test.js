@@ -2,9 +2,6 @@ import { locator } from '../../doubles/packages/expo-location';
 import { go, simulateRide } from '../../support/rides';
 import { closeApp, openApp, openOnRecord, reopenApp } from '../../support/wholeApp';
 
-// With an empty cache, compiling the whole app takes minutes.
-jest.setTimeout(400_000);
-
 afterEach(async () => {
   globalThis.refusesBackupKey = false;
   await closeApp();

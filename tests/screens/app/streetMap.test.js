@@ -2,9 +2,6 @@ import { GRADE_CASING } from '../../../src/styles/tokens';
 import { go, simulateRide } from '../../support/rides';
 import { closeApp, openOnRecord } from '../../support/wholeApp';
 
-// With an empty cache, compiling the whole app takes minutes.
-jest.setTimeout(400_000);
-
 const FIXES = simulateRide([go(120, 3), go(120, 3, { gradePct: 8 }), go(900, 3)]).events;
 const ELSEWHERE = { latitude: 52.3, longitude: 0.2, latitudeDelta: 0.004, longitudeDelta: 0.008 };
 

@@ -58,4 +58,4 @@ test('killed after any event, with fixes doubled and batched, the saved trip is 
     },
   );
   await fc.assert(property, { seed: 2027, numRuns: 5, endOnFailure: true });
-}, 120_000);
+});
