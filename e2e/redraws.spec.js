@@ -31,6 +31,8 @@ test('Record is not drawn behind another tab, and is up to date on return', asyn
   await ride(page, { metres: 100 });
   await openTab(page, 'Settings');
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  // The navigator draws once more, a moment after the tab has changed.
+  await expect.poll(() => redrawnDuring(page, () => page.waitForTimeout(500))).toEqual([]);
   const redrawn = await redrawnDuring(page, () => ride(page, { metres: 200 }));
   expect(redrawn.filter((text) => /Distance|Elapsed/.test(text))).toEqual([]);
   await openTab(page, 'Record');
