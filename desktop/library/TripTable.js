@@ -31,9 +31,10 @@ export default function TripTable({ trips, shelf, folders, selection, page, sort
             <ColumnHeading key={column.label} column={column} sort={sort} onSort={onSort} />
           ))}
         </View>
-        {trips.map((trip) => (
+        {/* Keyed by place, so that another page or order refills the rows rather than building them again. */}
+        {trips.map((trip, place) => (
           <TableRow
-            key={trip.id}
+            key={place}
             trip={trip}
             columns={columns}
             context={{ units, folders }}
