@@ -5,7 +5,7 @@ import { round } from './maths.js';
 
 const EMPTY_BIN = { count: 0, alongM: 0, levelM: 0, gps: 0, steady: 0 };
 
-export const createProfile = () => ({
+export const createHeightProfile = () => ({
   nodes: [],
   bin: EMPTY_BIN,
   clock: { gps: 0, steady: 0 },
@@ -13,7 +13,7 @@ export const createProfile = () => ({
 });
 
 /** Adds one reading. `node` is the one that it completed, if any. */
-export function stepProfile(profile, { alongM, levelM, kind, sec }) {
+export function stepHeightProfile(profile, { alongM, levelM, kind, sec }) {
   const clock = { ...profile.clock, [kind]: profile.clock[kind] + sec };
   const { bin: before, closed } = profile;
   const bin = {

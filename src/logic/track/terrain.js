@@ -6,12 +6,12 @@ import { bestWindow, steepestPct, windowsAround, windowsBehind } from './grade.j
 import { createNoise, noteJolt, restartNoise, stepNoise, varianceOver } from './heightNoise.js';
 import { createLevel, detachLevel, kindOf, stepLevel } from './level.js';
 import { round, sumOf } from './maths.js';
-import { createProfile, stepProfile } from './profile.js';
+import { createHeightProfile, stepHeightProfile } from './profile.js';
 
 export const createTerrain = () => ({
   level: createLevel(),
   datum: createDatum(),
-  profile: createProfile(),
+  profile: createHeightProfile(),
   noise: createNoise(),
   chime: createChime(),
   gradePct: null,
@@ -37,7 +37,7 @@ export function stepTerrain(terrain, move, alongM, steepPct) {
   const kind = kindOf(move.height.source);
   const { level, levelM, joltM, sec } = stepLevel(terrain.level, move, alongM);
   const datum = stepDatum(terrain.datum, move.height.altM - levelM, sec);
-  const { profile, node } = stepProfile(terrain.profile, { alongM, levelM, kind, sec });
+  const { profile, node } = stepHeightProfile(terrain.profile, { alongM, levelM, kind, sec });
   const jolted = noteJolt(terrain.noise, joltM, sec);
   if (!node) return { terrain: { ...terrain, level, datum, profile, noise: jolted }, sounds: [] };
 
