@@ -27,7 +27,7 @@ export const PHONES = {
   },
 };
 
-export const pressureAtHPa = (heightM) => 1013.25 * (1 - heightM / 44330) ** 5.255;
+const pressureAtHPa = (heightM) => 1013.25 * (1 - heightM / 44330) ** 5.255;
 
 function createReflections({ reflectsEverySec = Infinity }, random) {
   let reflection = { x: 0, y: 0, leftSec: 0 };
