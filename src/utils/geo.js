@@ -1,5 +1,7 @@
+import { roundTo } from './numbers.js';
+
 const EARTH_RADIUS_M = 6371008.8;
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
 
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
@@ -8,6 +10,9 @@ export const wrapLon = (degrees) =>
 
 export const isPosition = ({ lat, lon }) =>
   Number.isFinite(lat) && Number.isFinite(lon) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+
+/** To about a centimetre, which keeps what is stored short. */
+export const roundPosition = ({ lat, lon }) => ({ lat: roundTo(lat, 7), lon: roundTo(lon, 7) });
 
 export function haversineM(a, b) {
   const h =

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { clamp, roundTo } from '../../utils/numbers';
 import SliderTrack from './SliderTrack';
 import SquareButton from './SquareButton';
 
@@ -17,7 +18,7 @@ export default function StepSlider({
 }) {
   // A value that moves by itself, such as a song's position, must not pull the thumb from the finger.
   const [heldAt, setHeldAt] = useState(null);
-  const change = (next) => onChange(Math.min(max, Math.max(min, Number(next.toFixed(6)))));
+  const change = (next) => onChange(clamp(roundTo(next, 6), min, max));
   async function release(next) {
     try {
       await change(next);

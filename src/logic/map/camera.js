@@ -1,9 +1,9 @@
-import { METRES_PER_DEGREE, wrapLon } from '../../utils/geo.js';
+import { METRES_PER_DEGREE, RADIANS, wrapLon } from '../../utils/geo.js';
+import { clamp } from '../../utils/numbers.js';
 
 // Maps are drawn in Mercator, as the phones' own are. A "plane" point is `{ x, y }` in metres at the equator,
 // east and south of an origin. A camera is `{ centre, scale }`: a position, and plane metres per pixel.
 
-const RADIANS = Math.PI / 180;
 const MAX_MERCATOR_LAT = 85;
 const WORLD_PX_AT_ZOOM_0 = 256;
 const SCALES = { min: 0.05, max: 100_000 };
@@ -12,7 +12,6 @@ const SCALES = { min: 0.05, max: 100_000 };
 const FOLLOW_M_PER_PX = 1.4;
 const CLOSEST_FIT_M_PER_PX = 0.25;
 
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 const clampLat = (lat) => clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT);
 const northing = (lat) => (Math.asinh(Math.tan(clampLat(lat) * RADIANS)) * METRES_PER_DEGREE) / RADIANS;
 const stretchAt = ({ lat }) => 1 / Math.cos(clampLat(lat) * RADIANS);

@@ -1,6 +1,6 @@
 import { COUNTER_STEP_AH, MIN_USE_RATE_DISTANCE_M } from '../../config/monitor.js';
 import { UNIT_SYSTEMS, figure } from '../../utils/units.js';
-import { floorTo } from './rounding.js';
+import { floorTo } from '../../utils/numbers.js';
 
 function signedFigure(number, decimals, unit) {
   const plain = figure(number, decimals, unit);

@@ -2,9 +2,9 @@ import { ctr } from '@noble/ciphers/aes.js';
 import { hexToBytes } from '@noble/ciphers/utils.js';
 import base64 from 'base64-js';
 import { READING_BOUNDS } from '../../config/monitor.js';
+import { roundTo } from '../../utils/numbers.js';
 import { isKey } from './key.js';
 import { RECORD_BYTES, packRecord, unpackRecord } from './record.js';
-import { roundTo } from './rounding.js';
 
 const VICTRON_COMPANY_ID = 0x02e1;
 const READOUT_PREFIX = 0x10;

@@ -4,7 +4,7 @@ import {
   RANGE_RESERVE_PCT,
   RANGE_USE_QUANTILE,
 } from '../../config/monitor.js';
-import { floorTo } from './rounding.js';
+import { floorTo } from '../../utils/numbers.js';
 
 function heavyUseAhPerM(trips) {
   // A trip too light to move the counter must not promise an endless range.

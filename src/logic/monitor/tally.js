@@ -1,5 +1,5 @@
 import { MAX_INTEGRATION_GAP_MS, RECHARGE_GAP_MS, RESET_SLACK_AH } from '../../config/monitor.js';
-import { roundTo } from './rounding.js';
+import { roundTo } from '../../utils/numbers.js';
 
 const MS_PER_HOUR = 3_600_000;
 

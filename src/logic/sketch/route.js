@@ -4,7 +4,7 @@ import {
   MAX_ROUTE_POINTS,
   MAX_ROUTE_RUNS,
 } from '../../config/sketch.js';
-import { haversineM } from '../../utils/geo.js';
+import { haversineM, roundPosition } from '../../utils/geo.js';
 import { simplifyLine } from './simplify.js';
 
 // A route is a list of runs `{ segment, band, lengthM, positions }`: stretches of one segment in one grade band.
@@ -15,9 +15,6 @@ export const gradeBand = (gradePct) =>
     ? null
     : GRADE_BANDS_FROM_PCT.filter((fromPct) => Math.abs(gradePct) >= fromPct).length - 1;
 
-const toCentimetre = (degrees) => Math.round(degrees * 1e7) / 1e7;
-const positionOf = ({ lat, lon }) => ({ lat: toCentimetre(lat), lon: toCentimetre(lon) });
-
 /** The runs that `points` draw, carrying on from the point before them, if any. */
 export function runsOf(points, previous) {
   const runs = [];
@@ -27,9 +24,9 @@ export function runsOf(points, previous) {
       const band = gradeBand(point.gradePct);
       const last = runs.at(-1);
       if (last?.segment !== point.segment || last.band !== band) {
-        runs.push({ segment: point.segment, band, lengthM: 0, positions: [positionOf(from)] });
+        runs.push({ segment: point.segment, band, lengthM: 0, positions: [roundPosition(from)] });
       }
-      runs.at(-1).positions.push(positionOf(point));
+      runs.at(-1).positions.push(roundPosition(point));
       runs.at(-1).lengthM += haversineM(from, point);
     }
     from = point;

@@ -1,10 +1,11 @@
 import { offsetFrom } from '../../utils/geo.js';
+import { clamp } from '../../utils/numbers.js';
 
 // Distance to the piece of line, not to the endless one, so that the far end of an out-and-back survives.
 function squaredDistanceToPiece(point, from, to) {
   const [dx, dy] = [to.x - from.x, to.y - from.y];
   const along = ((point.x - from.x) * dx + (point.y - from.y) * dy) / (dx * dx + dy * dy || 1);
-  const share = Math.max(0, Math.min(1, along));
+  const share = clamp(along, 0, 1);
   return (point.x - from.x - share * dx) ** 2 + (point.y - from.y - share * dy) ** 2;
 }
 

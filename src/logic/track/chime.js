@@ -1,6 +1,6 @@
 // The slope chime: once per steep stretch, and only when the grade stands clear of the noise.
 import { CHIME } from '../../config/height.js';
-import { round } from './maths.js';
+import { roundTo } from '../../utils/numbers.js';
 
 /** `chimed` is the sign of the stretch that has had its chime, and `eased` where the last such stretch ended. */
 export const createChime = (chimed = 0) => ({ chimed, steepFromM: null, eased: null });
@@ -31,6 +31,6 @@ export function stepChime(chime, { t, alongM, steep, best }, steepPct) {
   const sign = Math.sign(steep.pct);
   const isDue = alongM - steepFromM >= CHIME.steepForM && sign !== chime.chimed;
   if (!isDue) return { chime: { ...chime, steepFromM }, sounds: [] };
-  const sound = { t, sound: sign > 0 ? 'climb' : 'descent', gradePct: round(steep.pct, 1) };
+  const sound = { t, sound: sign > 0 ? 'climb' : 'descent', gradePct: roundTo(steep.pct, 1) };
   return { chime: { ...chime, steepFromM, chimed: sign }, sounds: [sound] };
 }

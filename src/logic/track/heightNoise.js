@@ -1,7 +1,8 @@
 // Learns how much each kind of height source wanders, since a phone's stated accuracy says little about it.
 // A steady slope cancels out of the change in slope from one stretch to the next; what is left is noise.
 import { HEIGHT_KINDS, NOISE } from '../../config/height.js';
-import { clamp, median, round } from './maths.js';
+import { clamp, roundTo } from '../../utils/numbers.js';
+import { median } from './maths.js';
 
 // A rate is the variance that a source's error gains each second, in m². A tally is a fading mean of rates.
 const NO_TALLY = { sum: 0, count: 0 };
@@ -51,7 +52,7 @@ const addRate = ({ sum, count }, rate) => ({ sum: NOISE.keep * sum + rate, count
 function learn(learned, marks, kind) {
   if (marks.length < 3) return learned;
   const quickRate = rateAcross(marks, kind, 1);
-  const recent = [...learned.recent.slice(1 - NOISE.recentRates), round(quickRate, 4)];
+  const recent = [...learned.recent.slice(1 - NOISE.recentRates), roundTo(quickRate, 4)];
   // The foot of a hill gives two or three high rates, and must not pass for noise. A worse sky goes on giving them.
   const usualRate =
     NOISE.floorRate + Math.max(median(recent), learned.rate === null ? 0 : meanOf(learned.quick));

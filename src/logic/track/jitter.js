@@ -1,8 +1,9 @@
 // Most phones smooth their positions, but some receivers scatter each fix by a metre or more. This learns
 // the scatter and smooths by as much as it calls for, which for a steady receiver is not at all.
 import { JITTER, SPEED } from '../../config/track.js';
-import { offsetFrom, haversineM } from '../../utils/geo.js';
-import { blendPosition, median, round, roundPosition, secondsBetween } from './maths.js';
+import { haversineM, offsetFrom, roundPosition } from '../../utils/geo.js';
+import { roundTo } from '../../utils/numbers.js';
+import { blendPosition, median, secondsBetween } from './maths.js';
 
 export const createJitter = () => ({ last: null, step: null, smoothed: null, swervesM: [] });
 
@@ -12,7 +13,10 @@ export const restartJitter = ({ swervesM }) => ({ ...createJitter(), swervesM })
 // A swerve is how much a step differs from the one before. Turns and starts are too rare to move the median.
 function withSwerve(swervesM, before, step) {
   if (!before || !step) return swervesM;
-  return [...swervesM.slice(1 - JITTER.swerves), round(Math.hypot(step.x - before.x, step.y - before.y), 1)];
+  return [
+    ...swervesM.slice(1 - JITTER.swerves),
+    roundTo(Math.hypot(step.x - before.x, step.y - before.y), 1),
+  ];
 }
 
 function stepBetween(from, to) {
@@ -20,7 +24,7 @@ function stepBetween(from, to) {
   const { x, y } = offsetFrom(from, to);
   // A repeated position is a receiver holding still, which says nothing about its scatter.
   if (x === 0 && y === 0) return null;
-  return { x: round(x, 2), y: round(y, 2) };
+  return { x: roundTo(x, 2), y: roundTo(y, 2) };
 }
 
 export function stepJitter(jitter, fix) {

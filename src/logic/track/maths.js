@@ -1,10 +1,9 @@
 import { haversineM, offsetFrom, positionAt } from '../../utils/geo.js';
+import { clamp } from '../../utils/numbers.js';
 
 export const secondsBetween = (earlier, later) => (later.t - earlier.t) / 1000;
 
 export const speedBetween = (earlier, later) => haversineM(earlier, later) / secondsBetween(earlier, later);
-
-export const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
 
 export const sumOf = (items, valueOf) => items.reduce((total, item, i) => total + valueOf(item, i), 0);
 
@@ -13,11 +12,6 @@ export const median = (values) => [...values].sort((a, b) => a - b)[(values.leng
 
 /** Moves `value` a share of the way to `target`, never past it. */
 export const blend = (value, target, share) => value + (target - value) * Math.min(1, share);
-
-/** Keeps the stored state short. Adding 0 turns -0, which JSON does not keep, into 0. */
-export const round = (value, digits) => Math.round(value * 10 ** digits) / 10 ** digits + 0;
-
-export const roundPosition = ({ lat, lon }) => ({ lat: round(lat, 7), lon: round(lon, 7) });
 
 /** A length that grows with a fix's stated accuracy, within limits. */
 export const byAccuracy = ({ accuracies, minM, maxM }, accuracyM) =>

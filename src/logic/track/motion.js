@@ -1,16 +1,9 @@
 // Decides when the rider is moving. Samples that suggest a start or a stop are held until they prove it,
 // and are then passed on or dropped, so waiting for proof loses neither distance nor time.
 import { MAX_RIDER_MPS, MOTION, MOVING_MPS, OUTAGE } from '../../config/track.js';
-import { haversineM } from '../../utils/geo.js';
-import {
-  blendPosition,
-  byAccuracy,
-  clamp,
-  round,
-  roundPosition,
-  secondsBetween,
-  speedBetween,
-} from './maths.js';
+import { haversineM, roundPosition } from '../../utils/geo.js';
+import { clamp, roundTo } from '../../utils/numbers.js';
+import { blendPosition, byAccuracy, secondsBetween, speedBetween } from './maths.js';
 import { createPace, stepPace } from './pace.js';
 
 export const createMotion = () => ({
@@ -30,7 +23,7 @@ function addHeld(held, sample) {
   const pairSec = (i) => held[i].sec + held[i + 1].sec;
   let at = 0;
   for (let i = 1; i < held.length - 1; i += 1) if (pairSec(i) < pairSec(at)) at = i;
-  const merged = { ...held[at + 1], sec: round(pairSec(at), 3) };
+  const merged = { ...held[at + 1], sec: roundTo(pairSec(at), 3) };
   return [...held.slice(0, at), merged, ...held.slice(at + 2), sample];
 }
 

@@ -1,7 +1,7 @@
 // The recent ground, as one mean level every few metres. A node's `gps` and `steady` are the seconds that
 // each kind of source had been in use by then, from which the noise between any two nodes follows.
 import { PROFILE } from '../../config/height.js';
-import { round } from './maths.js';
+import { roundTo } from '../../utils/numbers.js';
 
 const EMPTY_BIN = { count: 0, alongM: 0, levelM: 0, gps: 0, steady: 0 };
 
@@ -26,14 +26,14 @@ export function stepHeightProfile(profile, { alongM, levelM, kind, sec }) {
   const totalSec = clock.gps + clock.steady;
   const isFull =
     !closed || (alongM - closed.alongM >= PROFILE.nodeM && totalSec - closed.totalSec >= PROFILE.nodeSec);
-  const meanAlongM = round(bin.alongM / bin.count, 1);
+  const meanAlongM = roundTo(bin.alongM / bin.count, 1);
   if (!isFull || meanAlongM <= profile.nodes.at(-1)?.alongM)
     return { profile: { ...profile, bin, clock }, node: null };
   const node = {
     alongM: meanAlongM,
-    levelM: round(bin.levelM / bin.count, 2),
-    gps: round(bin.gps / bin.count, 1),
-    steady: round(bin.steady / bin.count, 1),
+    levelM: roundTo(bin.levelM / bin.count, 2),
+    gps: roundTo(bin.gps / bin.count, 1),
+    steady: roundTo(bin.steady / bin.count, 1),
   };
   const nodes = [...profile.nodes.slice(1 - PROFILE.maxNodes), node];
   return { profile: { nodes, bin: EMPTY_BIN, clock, closed: { alongM, totalSec } }, node };

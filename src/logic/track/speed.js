@@ -1,6 +1,7 @@
 // Works out the speed at each fix: the phone's own where it can be believed, else from the positions.
 import { MAX_RIDER_MPS, MOVING_MPS, OUTAGE, SPEED } from '../../config/track.js';
-import { blend, median, round, secondsBetween, speedBetween, sumOf } from './maths.js';
+import { roundTo } from '../../utils/numbers.js';
+import { blend, median, secondsBetween, speedBetween, sumOf } from './maths.js';
 import { createScale, learnScale, scaleRatio } from './speedScale.js';
 
 export const createSpeed = () => ({ recent: [], lastReadingT: null, scale: createScale() });
@@ -11,7 +12,7 @@ export const restartSpeed = (speed) => ({ ...speed, recent: [] });
 function withFix(recent, { t, lat, lon, reportedMps }) {
   const previous = recent.at(-1);
   const fix = { t, lat, lon, reportedMps };
-  const stepMps = previous ? round(speedBetween(previous, fix), 2) : 0;
+  const stepMps = previous ? roundTo(speedBetween(previous, fix), 2) : 0;
   const kept = recent.filter((old) => old === previous || secondsBetween(old, fix) <= SPEED.windowSec);
   return [...kept.slice(1 - SPEED.maxFixes), { ...fix, stepMps }];
 }
@@ -79,8 +80,8 @@ export function stepSpeed(before, fix) {
       : speed,
     sample: {
       ...place,
-      speedMps: round(Math.min(speedMps, MAX_RIDER_MPS), 2),
-      sec: round(sec, 3),
+      speedMps: roundTo(Math.min(speedMps, MAX_RIDER_MPS), 2),
+      sec: roundTo(sec, 3),
       isMeasured,
     },
   };

@@ -1,8 +1,9 @@
 // Picks the points to store: one every few metres, and one at each corner, start and stop.
 import { STRIDE } from '../../config/track.js';
 import { haversineM } from '../../utils/geo.js';
+import { clamp, roundTo } from '../../utils/numbers.js';
 import { sharpestBend } from './chord.js';
-import { addThinning, clamp, round, secondsBetween, speedBetween } from './maths.js';
+import { addThinning, secondsBetween, speedBetween } from './maths.js';
 
 /** `trail` runs from the last point picked to the rider. `movingSec` and `alongM` count from the segment's start. */
 export const createStrides = () => ({ trail: [] });
@@ -19,9 +20,9 @@ function markAt(trail, move, position) {
     t: move.t,
     ...position,
     accuracyM: move.accuracyM,
-    speedMps: round(anchor ? borneOutMps(anchor, move, position) : 0, 2),
-    movingSec: round((tip?.movingSec ?? 0) + move.movingSec, 2),
-    alongM: anchor ? round(anchor.alongM + haversineM(anchor, position), 2) : 0,
+    speedMps: roundTo(anchor ? borneOutMps(anchor, move, position) : 0, 2),
+    movingSec: roundTo((tip?.movingSec ?? 0) + move.movingSec, 2),
+    alongM: anchor ? roundTo(anchor.alongM + haversineM(anchor, position), 2) : 0,
     hasHeight: move.height !== null,
   };
 }
@@ -30,7 +31,7 @@ function cutAt(trail, index) {
   const corner = trail[index];
   const after = trail
     .slice(index + 1)
-    .map((mark) => ({ ...mark, alongM: round(corner.alongM + haversineM(corner, mark), 2) }));
+    .map((mark) => ({ ...mark, alongM: roundTo(corner.alongM + haversineM(corner, mark), 2) }));
   return { strides: { trail: [corner, ...after] }, picked: [corner] };
 }
 

@@ -1,11 +1,12 @@
 // Joins the height stages: each move's height becomes a level, the profile, the live grade and perhaps a chime.
 import { CLIMB, HEIGHT_KINDS, LEVEL } from '../../config/height.js';
+import { roundTo } from '../../utils/numbers.js';
 import { createChime, steepWindow, stepChime } from './chime.js';
 import { createDatum, stepDatum } from './datum.js';
 import { bestWindow, steepestPct, windowsAround, windowsBehind } from './grade.js';
 import { createNoise, noteJolt, restartNoise, stepNoise, varianceOver } from './heightNoise.js';
 import { createLevel, detachLevel, kindOf, stepLevel } from './level.js';
-import { round, sumOf } from './maths.js';
+import { sumOf } from './maths.js';
 import { createHeightProfile, stepHeightProfile } from './profile.js';
 
 export const createTerrain = () => ({
@@ -48,7 +49,7 @@ export function stepTerrain(terrain, move, alongM, steepPct) {
   const { chime, sounds } = stepChime(terrain.chime, { t: move.t, alongM, steep, best }, steepPct);
   const shown = steep ?? best;
   return {
-    terrain: { level, datum, profile, noise, chime, gradePct: shown ? round(shown.pct, 1) : null },
+    terrain: { level, datum, profile, noise, chime, gradePct: shown ? roundTo(shown.pct, 1) : null },
     sounds,
   };
 }
@@ -87,8 +88,8 @@ export function groundAt({ profile: { nodes }, noise, datum }, alongM) {
   return {
     kind,
     levelM,
-    altM: round(levelM + datum.m, 1),
-    gradePct: gradePct === null ? null : round(gradePct, 1),
+    altM: roundTo(levelM + datum.m, 1),
+    gradePct: gradePct === null ? null : roundTo(gradePct, 1),
     steepestPct: steepestPct(windows),
     minSwingM: Number.isFinite(minSwingM) ? minSwingM : null,
   };

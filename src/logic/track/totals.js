@@ -1,7 +1,7 @@
 // The trip's figures. They grow only as points become final, so taking a point back needs no undoing.
 import { haversineM } from '../../utils/geo.js';
+import { roundTo } from '../../utils/numbers.js';
 import { climbFigures, createClimb, restartClimb, stepClimb } from './climb.js';
-import { round } from './maths.js';
 
 export const createTotals = () => ({
   distanceM: 0,
@@ -21,7 +21,7 @@ export function addToTotals(totals, previous, point, ground) {
     movingSec: totals.movingSec + (previous ? point.movingSec - previous.movingSec : 0),
     maxSpeedMps: Math.max(totals.maxSpeedMps, point.speedMps),
     maxGradePct:
-      steepestPct === null ? totals.maxGradePct : Math.max(totals.maxGradePct ?? 0, round(steepestPct, 1)),
+      steepestPct === null ? totals.maxGradePct : Math.max(totals.maxGradePct ?? 0, roundTo(steepestPct, 1)),
     segments: totals.segments + (previous ? 0 : 1),
     climb: ground ? stepClimb(climb, ground) : climb,
   };

@@ -1,3 +1,5 @@
+export const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
+
 /** Adding 0 turns -0, which does not survive JSON, into 0. */
 export const roundTo = (number, decimals) => Math.round(number * 10 ** decimals) / 10 ** decimals + 0;
 
