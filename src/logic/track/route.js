@@ -3,8 +3,8 @@
 import { REGRADE_AGES, UNSETTLED_POINTS } from '../../config/track.js';
 import { haversineM } from '../../utils/geo.js';
 import { sumOf } from './maths.js';
-import { straighten } from './straighten.js';
-import { groundAt } from './terrain.js';
+import { straighten } from './position/straighten.js';
+import { groundAt } from './height/terrain.js';
 import { addToTotals, createTotals } from './totals.js';
 
 export const createRoute = (totals = createTotals()) => ({

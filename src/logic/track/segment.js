@@ -1,12 +1,12 @@
 // Carries believable fixes through the stages that make a segment: speed, motion, position, height, points.
 // Each function takes and gives a step's result so far: `{ track, points, sounds }`.
-import { stepFollower } from './follower.js';
-import { createJitter, restartJitter, stepJitter } from './jitter.js';
-import { createMotion, stepMotion } from './motion.js';
+import { stepFollower } from './position/follower.js';
+import { createJitter, restartJitter, stepJitter } from './position/jitter.js';
+import { createMotion, stepMotion } from './position/motion.js';
 import { addPoint, closeRoute, createRoute } from './route.js';
-import { createSpeed, restartSpeed, stepSpeed } from './speed.js';
-import { createStrides, stepStrides, tipOf } from './strides.js';
-import { createTerrain, restartTerrain, stepTerrain } from './terrain.js';
+import { createSpeed, restartSpeed, stepSpeed } from './position/speed.js';
+import { createStrides, stepStrides, tipOf } from './position/strides.js';
+import { createTerrain, restartTerrain, stepTerrain } from './height/terrain.js';
 
 export const createSegment = () => ({
   jitter: createJitter(),

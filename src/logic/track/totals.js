@@ -1,7 +1,7 @@
 // The trip's figures. They grow only as points become final, so taking a point back needs no undoing.
 import { haversineM } from '../../utils/geo.js';
 import { roundTo } from '../../utils/numbers.js';
-import { climbFigures, createClimb, restartClimb, stepClimb } from './climb.js';
+import { climbFigures, createClimb, restartClimb, stepClimb } from './height/climb.js';
 
 export const createTotals = () => ({
   distanceM: 0,

@@ -1,15 +1,15 @@
 // Turns fixes and pressure readings into a trip's points, figures and slope chimes. docs/accuracy.md
 // walks through the stages. The state is plain data of bounded size, and no step changes it in place.
 import { OUTAGE, SPEED } from '../../config/track.js';
-import { addPressure, barometerHeightAt, forgetPressureBefore } from './barometer.js';
+import { addPressure, barometerHeightAt, forgetPressureBefore } from './height/barometer.js';
 import { cleanFix, isAccurate } from './fix.js';
-import { createJumps, stepJumps } from './jumps.js';
-import { isStill, liveSpeedMps } from './motion.js';
+import { createJumps, stepJumps } from './position/jumps.js';
+import { isStill, liveSpeedMps } from './position/motion.js';
 import { keepPoints } from './route.js';
 import { createSegment, cutSegment, endSegment, extendSegment } from './segment.js';
-import { tipOf } from './strides.js';
+import { tipOf } from './position/strides.js';
 import { figuresOf } from './totals.js';
-import { countRidden, createVehicle, seemsAboard, stepVehicle } from './vehicle.js';
+import { countRidden, createVehicle, seemsAboard, stepVehicle } from './position/vehicle.js';
 
 export const createTrack = () => ({
   pressures: [],

@@ -1,5 +1,5 @@
-import { offsetFrom, positionAt } from '../../utils/geo.js';
-import { clamp } from '../../utils/numbers.js';
+import { offsetFrom, positionAt } from '../../../utils/geo.js';
+import { clamp } from '../../../utils/numbers.js';
 
 /** The straight line between two positions. Places are given in metres along it, and to its left. */
 export function chordBetween(from, to) {

@@ -1,6 +1,6 @@
 // The slope chime: once per steep stretch, and only when the grade stands clear of the noise.
-import { CHIME } from '../../config/height.js';
-import { roundTo } from '../../utils/numbers.js';
+import { CHIME } from '../../../config/height.js';
+import { roundTo } from '../../../utils/numbers.js';
 
 /** `chimed` is the sign of the stretch that has had its chime, and `eased` where the last such stretch ended. */
 export const createChime = (chimed = 0) => ({ chimed, steepFromM: null, eased: null });

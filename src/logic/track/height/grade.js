@@ -1,5 +1,5 @@
 // Reads grades off the profile. The window is as short as the noise allows, and never under 10 m.
-import { GRADE, HEIGHT_KINDS } from '../../config/height.js';
+import { GRADE, HEIGHT_KINDS } from '../../../config/height.js';
 import { varianceOver } from './heightNoise.js';
 
 function windowBetween(from, to, noise) {

@@ -1,8 +1,8 @@
 // Learns how much each kind of height source wanders, since a phone's stated accuracy says little about it.
 // A steady slope cancels out of the change in slope from one stretch to the next; what is left is noise.
-import { HEIGHT_KINDS, NOISE } from '../../config/height.js';
-import { clamp, roundTo } from '../../utils/numbers.js';
-import { median } from './maths.js';
+import { HEIGHT_KINDS, NOISE } from '../../../config/height.js';
+import { clamp, roundTo } from '../../../utils/numbers.js';
+import { median } from '../maths.js';
 
 // A rate is the variance that a source's error gains each second, in m². A tally is a fading mean of rates.
 const NO_TALLY = { sum: 0, count: 0 };

@@ -1,7 +1,7 @@
 // Holds recent pressure readings, as heights, until the fixes that they belong to arrive.
-import { BAROMETER } from '../../config/height.js';
-import { roundTo } from '../../utils/numbers.js';
-import { blend } from './maths.js';
+import { BAROMETER } from '../../../config/height.js';
+import { roundTo } from '../../../utils/numbers.js';
+import { blend } from '../maths.js';
 
 // The standard atmosphere. Only changes in the result are used, so the day's weather does not matter.
 const heightAtPressureM = (hPa) => 44330 * (1 - (hPa / 1013.25) ** (1 / 5.255));

@@ -1,8 +1,8 @@
 // The position that the route is drawn through. It copies the fixes' movement while the rider moves, so
 // drift during a rest and small hops are left over as an offset, which is made up gently along the way.
-import { MAX_RIDER_MPS, STRIDE } from '../../config/track.js';
-import { offsetFrom, positionAt, roundPosition } from '../../utils/geo.js';
-import { secondsBetween } from './maths.js';
+import { MAX_RIDER_MPS, STRIDE } from '../../../config/track.js';
+import { offsetFrom, positionAt, roundPosition } from '../../../utils/geo.js';
+import { secondsBetween } from '../maths.js';
 
 function shortenedTo(maxM, { x, y }) {
   const lengthM = Math.hypot(x, y);

@@ -1,9 +1,9 @@
 // Decides when the rider is moving. Samples that suggest a start or a stop are held until they prove it,
 // and are then passed on or dropped, so waiting for proof loses neither distance nor time.
-import { MAX_RIDER_MPS, MOTION, MOVING_MPS, OUTAGE } from '../../config/track.js';
-import { haversineM, roundPosition } from '../../utils/geo.js';
-import { clamp, roundTo } from '../../utils/numbers.js';
-import { blendPosition, byAccuracy, secondsBetween, speedBetween } from './maths.js';
+import { MAX_RIDER_MPS, MOTION, MOVING_MPS, OUTAGE } from '../../../config/track.js';
+import { haversineM, roundPosition } from '../../../utils/geo.js';
+import { clamp, roundTo } from '../../../utils/numbers.js';
+import { blendPosition, byAccuracy, secondsBetween, speedBetween } from '../maths.js';
 import { createPace, stepPace } from './pace.js';
 
 export const createMotion = () => ({

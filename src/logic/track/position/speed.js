@@ -1,7 +1,7 @@
 // Works out the speed at each fix: the phone's own where it can be believed, else from the positions.
-import { MAX_RIDER_MPS, MOVING_MPS, OUTAGE, SPEED } from '../../config/track.js';
-import { roundTo } from '../../utils/numbers.js';
-import { blend, median, secondsBetween, speedBetween, sumOf } from './maths.js';
+import { MAX_RIDER_MPS, MOVING_MPS, OUTAGE, SPEED } from '../../../config/track.js';
+import { roundTo } from '../../../utils/numbers.js';
+import { blend, median, secondsBetween, speedBetween, sumOf } from '../maths.js';
 import { createScale, learnScale, scaleRatio } from './speedScale.js';
 
 export const createSpeed = () => ({ recent: [], lastReadingT: null, scale: createScale() });

@@ -1,5 +1,5 @@
 // Ascent and descent. A swing counts once it exceeds the noise, and is then followed to its turning point.
-import { CLIMB } from '../../config/height.js';
+import { CLIMB } from '../../../config/height.js';
 
 export const createClimb = () => ({ ascentM: 0, descentM: 0, swing: null, finestSwingM: null });
 

@@ -1,7 +1,7 @@
 // Tells when the rider is aboard a bus, train or car, and how much of what was recorded belongs to it.
-import { MAX_RIDER_MPS, SPEED, VEHICLE } from '../../config/track.js';
-import { haversineM } from '../../utils/geo.js';
-import { secondsBetween, speedBetween } from './maths.js';
+import { MAX_RIDER_MPS, SPEED, VEHICLE } from '../../../config/track.js';
+import { haversineM } from '../../../utils/geo.js';
+import { secondsBetween, speedBetween } from '../maths.js';
 
 export const createVehicle = () => ({
   previous: null,

@@ -1,8 +1,8 @@
 // One continuous height, built from the changes that the best source shows while the rider moves.
 // A rest, a lift, a door, a gust or a change of source leaves no step in it.
-import { HEIGHT_KINDS, LEVEL } from '../../config/height.js';
-import { clamp } from '../../utils/numbers.js';
-import { blend, secondsBetween } from './maths.js';
+import { HEIGHT_KINDS, LEVEL } from '../../../config/height.js';
+import { clamp } from '../../../utils/numbers.js';
+import { blend, secondsBetween } from '../maths.js';
 
 export const kindOf = (source) => (source === 'gps' ? 'gps' : 'steady');
 

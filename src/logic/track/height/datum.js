@@ -1,6 +1,6 @@
 // The level only knows changes in height. The datum is what to add to it for a height above sea level.
-import { DATUM } from '../../config/height.js';
-import { blend } from './maths.js';
+import { DATUM } from '../../../config/height.js';
+import { blend } from '../maths.js';
 
 export const createDatum = () => ({ m: 0, learnedSec: 0 });
 

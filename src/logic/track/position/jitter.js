@@ -1,9 +1,9 @@
 // Most phones smooth their positions, but some receivers scatter each fix by a metre or more. This learns
 // the scatter and smooths by as much as it calls for, which for a steady receiver is not at all.
-import { JITTER, SPEED } from '../../config/track.js';
-import { haversineM, offsetFrom, roundPosition } from '../../utils/geo.js';
-import { roundTo } from '../../utils/numbers.js';
-import { blendPosition, median, secondsBetween } from './maths.js';
+import { JITTER, SPEED } from '../../../config/track.js';
+import { haversineM, offsetFrom, roundPosition } from '../../../utils/geo.js';
+import { roundTo } from '../../../utils/numbers.js';
+import { blendPosition, median, secondsBetween } from '../maths.js';
 
 export const createJitter = () => ({ last: null, step: null, smoothed: null, swervesM: [] });
 

@@ -1,9 +1,9 @@
 // Picks the points to store: one every few metres, and one at each corner, start and stop.
-import { STRIDE } from '../../config/track.js';
-import { haversineM } from '../../utils/geo.js';
-import { clamp, roundTo } from '../../utils/numbers.js';
+import { STRIDE } from '../../../config/track.js';
+import { haversineM } from '../../../utils/geo.js';
+import { clamp, roundTo } from '../../../utils/numbers.js';
 import { sharpestBend } from './chord.js';
-import { addThinning, secondsBetween, speedBetween } from './maths.js';
+import { addThinning, secondsBetween, speedBetween } from '../maths.js';
 
 /** `trail` runs from the last point picked to the rider. `movingSec` and `alongM` count from the segment's start. */
 export const createStrides = () => ({ trail: [] });

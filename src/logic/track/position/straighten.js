@@ -1,10 +1,10 @@
 // GPS wanders from side to side, and at a slow pace that zigzag adds several per cent of distance.
 // So each run of points that stays within the noise of a straight line is moved onto that line.
-import { MOVING_MPS, STRAIGHTEN } from '../../config/track.js';
-import { roundPosition } from '../../utils/geo.js';
-import { clamp } from '../../utils/numbers.js';
+import { MOVING_MPS, STRAIGHTEN } from '../../../config/track.js';
+import { roundPosition } from '../../../utils/geo.js';
+import { clamp } from '../../../utils/numbers.js';
 import { chordBetween, sharpestBend } from './chord.js';
-import { sumOf } from './maths.js';
+import { sumOf } from '../maths.js';
 
 const bowShape = (share) => 4 * share * (1 - share);
 

@@ -1,12 +1,12 @@
 // Joins the height stages: each move's height becomes a level, the profile, the live grade and perhaps a chime.
-import { CLIMB, HEIGHT_KINDS, LEVEL } from '../../config/height.js';
-import { roundTo } from '../../utils/numbers.js';
+import { CLIMB, HEIGHT_KINDS, LEVEL } from '../../../config/height.js';
+import { roundTo } from '../../../utils/numbers.js';
 import { createChime, steepWindow, stepChime } from './chime.js';
 import { createDatum, stepDatum } from './datum.js';
 import { bestWindow, steepestPct, windowsAround, windowsBehind } from './grade.js';
 import { createNoise, noteJolt, restartNoise, stepNoise, varianceOver } from './heightNoise.js';
 import { createLevel, detachLevel, kindOf, stepLevel } from './level.js';
-import { sumOf } from './maths.js';
+import { sumOf } from '../maths.js';
 import { createHeightProfile, stepHeightProfile } from './profile.js';
 
 export const createTerrain = () => ({

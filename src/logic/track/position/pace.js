@@ -1,6 +1,6 @@
 // A steady speed: it averages out noise over several seconds, yet follows a real change at once.
-import { PACE } from '../../config/track.js';
-import { blend } from './maths.js';
+import { PACE } from '../../../config/track.js';
+import { blend } from '../maths.js';
 
 export const createPace = () => ({ mps: 0, heldSec: 0 });
 

@@ -1,6 +1,6 @@
 // A phone's speed can read a third low at walking pace. The ratio to the real speed is learned from the positions.
-import { SPEED_SCALE } from '../../config/track.js';
-import { clamp } from '../../utils/numbers.js';
+import { SPEED_SCALE } from '../../../config/track.js';
+import { clamp } from '../../../utils/numbers.js';
 
 export const createScale = () => ({ travelledM: SPEED_SCALE.priorM, reportedM: SPEED_SCALE.priorM });
 

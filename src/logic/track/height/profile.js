@@ -1,7 +1,7 @@
 // The recent ground, as one mean level every few metres. A node's `gps` and `steady` are the seconds that
 // each kind of source had been in use by then, from which the noise between any two nodes follows.
-import { PROFILE } from '../../config/height.js';
-import { roundTo } from '../../utils/numbers.js';
+import { PROFILE } from '../../../config/height.js';
+import { roundTo } from '../../../utils/numbers.js';
 
 const EMPTY_BIN = { count: 0, alongM: 0, levelM: 0, gps: 0, steady: 0 };
 

@@ -1,7 +1,7 @@
 // Holds back fixes that the rider cannot have reached, until it is clear which position was the wrong one.
-import { JUMP, MAX_RIDER_MPS, OUTAGE } from '../../config/track.js';
-import { haversineM } from '../../utils/geo.js';
-import { secondsBetween } from './maths.js';
+import { JUMP, MAX_RIDER_MPS, OUTAGE } from '../../../config/track.js';
+import { haversineM } from '../../../utils/geo.js';
+import { secondsBetween } from '../maths.js';
 
 export const createJumps = () => ({ last: null, intervalSec: null, agreeing: 0, suspects: null });
 
