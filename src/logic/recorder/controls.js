@@ -1,14 +1,13 @@
 import { STILL_RECORDING_MS } from '../../config/recording.js';
-import { createLink } from '../monitor/link.js';
 import { createUsage } from '../monitor/usage.js';
 import { createPowerSeries, createSketch } from '../sketch/sketch.js';
 import { createTrack } from '../track/track.js';
 import { clearPauseWatch, recentPosition, restartGps } from './gps.js';
-import { feedUsage } from './sensors.js';
+import { feedUsage } from './power.js';
 import { createRecorder } from './state.js';
 import { openTimeline, pauseTimeline, resumeTimeline, stopTimeline } from './timeline.js';
 
-export function onStart(state, { t, id, deviceId = null, utcOffsetMin = 0, isDemo = false }) {
+export function onStart(state, { t, id, deviceId = null, device = null, utcOffsetMin = 0, isDemo = false }) {
   if (state.trip) return { state };
   // A demo happens somewhere else, on another battery.
   const before = isDemo ? { ...createRecorder(), isScreenOn: state.isScreenOn } : state;
@@ -16,9 +15,9 @@ export function onStart(state, { t, id, deviceId = null, utcOffsetMin = 0, isDem
     state: {
       ...before,
       gps: restartGps(before.gps),
-      trip: { id, deviceId, startedAt: t, utcOffsetMin, isDemo },
+      trip: { id, deviceId, device, startedAt: t, utcOffsetMin, isDemo },
       timeline: openTimeline(t),
-      track: createTrack(),
+      track: createTrack(device),
       usage: createUsage(t),
       sketch: createSketch(),
       unsketched: [],
@@ -51,7 +50,5 @@ export function onObservation(state, { t, id, category, text, position = recentP
   const pins = position ? [...state.pins, { id, ...position }] : state.pins;
   return { state: { ...state, pins }, observations: [observation] };
 }
-
-export const onRelink = (state) => ({ state: { ...state, link: createLink() } });
 
 export const onScreen = (state, { isOn }) => ({ state: { ...state, isScreenOn: isOn } });

@@ -6,18 +6,18 @@ import { stepRecorder } from './step.js';
 import { viewRecorder } from './view.js';
 
 /** Runs a ride script through the recorder, and gives all that would be stored, played and shown. */
-export function replayRide({ events, monitorKey }, settings = DEFAULT_PREFS) {
+export function replayRide(script, settings = DEFAULT_PREFS) {
   let state = createRecorder();
   let lastT = -Infinity;
   const ride = { points: [], samples: [], observations: [], sounds: [], looks: [] };
   function take(event) {
-    const { state: next, ...output } = stepRecorder(state, fromScript(event, monitorKey), settings);
+    const { state: next, ...output } = stepRecorder(state, fromScript(event, script), settings);
     state = next;
     for (const kind in output) ride[kind].push(...output[kind]);
     if (event.type === 'look') ride.looks.push({ t: event.t, ...viewRecorder(state, event.t) });
     if (event.t > lastT) lastT = event.t;
   }
-  events.forEach(take);
+  script.events.forEach(take);
   if (!state.trip) throw new Error('The script has no start event.');
   take({ type: 'stop', t: lastT });
   const { figures, points, sketch } = finishRecording(state);

@@ -1,8 +1,6 @@
 import { SKETCH_BATCH } from '../../config/sketch.js';
 import { isPosition } from '../../utils/geo.js';
-import { stepLink } from '../monitor/link.js';
-import { stepUsage } from '../monitor/usage.js';
-import { addPower, extendSketch } from '../sketch/sketch.js';
+import { extendSketch } from '../sketch/sketch.js';
 import { stepTrack } from '../track/track.js';
 import { stepGps } from './gps.js';
 import { forgetPausesBefore, locate } from './timeline.js';
@@ -50,19 +48,8 @@ export function onFix(state, fix, settings) {
   );
 }
 
-export function onPressure(state, pressure, settings) {
-  const isRiding = state.trip && !locate(state.timeline, pressure.t).isPaused;
-  return isRiding ? feedTrack(state, [pressure], settings) : { state };
-}
-
-export function feedUsage(state, event) {
-  const { usage, samples } = stepUsage(state.usage, event);
-  const powerSeries = addPower(state.powerSeries, samples, state.trip.startedAt);
-  return { state: { ...state, usage, powerSeries }, samples };
-}
-
-export function onReadout(state, event) {
-  const { link, reading } = stepLink(state.link, event);
-  const next = { ...state, link };
-  return state.trip && reading ? feedUsage(next, { type: 'reading', t: event.t, reading }) : { state: next };
+/** Pressure, tilt and the monitor's current matter to the track only while it is being ridden. */
+export function onTrackReading(state, reading, settings) {
+  const isRiding = state.trip && !locate(state.timeline, reading.t).isPaused;
+  return isRiding ? feedTrack(state, [reading], settings) : { state };
 }

@@ -1,15 +1,7 @@
 import { stepCues } from '../sounds/cues.js';
-import {
-  onObservation,
-  onPause,
-  onRelink,
-  onRestart,
-  onResume,
-  onScreen,
-  onStart,
-  onStop,
-} from './controls.js';
-import { onFix, onPressure, onPreview, onReadout } from './sensors.js';
+import { onObservation, onPause, onRestart, onResume, onScreen, onStart, onStop } from './controls.js';
+import { onReadout, onRelink } from './power.js';
+import { onFix, onPreview, onTrackReading } from './sensors.js';
 import { viewRecorder } from './view.js';
 
 const HANDLERS = {
@@ -23,7 +15,8 @@ const HANDLERS = {
   screen: onScreen,
   fix: onFix,
   preview: onPreview,
-  pressure: onPressure,
+  pressure: onTrackReading,
+  tilt: onTrackReading,
   readout: onReadout,
   tick: (state) => ({ state }),
 };

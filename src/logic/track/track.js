@@ -73,6 +73,7 @@ function takeBreak(track) {
 export function stepTrack(track, event, settings) {
   if (event.type === 'fix') return takeFix(track, event, settings);
   if (event.type === 'break') return takeBreak(track);
+  if (event.type !== 'pressure') return resultOf(track);
   const pressures = addPressure(track.pressures, event);
   return resultOf(pressures === track.pressures ? track : { ...track, pressures });
 }

@@ -154,4 +154,13 @@ export const MIGRATIONS = [
     ordinal INTEGER NOT NULL
   );
   `,
+  `
+  ALTER TABLE devices ADD COLUMN topSpeedMps REAL;
+  ALTER TABLE devices ADD COLUMN isPhoneMounted INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE devices ADD COLUMN make TEXT;
+  ALTER TABLE devices ADD COLUMN model TEXT;
+  ALTER TABLE devices ADD COLUMN serial TEXT;
+
+  ALTER TABLE observations ADD COLUMN isApproximate INTEGER NOT NULL DEFAULT 0;
+  `,
 ];

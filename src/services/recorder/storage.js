@@ -32,7 +32,14 @@ export async function storeProgress(db, { stored, state, rows }, times) {
   const { trip, timeline } = state;
   if (!stored.trip) {
     const deviceId = await existingDeviceId(db, trip.deviceId);
-    await insertRow(db, 'trips', { ...trip, deviceId, state: tripState(timeline) });
+    await insertRow(db, 'trips', {
+      id: trip.id,
+      startedAt: trip.startedAt,
+      utcOffsetMin: trip.utcOffsetMin,
+      isDemo: trip.isDemo,
+      deviceId,
+      state: tripState(timeline),
+    });
   } else if (timeline.phase !== stored.timeline.phase) {
     await updateRow(db, 'trips', trip.id, { state: tripState(timeline) });
   }

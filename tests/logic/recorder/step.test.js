@@ -106,7 +106,7 @@ test('a state that has been through JSON carries on exactly as one that has not'
     });
     const all = [at('start', 0), ...events, ...frames.slice(0, 200), at('pause', 100), at('resume', 130)];
     let [kept, stored] = [createRecorder(), createRecorder()];
-    for (const event of all.sort((a, b) => a.t - b.t).map((each) => fromScript(each, monitorKey))) {
+    for (const event of all.sort((a, b) => a.t - b.t).map((each) => fromScript(each, { monitorKey }))) {
       const [expected, actual] = [kept, stored].map((state) => stepRecorder(state, event, DEFAULT_PREFS));
       expect(JSON.stringify(actual)).toBe(JSON.stringify(expected));
       [kept, stored] = [expected.state, JSON.parse(JSON.stringify(actual.state))];
