@@ -2,9 +2,12 @@ export const MEGABYTE = 1_000_000;
 
 // `uti` is the type as iOS's share sheet names it.
 export const FILE_TYPES = {
-  export: { extension: 'jsonl', mimeType: 'application/octet-stream', uti: 'public.data' },
   gpx: { extension: 'gpx', mimeType: 'application/gpx+xml', uti: 'com.topografix.gpx' },
   csv: { extension: 'csv', mimeType: 'text/csv', uti: 'public.comma-separated-values-text' },
+  text: { extension: 'txt', mimeType: 'text/plain', uti: 'public.plain-text' },
+  json: { extension: 'json', mimeType: 'application/json', uti: 'public.json' },
+  jsonl: { extension: 'jsonl', mimeType: 'application/octet-stream', uti: 'public.data' },
+  database: { extension: 'db', mimeType: 'application/octet-stream', uti: 'public.data' },
   pdf: { extension: 'pdf', mimeType: 'application/pdf', uti: 'com.adobe.pdf' },
 };
 

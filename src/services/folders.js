@@ -1,9 +1,7 @@
+import { compareNames } from '../utils/names';
 import { read, write } from './database/database';
 import { deleteRow, insertRow, updateRow } from './database/rows';
 import { newId } from './ids';
-
-// Numeric, so that "Week 2" comes before "Week 10".
-const nameOrder = new Intl.Collator('en', { numeric: true });
 
 /** `folders` by name, each with its `tripCount`, and the counts of all trips and of those in no folder. */
 export function getFolderIndex() {
@@ -16,7 +14,7 @@ export function getFolderIndex() {
     return {
       folders: folders
         .map((folder) => ({ ...folder, tripCount: counts.get(folder.id) ?? 0 }))
-        .sort((a, b) => nameOrder.compare(a.name, b.name)),
+        .sort((a, b) => compareNames(a.name, b.name)),
       tripCount: groups.reduce((sum, { tripCount }) => sum + tripCount, 0),
       unfiledCount: counts.get(null) ?? 0,
     };

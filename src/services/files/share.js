@@ -36,6 +36,9 @@ export const shareText = (name, type, pieces) =>
     for await (const chunk of inChunks(pieces)) file.write(chunk, { append: true });
   });
 
+/** Shares a copy of the file at this URI, so that the receiving app never holds the original. */
+export const shareCopy = (name, type, uri) => share(name, type, (file) => new File(uri).copy(file));
+
 export const sharePdf = (name, html) =>
   share(name, FILE_TYPES.pdf, async (file) => {
     const paper = LETTER_REGIONS.includes(getLocales()[0].regionCode) ? LETTER_POINTS : A4_POINTS;

@@ -3,16 +3,23 @@ import { inChunks } from '../../logic/files/text';
 let downloadUrl = null;
 let printFrame = null;
 
-/** Downloads the text once all of it is made, so that a failure leaves no file. */
-export async function shareText(name, { extension, mimeType }, pieces) {
-  // The browser keeps blobs outside the page's memory, and on disk when they are large.
-  const blobs = [];
-  for await (const chunk of inChunks(pieces)) blobs.push(new Blob([chunk]));
+function download(name, { extension, mimeType }, blobs) {
   // Nothing tells a page when a download has ended, so a file is kept until the next one.
   if (downloadUrl) URL.revokeObjectURL(downloadUrl);
   downloadUrl = URL.createObjectURL(new Blob(blobs, { type: mimeType }));
   Object.assign(document.createElement('a'), { href: downloadUrl, download: `${name}.${extension}` }).click();
 }
+
+/** Downloads the text once all of it is made, so that a failure leaves no file. */
+export async function shareText(name, type, pieces) {
+  // The browser keeps blobs outside the page's memory, and on disk when they are large.
+  const blobs = [];
+  for await (const chunk of inChunks(pieces)) blobs.push(new Blob([chunk]));
+  download(name, type, blobs);
+}
+
+/** A page has no file URIs, so it takes the file as bytes or a Blob. */
+export const shareCopy = async (name, type, content) => download(name, type, [content]);
 
 /** Opens the browser's print dialog, which can save a PDF. */
 export async function sharePdf(name, html) {

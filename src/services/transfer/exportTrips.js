@@ -7,10 +7,10 @@ import { dayAt } from '../../utils/dates';
 import { shareText } from '../files/share';
 import { getPrefs } from '../prefs';
 import { readLibrary, tripEntries } from './library';
-import { checkNotCancelled, explainingFailure, pacedText, progressTeller } from './task';
+import { checkNotCancelled, explainingFailure, pacedText, throttledProgress } from './task';
 
 async function* watched(trips, types, { onProgress, signal }) {
-  const tell = progressTeller(onProgress);
+  const tell = throttledProgress(onProgress);
   let begun = 0;
   for await (const entry of tripEntries(trips, types)) {
     checkNotCancelled(signal);
@@ -46,7 +46,8 @@ async function share(format, tripIds, task) {
     throw new Error('There are no saved trips to export.');
   }
   const { units } = await getPrefs();
-  await shareText(nameOf(format, trips, tripIds), FILE_TYPES[format], WRITERS[format](library, task, units));
+  const type = FILE_TYPES[format === 'export' ? 'jsonl' : format];
+  await shareText(nameOf(format, trips, tripIds), type, WRITERS[format](library, task, units));
 }
 
 /** Shares saved trips as 'export', 'gpx' or 'csv'. With null for `tripIds`, the export file is a full backup. */

@@ -3,29 +3,34 @@ import { importSummary } from '../../logic/files/wording';
 import { causeOf } from '../../utils/failure';
 import { createQueue } from '../../utils/queue';
 import { read, write } from '../database/database';
+import { clearCachedFiles } from '../files/outbox';
 import { openPicked, releasePicked } from '../files/picked';
 import { idsIn, publishImport } from './publish';
 import { checkNoOpenTrip, createStage, discardStaged } from './staging';
 import { RECORD_TABLES } from './tables';
-import { breathe, checkNotCancelled, progressTeller } from './task';
+import { letScreenDraw, checkNotCancelled, throttledProgress } from './task';
 
 // Two imports at once would discard each other's staged trips.
 const enqueue = createQueue();
 
-/** Frees the storage of an import that the app was closed during. */
-export const clearUnfinishedImport = () => enqueue(discardStaged);
+/** At start-up, frees the storage of an import or export that the app was closed during. */
+export const clearUnfinishedImport = () =>
+  enqueue(async () => {
+    clearCachedFiles();
+    await discardStaged();
+  });
 
 // A phone reads a file without ever leaving the JavaScript thread.
 const pacedSource = (source, signal) => ({
   ...source,
-  readBytes: (from, length) => breathe(signal).then(() => source.readBytes(from, length)),
+  readBytes: (from, length) => letScreenDraw(signal).then(() => source.readBytes(from, length)),
 });
 
 async function importSource(source, { onProgress, signal }) {
   checkNotCancelled(signal);
   await read(checkNoOpenTrip);
   await discardStaged();
-  const tell = progressTeller(onProgress, { name: source.name });
+  const tell = throttledProgress(onProgress, { name: source.name });
   tell(0);
   const stage = createStage(await read((db) => idsIn(db, 'trips')));
   const [records, notices] = [[], []];

@@ -7,13 +7,13 @@ export function checkNotCancelled(signal) {
 }
 
 /** Lets the screen draw and take a tap on Cancel. */
-export async function breathe(signal) {
+export async function letScreenDraw(signal) {
   await new Promise((resolve) => setTimeout(resolve));
   checkNotCancelled(signal);
 }
 
 /** Passes on only changes of a whole percent, so that a screen redraws at most a hundred times. */
-export function progressTeller(onProgress, details) {
+export function throttledProgress(onProgress, details) {
   let toldPct = -1;
   return (fraction) => {
     const pct = Math.floor(100 * fraction);
@@ -31,13 +31,13 @@ export const explainingFailure = (exporting) =>
 
 /** The text of a writer's steps, with a pause after each batch of rows for the screen to draw. */
 export async function* pacedText(steps, rowCount, { onProgress, signal }) {
-  const tell = progressTeller(onProgress);
+  const tell = throttledProgress(onProgress);
   let written = 0;
   for (const { text, rows } of steps) {
     yield text;
     if (rows === 0) continue;
     written += rows;
     tell(written / rowCount);
-    await breathe(signal);
+    await letScreenDraw(signal);
   }
 }
