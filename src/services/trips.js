@@ -1,8 +1,8 @@
-import { UNASSIGNED } from '../config/devices';
 import { heatLines } from '../logic/activity/heat';
 import { read, write } from './database/database';
 import { updateRow } from './database/rows';
 import { clearOutbox } from './files/outbox';
+import { whereOf } from './tripFilter';
 
 const TRIP_ROWS = `SELECT trips.*, (SELECT name FROM devices WHERE id = deviceId) AS deviceName FROM trips`;
 
@@ -23,20 +23,6 @@ const asTrip = (row) => ({
   isDemo: Boolean(row.isDemo),
   consumptionPartial: Boolean(row.consumptionPartial),
 });
-
-// A filter is `{ deviceId, folderId, fromDay, toDay }`, all optional. Both days are included.
-function whereOf({ deviceId, folderId, fromDay, toDay }) {
-  const conditions = [["state = 'saved'"]];
-  if (deviceId === UNASSIGNED) conditions.push(['deviceId IS NULL AND NOT isDemo']);
-  else if (deviceId) conditions.push(['deviceId = ?', deviceId]);
-  if (folderId !== undefined) conditions.push(['folderId IS ?', folderId]);
-  if (fromDay) conditions.push(['day >= ?', fromDay]);
-  if (toDay) conditions.push(['day <= ?', toDay]);
-  return {
-    where: conditions.map(([sql]) => sql).join(' AND '),
-    values: conditions.flatMap(([, ...values]) => values),
-  };
-}
 
 /** One page of the saved trips that match a filter, as `{ trips, hasMore }`. */
 export async function listTrips({ sort = 'newest', limit, offset = 0, ...filter }) {

@@ -1,4 +1,5 @@
 import { ROWS_PER_LINE } from '../../config/files';
+import { countedRows } from '../../logic/corrections/stored';
 import { insertRow, insertValues, updateRow } from './rows';
 
 const ROW_TYPES = {
@@ -9,6 +10,7 @@ const ROW_TYPES = {
   samples: { table: 'powerSamples', fields: ['t', 'volts', 'amps', 'watts', 'consumedAh', 'midpointDevPct'] },
 };
 const OBSERVATION_FIELDS = ['id', 't', 'lat', 'lon', 'category', 'text'];
+const OBSERVATION_FLAGS = ['isApproximate'];
 
 const valuesOf = (row, fields) => fields.map((field) => row[field]);
 
@@ -41,6 +43,15 @@ export async function readRows(db, tripId, type, skipped) {
   return { rows, hasMore: skipped + rows.length < found.rowCount };
 }
 
+/** The same without what the rider left out, as `{ rows, next, hasMore }`. `next` is the following `skipped`. */
+export async function readCountedRows(db, tripId, type, skipped) {
+  const found = await readRows(db, tripId, type, skipped);
+  if (!found) return null;
+  const trip = await db.getFirstAsync('SELECT correction FROM trips WHERE id = ?', [tripId]);
+  const { rows, hasMore } = found;
+  return { rows: countedRows(trip, type, rows, skipped), next: skipped + rows.length, hasMore };
+}
+
 export const deleteSamples = (db, tripId) =>
   db.runAsync('DELETE FROM powerSamples WHERE tripSerial = (SELECT serial FROM trips WHERE id = ?)', [
     tripId,
@@ -52,8 +63,9 @@ export async function appendToTrip(db, tripId, { points = [], samples = [], obse
   const valueLists = observations.map((observation) => [
     tripId,
     ...valuesOf(observation, OBSERVATION_FIELDS),
+    ...valuesOf(observation, OBSERVATION_FLAGS).map((flag) => (flag ? 1 : 0)),
   ]);
-  await insertValues(db, 'observations', ['tripId', ...OBSERVATION_FIELDS], valueLists);
+  await insertValues(db, 'observations', ['tripId', ...OBSERVATION_FIELDS, ...OBSERVATION_FLAGS], valueLists);
 }
 
 export async function storeSketch(db, tripId, { outline, runs, series }) {
