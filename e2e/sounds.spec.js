@@ -29,7 +29,7 @@ test('a hill chimes once, at the volume chosen on the sounds screen', async ({ p
   await flip(page, 'Play sounds');
   await flip(page, 'Trip controls');
   await page.getByRole('slider', { name: 'Volume' }).fill('40');
-  await expect.poll(() => heardSounds(page)).toEqual([{ name: 'pause', volume: 0.4 }]);
+  await expect.poll(() => heardSounds(page)).toEqual([{ name: 'volumeSample', volume: 0.4 }]);
   await press(page, 'Back');
   await openTab(page, 'Record');
   await press(page, 'Start');

@@ -71,8 +71,11 @@ const run = (pitches, everySec, lengthSec, lastSec = lengthSec) =>
   }));
 
 const sweepTwice = (hz, toHz) => run([hz, hz], 0.36, 0.28).map((note) => ({ ...note, toHz }));
-const ring = (atSec, lastSec) =>
-  run([2093, 2093, 2093], 0.055, 0.2, lastSec).map((note) => ({ ...note, atSec: atSec + note.atSec }));
+const after = (delaySec) => (note) => ({ ...note, atSec: delaySec + note.atSec });
+const ring = (atSec, lastSec) => run([2093, 2093, 2093], 0.055, 0.2, lastSec).map(after(atSec));
+
+// Mostly silence under the voice, so a low rate keeps it small.
+const SPOKEN = { rateHz: 8000, totalSec: SPEECH_UNTIL_SEC };
 
 const RECIPES = {
   climb: { voice: CHIME, notes: run([HZ.G5, HZ.B5, HZ.D6, HZ.G6], 0.15, 0.35, 0.65) },
@@ -90,8 +93,19 @@ const RECIPES = {
   // A bell must answer the hand at once. It rings twice, so a waking speaker still catches it.
   bell: { voice: BRASS, leadInSec: 0.1, notes: [...ring(0, 0.35), ...ring(0.42, 0.9)] },
   moving: { voice: BREATH, lufs: -21, notes: run([HZ.G5], 0, 0.6) },
-  // Mostly silence under the voice, so a low rate keeps it small.
-  progress: { voice: CHIME, rateHz: 8000, totalSec: SPEECH_UNTIL_SEC, notes: run([HZ.F6], 0, 0.38) },
+  progress: { voice: CHIME, ...SPOKEN, notes: run([HZ.F6], 0, 0.38) },
+  // The slope chime's first and last notes, so that the way of the slope is known without the words.
+  climbAhead: { voice: CHIME, ...SPOKEN, notes: run([HZ.G5, HZ.G6], 0.24, 0.26, 0.34) },
+  descentAhead: { voice: CHIME, ...SPOKEN, notes: run([HZ.G6, HZ.G5], 0.24, 0.26, 0.34) },
+  notedAhead: { voice: CHIME, ...SPOKEN, notes: run([HZ.D6, HZ.D6, HZ.D6], 0.16, 0.16, 0.26) },
+  // Out and back again.
+  wayBack: { voice: REED, notes: run([HZ.G5, HZ.B5, HZ.D6, HZ.B5, HZ.G5], 0.19, 0.16, 0.4) },
+  stillOpen: {
+    voice: WOOD,
+    notes: [...run([HZ.A5, HZ.E6], 0.14, 0.2), ...run([HZ.A5, HZ.E6], 0.14, 0.2, 0.4).map(after(0.6))],
+  },
+  // Not a cue, so it has no entry in the catalogue.
+  volumeSample: { voice: BREATH, notes: run([HZ.C6], 0, 0.6) },
 };
 
 const USUAL = { rateHz: 16_000, leadInSec: LEAD_IN_SEC, lufs: -12, totalSec: 0 };

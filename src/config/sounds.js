@@ -12,6 +12,11 @@ export const SOUND_DEFAULTS = {
   bellOn: true,
   movingSoundOn: false,
   spokenProgressOn: false,
+  speakAheadOn: true,
+  slopeAheadSoundsOn: true,
+  notedAheadSoundOn: true,
+  wayBackSoundOn: true,
+  stillOpenSoundOn: true,
 };
 
 // The volume stops short of zero, so that the bell is never silent without the rider knowing.
@@ -39,9 +44,11 @@ export const SAME_SOUND_GAP_MS = 700;
 // The background task's runtime ends 2 s after its last event, and takes a playing sound with it.
 export const LONGEST_SOUND_SEC = 1.7;
 export const LEAD_IN_SEC = 0.3;
-// Speech starts after the opening note of its own sound, whose silent tail lasts as long as any sentence.
-export const SPEECH_FROM_SEC = 0.7;
-export const SPEECH_UNTIL_SEC = 9;
+// Speech starts after the opening notes of its own sound, whose silent tail lasts as long as any sentence.
+export const SPEECH_FROM_SEC = 0.9;
+export const SPEECH_UNTIL_SEC = 11;
+// As much of a note as a voice can read in that time, and a rider at a glance.
+export const MAX_CUE_NOTE_LENGTH = 80;
 // A player that has not reported its end this long after it was due is taken to be stuck.
 export const OVERDUE_SEC = 2;
 

@@ -6,7 +6,7 @@ import { LONGEST_SOUND_SEC, SPEECH_FROM_SEC, SPEECH_UNTIL_SEC } from '../../src/
 import { SOUNDS } from '../../src/logic/sounds/catalogue.js';
 
 const FOLDER = `${__dirname}/../../assets/sounds`;
-const NAMES = Object.keys(SOUNDS);
+const NAMES = [...Object.keys(SOUNDS), 'volumeSample'];
 
 function readSound(name) {
   const file = readFileSync(`${FOLDER}/${name}.wav`);
@@ -31,13 +31,19 @@ test('the meter reads a full-scale 1 kHz tone as the standard says', () => {
 });
 
 test('every sound has a file, and every file a sound', () => {
-  expect(readdirSync(FOLDER).sort()).toEqual(NAMES.map((name) => `${name}.wav`).sort());
+  const files = NAMES.map((name) => `${name}.wav`).sort();
+  expect(readdirSync(FOLDER).sort()).toEqual([...files, 'index.js'].sort());
+  expect(
+    readFileSync(`${FOLDER}/index.js`, 'utf8')
+      .match(/\w+\.wav/g)
+      .sort(),
+  ).toEqual(files);
 });
 
 describe.each(NAMES)('%s', (name) => {
   const sound = readSound(name);
   const { samples, rateHz, between, lengthSec } = sound;
-  const { isSpoken, isAmbient } = SOUNDS[name];
+  const { speechPref, isAmbient } = SOUNDS[name] ?? {};
   const onsetSec = samples.findIndex((sample) => Math.abs(sample) > 0.01) / rateHz;
 
   test('is what the script makes', () => {
@@ -48,8 +54,8 @@ describe.each(NAMES)('%s', (name) => {
 
   test('is short, or silent under the voice', () => {
     expect(lengthSec).toBeGreaterThan(0.6);
-    expect(lengthSec).toBeLessThanOrEqual(isSpoken ? SPEECH_UNTIL_SEC : LONGEST_SOUND_SEC);
-    expect(peak(between(isSpoken ? SPEECH_FROM_SEC : lengthSec - 0.03, lengthSec))).toBe(0);
+    expect(lengthSec).toBeLessThanOrEqual(speechPref ? SPEECH_UNTIL_SEC : LONGEST_SOUND_SEC);
+    expect(peak(between(speechPref ? SPEECH_FROM_SEC : lengthSec - 0.03, lengthSec))).toBe(0);
   });
 
   test('has headroom, and the loudness of the others', () => {

@@ -152,7 +152,7 @@ describe('spoken progress', () => {
     await play('progress');
     await playFor(0.3);
     expect(voice.spoken).toEqual([]);
-    await playFor(0.5);
+    await playFor(0.7);
     await playFor(0.5);
   }
 
@@ -167,7 +167,7 @@ describe('spoken progress', () => {
 
   test('gives the audio back even if the voice never answers', async () => {
     await startSpeaking();
-    await playFor(9);
+    await playFor(11);
     expect(speaker).toMatchObject({ hasFocus: false, players: [] });
   });
 
@@ -178,4 +178,56 @@ describe('spoken progress', () => {
     voice.spoken[0].onDone();
     expect(playingPlayers().map(({ source }) => source)).toEqual(['descent']);
   });
+});
+
+describe('cues ahead', () => {
+  const hill = () => cue('climbAhead', { lengthM: 148 });
+  const kerb = () => cue('notedAhead', { category: 'kerb', text: 'High\n on the left', aheadM: 29 });
+
+  test('are shown in short and spoken in whole words, one after the other', async () => {
+    await service().playSounds([kerb(), hill()]);
+    expect(shown).toEqual([
+      'You noted a kerb 30 m ahead: High on the left',
+      'Steep climb ahead, about 8% for 150 m',
+    ]);
+    await playFor(1);
+    voice.spoken[0].onDone();
+    await playFor(0);
+    await playFor(1);
+    expect(voice.spoken.map(({ text }) => text)).toEqual([
+      'Steep climb ahead, about 8% for 150 metres',
+      'You noted a kerb 30 metres ahead: High on the left',
+    ]);
+  });
+
+  test('unspoken, give the audio back after their notes, and are announced', async () => {
+    await changePrefs({ speakAheadOn: false });
+    await service().playSounds([hill()]);
+    await playFor(1);
+    expect(voice.spoken).toEqual([]);
+    expect(announcements()).toEqual(shown);
+    expect(speaker).toMatchObject({ hasFocus: false, players: [] });
+  });
+
+  test('wait for a slope chime, but not until they are stale or past muting', async () => {
+    await play('climb');
+    await service().playSounds([kerb()]);
+    await playFor(2);
+    await playFor(0);
+    expect(heardSounds()).toEqual(['climb', 'notedAhead']);
+    await service().playSounds([hill()]);
+    jest.advanceTimersByTime(10_500);
+    await playFor(11);
+    await play('descent');
+    await service().playSounds([hill()]);
+    await changePrefs({ soundsOn: false });
+    await playFor(2);
+    expect(heardSounds()).toEqual(['climb', 'notedAhead', 'descent']);
+  });
+});
+
+test('the volume is set by a note that is no cue', async () => {
+  await service().playVolumeSample();
+  expect(speaker.heard).toMatchObject([{ source: 'volumeSample', volume: 0.4 }]);
+  expect(shown).toEqual([]);
 });

@@ -1,26 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 import PillButton from '../../components/controls/PillButton';
 import { useLook } from '../../context/LookContext';
-import { SOUNDS } from '../../logic/sounds/catalogue';
+import { SOUND_KINDS, SOUNDS } from '../../logic/sounds/catalogue';
 import { previewSound } from '../../services/audio/sounds';
 import PrefSwitch from '../settings/PrefSwitch';
 
 const PREVIEW_WIDTH = 124;
 
 /** One kind of sound: its switch, and a button to hear each of its sounds. */
-export default function SoundKind({ previews, ...row }) {
+export default function SoundKind({ pref }) {
   const { textScale } = useLook();
-  const sounds = Object.keys(previews);
+  const { icon, title, detail, sounds } = SOUND_KINDS[pref];
   return (
     <View style={styles.kind}>
-      <PrefSwitch name={SOUNDS[sounds[0]].pref} {...row} />
+      <PrefSwitch name={pref} {...{ icon, title, detail }} />
       <View style={styles.previews}>
-        {sounds.map((sound) => (
+        {Object.keys(sounds).map((sound) => (
           <PillButton
             key={sound}
             icon="volume-medium-outline"
-            label={previews[sound]}
-            aria-label={`${previews[sound]}: hear ${row.title}`}
+            label={SOUNDS[sound].label}
+            aria-label={`${SOUNDS[sound].label}: hear ${title}`}
             onPress={() => previewSound(sound)}
             style={{ flexGrow: 1, flexBasis: PREVIEW_WIDTH * textScale }}
           />

@@ -1,25 +1,29 @@
+import { Platform } from 'react-native';
 import Card from '../../components/layout/Card';
 import Page from '../../components/layout/Page';
 import Section from '../../components/layout/Section';
 import AppText from '../../components/text/AppText';
 import { STEEP_RANGE_PCT, VOLUME_RANGE_PCT } from '../../config/sounds';
-import { previewSound } from '../../services/audio/sounds';
+import { SOUND_KINDS } from '../../logic/sounds/catalogue';
+import { playVolumeSample } from '../../services/audio/sounds';
 import { changePrefs } from '../../services/prefs';
 import { usePrefs } from '../../store/prefs';
 import PrefSwitch from '../settings/PrefSwitch';
 import BarometerNotice from './BarometerNotice';
-import { NOTICED_KINDS, SLOPE_KIND, STATUS_KINDS } from './kinds';
 import PercentSlider from './PercentSlider';
 import SoundKind from './SoundKind';
 
 async function changeVolume(volumePct) {
   await changePrefs({ soundVolume: volumePct / 100 });
-  await previewSound('pause');
+  await playVolumeSample();
 }
 
 const Footnote = (props) => <AppText variant="note" tone="inkSoft" {...props} />;
 
-const listKinds = (kinds) => kinds.map((kind) => <SoundKind key={kind.title} {...kind} />);
+const listKinds = (section) =>
+  Object.keys(SOUND_KINDS)
+    .filter((pref) => SOUND_KINDS[pref].section === section)
+    .map((pref) => <SoundKind key={pref} pref={pref} />);
 
 export default function SoundsScreen({ navigation }) {
   const { soundsOn, soundVolume, steepPct } = usePrefs();
@@ -49,7 +53,7 @@ export default function SoundsScreen({ navigation }) {
       </Card>
       <Section title="Slopes">
         <Card isDivided>
-          <SoundKind {...SLOPE_KIND} />
+          {listKinds('slopes')}
           <PercentSlider
             label="Chime from a grade of"
             value={steepPct}
@@ -65,15 +69,34 @@ export default function SoundsScreen({ navigation }) {
         </Footnote>
         <BarometerNotice />
       </Section>
-      <Section title="Your trip">
-        <Card isDivided>{listKinds(STATUS_KINDS)}</Card>
+      <Section title="Ahead of you">
+        <Card isDivided>
+          {listKinds('ahead')}
+          <PrefSwitch
+            icon="chatbubble-outline"
+            title="Speak what is ahead"
+            detail="A voice gives the grade, or reads your note"
+            name="speakAheadOn"
+          />
+        </Card>
         <Footnote>
-          With the screen locked, the slope chime and spoken progress still work. “GPS lost” may come late,
-          and low battery waits until the screen is on.
+          These come only from your own saved trips. Silence says nothing about the way ahead.
         </Footnote>
       </Section>
+      <Section title="Your trip">
+        <Card isDivided>{listKinds('trip')}</Card>
+        <Footnote>With the screen locked, “GPS lost” may come late.</Footnote>
+      </Section>
+      <Section title="Battery">
+        <Card isDivided>{listKinds('battery')}</Card>
+        {Platform.OS === 'ios' && (
+          <Footnote>
+            An iPhone cannot hear the monitor while locked, so these wait until the screen is on.
+          </Footnote>
+        )}
+      </Section>
       <Section title="To be noticed">
-        <Card isDivided>{listKinds(NOTICED_KINDS)}</Card>
+        <Card isDivided>{listKinds('noticed')}</Card>
         <Footnote>
           Others may not hear these. All sounds are advisory, and are only as loud as the media volume of your
           phone.

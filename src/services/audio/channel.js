@@ -1,16 +1,18 @@
 import * as Speech from 'expo-speech';
+import { SOUND_FILES } from '../../../assets/sounds';
 import {
   LONGEST_SOUND_SEC,
   OVERDUE_SEC,
   SAME_SOUND_GAP_MS,
   SPEECH_FROM_SEC,
   SPEECH_UNTIL_SEC,
+  STALE_CUE_MS,
 } from '../../config/sounds';
 import { createListeners } from '../../utils/listeners';
 import { createQueue } from '../../utils/queue';
+import { logError } from '../log';
 import { giveBackFocus, isMusicPlaying, prepareForSound } from './mode';
 import { openPlayer } from './player';
-import { SOUND_FILES } from './soundFiles';
 
 // One sound at a time. Timers stop in the background, so everything here follows the player's own reports.
 
@@ -19,8 +21,10 @@ const STATUS_EVERY_MS = 100;
 const enqueue = createQueue();
 const changes = createListeners();
 let current = null;
+// `{ cue, volume, askedAt }` for each cue that is waiting for the current sound to end.
+let waiting = [];
 
-const ignore = () => {};
+const logFailure = (error) => logError('sound', error);
 
 function setCurrent(playback) {
   current = playback;
@@ -28,7 +32,7 @@ function setCurrent(playback) {
 }
 
 function silence({ isSpeaking, close }) {
-  if (isSpeaking) Speech.stop().catch(ignore);
+  if (isSpeaking) Speech.stop().catch(logFailure);
   close();
 }
 
@@ -38,7 +42,8 @@ function end(playback) {
   // On iOS it is pausing that gives another app's music its volume back.
   playback.player.pause();
   silence(playback);
-  if (!playback.hasPlayed) giveBackFocus().catch(ignore);
+  if (!playback.hasPlayed) giveBackFocus().catch(logFailure);
+  for (const turn of waiting.splice(0)) play(turn).catch(logFailure);
 }
 
 // Speech by itself neither lowers other apps nor wakes a speaker, so it rides on the silent tail of its sound.
@@ -47,15 +52,16 @@ function speak(playback) {
   const onEnd = () => end(playback);
   playback.isSpeaking = true;
   // Android reads the whole tag as a language, and so would not know "en-GB".
-  Speech.speak(cue.text, { language: 'en', volume, onDone: onEnd, onError: onEnd });
+  Speech.speak(cue.speech, { language: 'en', volume, onDone: onEnd, onError: onEnd });
 }
 
 function follow(playback, { playing, currentTime, didJustFinish, error }) {
   // A sound that a call interrupts must not carry on after the call.
   const wasInterrupted = playback.hasPlayed && !playing;
   playback.hasPlayed ||= didJustFinish || (playing && currentTime > 0);
-  if (didJustFinish || error || wasInterrupted) end(playback);
-  else if (playback.cue.isSpoken && !playback.isSpeaking && currentTime >= SPEECH_FROM_SEC) speak(playback);
+  const isInTail = playback.cue.hasSpeechTail && currentTime >= SPEECH_FROM_SEC;
+  if (didJustFinish || error || wasInterrupted || (isInTail && !playback.cue.speech)) end(playback);
+  else if (isInTail && !playback.isSpeaking) speak(playback);
 }
 
 // Each sound gets a new player: there is nothing to rewind, and no idle one for a headset's button to replay.
@@ -87,21 +93,28 @@ function mayPlay({ sound, rank, isAsked }, volume) {
 
 export function endOverdueSound() {
   if (!current) return;
-  const lengthSec = current.cue.isSpoken ? SPEECH_UNTIL_SEC : LONGEST_SOUND_SEC;
+  const lengthSec = current.cue.speech ? SPEECH_UNTIL_SEC : LONGEST_SOUND_SEC;
   if (performance.now() - current.startedAt > (lengthSec + OVERDUE_SEC) * 1000) end(current);
 }
 
-/** Resolves once the sound has started, or has lost to a more important one. One that `isAsked` never loses. */
-export function playCue(cue, volume) {
+function play(turn) {
+  const { cue, volume, askedAt } = turn;
   return enqueue(async () => {
     endOverdueSound();
-    if (!mayPlay(cue, volume)) return;
-    await prepareForSound(cue);
-    begin(cue, volume);
+    if (performance.now() - askedAt > STALE_CUE_MS) return;
+    if (cue.waitsItsTurn && !cue.isAsked && current?.cue.rank >= cue.rank) waiting.push(turn);
+    else if (mayPlay(cue, volume)) {
+      await prepareForSound(cue);
+      begin(cue, volume);
+    }
   });
 }
 
+/** Resolves once the sound has started, is waiting, or has lost to a greater one. One that `isAsked` never loses. */
+export const playCue = (cue, volume) => play({ cue, volume, askedAt: performance.now() });
+
 export function endUnaskedSound() {
+  waiting = [];
   if (current && !current.cue.isAsked) end(current);
 }
 

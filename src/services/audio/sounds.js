@@ -1,23 +1,31 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { DEFAULT_PREFS } from '../../config/prefs';
-import { describeCue } from '../../logic/sounds/catalogue';
+import { describeCue, SOUNDS } from '../../logic/sounds/catalogue';
 import { planCues } from '../../logic/sounds/plan';
 import { createListeners } from '../../utils/listeners';
 import { now } from '../clock';
+import { logError } from '../log';
 import { getPrefs, onPrefsChange } from '../prefs';
 import { endUnaskedSound, playCue } from './channel';
 
-const PREVIEW_FIGURES = { gradePct: 8, socPct: 80, count: 2, elapsedSec: 25 * 60 };
+const VOLUME_SAMPLE = { sound: 'volumeSample', rank: 0, isAsked: true };
 
 const cues = createListeners();
 
 onPrefsChange(({ soundsOn }) => soundsOn || endUnaskedSound());
 
-const readPrefs = () => getPrefs().catch(() => DEFAULT_PREFS);
+const logFailure = (error) => logError('sound', error);
+
+function readPrefs() {
+  return getPrefs().catch((error) => {
+    logFailure(error);
+    return DEFAULT_PREFS;
+  });
+}
 
 /** Runs the jobs side by side, so that one that fails costs neither the others nor the caller anything. */
-const attempt = (...jobs) => Promise.allSettled(jobs.map(async (job) => job()));
+const attempt = (...jobs) => Promise.all(jobs.map((job) => Promise.resolve().then(job).catch(logFailure)));
 
 const announce = ({ text }) => AccessibilityInfo.announceForAccessibility(text);
 
@@ -30,7 +38,7 @@ async function deliver(sounds) {
   const prefs = await readPrefs();
   const { shown, played, announced, felt } = planCues(sounds, prefs, now());
   await attempt(
-    () => played && playCue(played, prefs.soundVolume),
+    ...played.map((cue) => () => playCue(cue, prefs.soundVolume)),
     () => shown.forEach((cue) => cues.tell(cue)),
     () => announced && announce(announced),
     () => felt && vibrate(felt),
@@ -49,7 +57,10 @@ export async function ringBell() {
   const failure = { ...bell, tone: 'warning', text: 'The bell could not be played' };
   const outcome = await playCue(bell, prefs.soundVolume).then(
     () => bell,
-    () => failure,
+    (error) => {
+      logFailure(error);
+      return failure;
+    },
   );
   await attempt(
     () => cues.tell(outcome),
@@ -60,10 +71,16 @@ export async function ringBell() {
 
 /** Plays a sound whatever its switch says. It rejects if the sound cannot start. */
 export async function previewSound(sound) {
-  const { units, soundVolume, vibrationOn } = await readPrefs();
-  const cue = describeCue({ ...PREVIEW_FIGURES, sound, units, isAsked: true });
+  const { units, soundVolume, vibrationOn, ...prefs } = await readPrefs();
+  const { example, pref } = SOUNDS[sound];
+  const cue = describeCue({ ...example, sound, units, isAsked: true }, { ...prefs, [pref]: true });
   await playCue(cue, soundVolume);
   await attempt(() => vibrationOn && !cue.isAmbient && vibrate(cue));
+}
+
+/** A note that means nothing, to set the volume by. */
+export async function playVolumeSample() {
+  await attempt(async () => playCue(VOLUME_SAMPLE, (await readPrefs()).soundVolume));
 }
 
 /** Tells of each fresh cue, heard or not: `{ t, sound, text, icon, tone }`, with an Ionicons name as the icon. */

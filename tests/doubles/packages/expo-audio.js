@@ -1,7 +1,8 @@
+import { recipes } from '../../../scripts/sounds/recipes';
 import { storage } from './expo-file-system';
 
 // Plays nothing, and keeps time only through `playFor`. A stored file is playable if it reads "audio <seconds>".
-const BUNDLED_SEC = { progress: 9 };
+const BUNDLED_SEC = Object.fromEntries(recipes.map(({ name, totalSec }) => [name, totalSec]));
 
 const silence = () => ({ players: [], heard: [], mode: null, hasFocus: false, isRefusing: false });
 
@@ -13,7 +14,7 @@ export const resetSpeaker = () => Object.assign(speaker, silence());
 export const playingPlayers = () => speaker.players.filter((player) => player.playing);
 
 function durationOf(source) {
-  if (!source.uri) return BUNDLED_SEC[source] ?? 1;
+  if (!source.uri) return BUNDLED_SEC[source] || 1;
   const content = Buffer.concat(storage.files.get(source.uri) ?? []).toString();
   return content.startsWith('audio ') ? Number(content.slice('audio '.length)) : null;
 }
