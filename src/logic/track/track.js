@@ -1,8 +1,8 @@
 // Turns fixes and pressure readings into a trip's points, figures and slope chimes. docs/accuracy.md
 // walks through the stages. The state is plain data of bounded size, and no step changes it in place.
 import { OUTAGE, SPEED } from '../../config/track.js';
-import { addPressure, barometerHeightAt, forgetPressureBefore } from './height/barometer.js';
 import { cleanFix, isAccurate } from './fix.js';
+import { createHeightSources, heightAtFix, takeHeightReading } from './heightSources.js';
 import { createJumps, stepJumps } from './position/jumps.js';
 import { isStill, liveSpeedMps } from './position/motion.js';
 import { keepPoints } from './route.js';
@@ -11,20 +11,23 @@ import { tipOf } from './position/strides.js';
 import { figuresOf } from './totals.js';
 import { countRidden, createVehicle, seemsAboard, stepVehicle } from './position/vehicle.js';
 
-export const createTrack = () => ({
-  pressures: [],
+export const createTrack = (device = null) => ({
+  heightSources: createHeightSources(device),
   vehicle: createVehicle(),
   jumps: createJumps(),
-  ...createSegment(),
+  ...createSegment(device),
   // The newest fix of any quality, or null after a break.
   heard: null,
   shownM: 0,
 });
 
 const resultOf = (track) => ({ track, points: [], sounds: [] });
-const mayBeAboard = ({ vehicle, strides }, t) => seemsAboard(vehicle, t, tipOf(strides)?.movingSec ?? 0);
+const pathOf = (track) => track.path ?? track;
+const mayBeAboard = (track, t) => seemsAboard(track.vehicle, t, tipOf(pathOf(track).strides)?.movingSec ?? 0);
 
-function liveDistanceM({ route, strides: { trail } }) {
+function liveDistanceM(track) {
+  const { route } = track;
+  const { trail } = pathOf(track).strides;
   const tailM = trail.length > 1 ? trail.at(-1).alongM - trail[0].alongM : 0;
   return route.totals.distanceM + route.unsettledM + tailM;
 }
@@ -39,7 +42,7 @@ function board(track, vehicle, t) {
 }
 
 function ride(track, fix, steepPct) {
-  const paceMps = track.motion.pace.mps;
+  const paceMps = pathOf(track).motion.pace.mps;
   const riderTopMps = Math.max(paceMps, track.route.totals.maxSpeedMps);
   const { jumps, fixes, isNewPlace } = stepJumps(track.jumps, fix, { paceMps, riderTopMps });
   const before = resultOf({ ...track, jumps });
@@ -54,8 +57,9 @@ function ride(track, fix, steepPct) {
 
 function takeFix(before, raw, { steepPct }) {
   if (raw.t <= before.heard?.t) return resultOf(before);
-  const fix = isAccurate(raw) ? cleanFix(raw, barometerHeightAt(before.pressures, raw.t)) : null;
-  const track = { ...before, heard: { t: raw.t }, pressures: forgetPressureBefore(before.pressures, raw.t) };
+  const { sources, height } = heightAtFix(before.heightSources, raw);
+  const fix = isAccurate(raw) ? cleanFix(raw, height) : null;
+  const track = { ...before, heard: { t: raw.t }, heightSources: sources };
   if (!fix) return resultOf(track);
   const vehicle = stepVehicle(track.vehicle, fix, track.route.totals);
   if (!vehicle.isAboard) return ride({ ...track, vehicle }, fix, steepPct);
@@ -69,13 +73,13 @@ function takeBreak(track) {
   );
 }
 
-/** Takes a `fix`, a `pressure` or a `break`. The points that it returns are final. */
+/** Takes a `fix`, a `break`, a `pressure`, a `tilt` or a monitor's `reading`. The points that it returns are final. */
 export function stepTrack(track, event, settings) {
   if (event.type === 'fix') return takeFix(track, event, settings);
   if (event.type === 'break') return takeBreak(track);
-  if (event.type !== 'pressure') return resultOf(track);
-  const pressures = addPressure(track.pressures, event);
-  return resultOf(pressures === track.pressures ? track : { ...track, pressures });
+  if (event.type === 'reading') return resultOf(track);
+  const heightSources = takeHeightReading(track.heightSources, event);
+  return resultOf(heightSources === track.heightSources ? track : { ...track, heightSources });
 }
 
 /** The points that were not final yet, and the trip's figures. */
@@ -86,7 +90,8 @@ export function finishTrack(track) {
 
 /** What Record shows at `t`. `notCounting` is null, 'vehicle', 'weak', 'jump' or 'still'. */
 export function viewTrack(track, t) {
-  const { heard, jumps, motion, vehicle } = track;
+  const { heard, jumps, vehicle } = track;
+  const { motion } = pathOf(track);
   const blank = { distanceM: track.shownM, speedMps: null, gradePct: null, notCounting: null };
   if (heard === null) return blank;
   if (mayBeAboard(track, t)) return { ...blank, notCounting: 'vehicle' };
