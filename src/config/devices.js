@@ -28,6 +28,9 @@ export const SERVICE_CATEGORIES = {
   general: 'General',
 };
 
+// The speeds that devices are sold with, in each system's own round numbers: km/h and mph.
+export const USUAL_TOP_SPEEDS = { metric: [6, 10, 12, 15, 20, 25], imperial: [4, 5, 6, 8, 10, 15] };
+
 // Stands for "no device" wherever a device id is chosen. No real id looks like it.
 export const UNASSIGNED = 'unassigned';
 export const UNASSIGNED_NAME = 'Unassigned';

@@ -20,3 +20,8 @@ const historyIn = (table) => ({
 
 export const batteryEvents = historyIn('batteryEvents');
 export const serviceRecords = historyIn('serviceRecords');
+
+export const listActiveDeviceRecords = () =>
+  read((db) =>
+    db.getAllAsync('SELECT * FROM serviceRecords WHERE deviceId = (SELECT id FROM devices WHERE isActive)'),
+  );

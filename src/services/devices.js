@@ -4,11 +4,19 @@ import { clearOutbox } from './files/outbox';
 import { newId } from './ids';
 import { forgetMonitorKey } from './monitor/keyStore';
 
-const asDevice = (row) => ({ ...row, isActive: Boolean(row.isActive) });
+const MONITOR_NAME = '(SELECT name FROM monitorLinks WHERE deviceId = devices.id) AS monitorName';
 
-/** Oldest first, so that a device keeps its place when another becomes active. */
+const asDevice = (row) => ({
+  ...row,
+  isActive: Boolean(row.isActive),
+  isPhoneMounted: Boolean(row.isPhoneMounted),
+});
+
+/** Oldest first, so that a device keeps its place when another becomes active. `monitorName` may be null. */
 export async function listDevices() {
-  const rows = await read((db) => db.getAllAsync('SELECT * FROM devices ORDER BY createdAt, rowid'));
+  const rows = await read((db) =>
+    db.getAllAsync(`SELECT *, ${MONITOR_NAME} FROM devices ORDER BY createdAt, rowid`),
+  );
   return rows.map(asDevice);
 }
 
@@ -17,7 +25,7 @@ export async function getDevice(id) {
   const row = await read((db) =>
     db.getFirstAsync(
       `SELECT devices.*, count(trips.id) AS tripCount, total(trips.distanceM) AS distanceM,
-         (SELECT name FROM monitorLinks WHERE deviceId = devices.id) AS monitorName
+         ${MONITOR_NAME}
        FROM devices LEFT JOIN trips ON trips.deviceId = devices.id AND state = 'saved' AND NOT isDemo
        WHERE devices.id = ? GROUP BY devices.id`,
       [id],

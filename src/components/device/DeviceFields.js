@@ -1,13 +1,17 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { BATTERY_CHEMISTRIES, DEVICE_TYPES } from '../../config/devices';
-import { hasBattery, usualChemistry } from '../../logic/records/device';
+import { hasBattery, topSpeedChoices, usualChemistry } from '../../logic/records/device';
 import ChoiceGroup from '../controls/ChoiceGroup';
+import SwitchRow from '../controls/SwitchRow';
+import FormField from '../forms/FormField';
 import TextField from '../forms/TextField';
+import Card from '../layout/Card';
 
 /** The fields of a form that follows `deviceFormSchema`. */
-export default function DeviceFields({ control }) {
+export default function DeviceFields({ control, units = 'metric' }) {
   const { field: type } = useController({ control, name: 'type' });
   const { field: chemistry } = useController({ control, name: 'batteryChemistry' });
+  const { defaultValues } = useFormState({ control });
 
   function changeType(next) {
     if (chemistry.value === usualChemistry(type.value)) chemistry.onChange(usualChemistry(next));
@@ -18,6 +22,23 @@ export default function DeviceFields({ control }) {
     <>
       <TextField control={control} name="name" label="Name" hint="Such as Everyday chair" />
       <ChoiceGroup label="Type" options={DEVICE_TYPES} value={type.value} onChange={changeType} />
+      <FormField
+        as={ChoiceGroup}
+        control={control}
+        name="topSpeedMps"
+        label="Top speed"
+        hint="Optional. Going much faster than this is taken for a bus or a car, and is not counted."
+        options={topSpeedChoices(units, defaultValues.topSpeedMps)}
+      />
+      <Card>
+        <FormField
+          as={SwitchRow}
+          control={control}
+          name="isPhoneMounted"
+          title="My phone is mounted on this device"
+          detail="Fixed in a holder or on a tray, its tilt shows a slope within metres."
+        />
+      </Card>
       <ChoiceGroup
         label="Battery"
         options={BATTERY_CHEMISTRIES}

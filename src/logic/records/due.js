@@ -4,11 +4,18 @@ import { DUE_WITHIN_DAYS } from '../../config/devices.js';
 
 const isNear = (dueDay, day) => differenceInCalendarDays(parseISO(dueDay), parseISO(day)) <= DUE_WITHIN_DAYS;
 
-// A small repair months ahead of a due date does not stand for that service, unless it sets a date of its own.
 const settles = (later, record) =>
+  later.deviceId === record.deviceId &&
   later.category === record.category &&
   later.day > record.day &&
   (later.nextDueDay !== null || isNear(record.nextDueDay, later.day));
+
+/** The first release stored no such flag: it took any later record in the category, near the date or with a date of its own, as the service. */
+export const settledAsInFirstRelease = (records) =>
+  records.map((record) => ({
+    ...record,
+    isDueSettled: record.nextDueDay !== null && records.some((later) => settles(later, record)),
+  }));
 
 function statusOf(dueDay, today) {
   if (dueDay < today) return 'overdue';
@@ -19,8 +26,9 @@ function statusOf(dueDay, today) {
 export function openDueDates(records, today) {
   return records
     .filter((record) => record.nextDueDay !== null && !records.some((later) => settles(later, record)))
-    .map(({ id, category, nextDueDay }) => ({
+    .map(({ id, deviceId, category, nextDueDay }) => ({
       id,
+      deviceId,
       category,
       nextDueDay,
       status: statusOf(nextDueDay, today),

@@ -11,6 +11,9 @@ export const textUpTo = (maxLength) =>
     .trim()
     .max(maxLength, `Use ${maxLength} characters or fewer.`);
 
+// SQLite stores a flag as 0 or 1.
+export const flagField = z.literal([true, false, 1, 0]).transform(Boolean);
+
 export const noteField = textUpTo(MAX_NOTE_LENGTH);
 
 /** One of the keys of a table of labels. */

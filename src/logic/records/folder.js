@@ -1,9 +1,8 @@
 import { z } from 'zod';
+import { isSameName } from '../../utils/names.js';
 import { textUpTo } from './fields.js';
 
 const MAX_FOLDER_NAME_LENGTH = 60;
-
-const isSameName = (a, b) => a.localeCompare(b, 'en', { sensitivity: 'accent' }) === 0;
 
 /** The rules for a folder, given the other folders that it must be told apart from. */
 export const folderSchema = (otherFolders) =>

@@ -1,18 +1,44 @@
 import DeviceFields from '../../components/device/DeviceFields';
 import FormPage from '../../components/forms/FormPage';
-import { deviceFormSchema, deviceFormValues } from '../../logic/records/device';
+import TextField from '../../components/forms/TextField';
+import Section from '../../components/layout/Section';
+import { deviceFormSchemaAmong, deviceFormValues } from '../../logic/records/device';
 import { addDevice, editDevice } from '../../services/devices';
+import { useDevices } from '../../store/devices';
+import { usePrefs } from '../../store/prefs';
 
 export default function DeviceFormScreen({ route }) {
   const device = route.params?.device;
+  const { data: devices = [] } = useDevices();
+  const { units } = usePrefs();
   return (
     <FormPage
       title={device ? 'Edit device' : 'New device'}
-      schema={deviceFormSchema}
+      schema={deviceFormSchemaAmong(devices.filter(({ id }) => id !== device?.id))}
       values={deviceFormValues(device)}
       onSave={(fields) => (device ? editDevice(device.id, fields) : addDevice(fields))}
     >
-      {(control) => <DeviceFields control={control} />}
+      {(control) => (
+        <>
+          <DeviceFields control={control} units={units} />
+          <Section title="For your technician">
+            <TextField
+              control={control}
+              name="make"
+              label="Make"
+              hint="Optional. These three are printed on reports."
+            />
+            <TextField control={control} name="model" label="Model" />
+            <TextField
+              control={control}
+              name="serial"
+              label="Serial number"
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+          </Section>
+        </>
+      )}
     </FormPage>
   );
 }

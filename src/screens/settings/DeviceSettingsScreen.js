@@ -15,13 +15,13 @@ export default function DeviceSettingsScreen({ navigation }) {
     onPress: () => navigation.navigate('DeviceForm'),
   };
 
-  const section = ({ id: deviceId, name, isActive }) => (
+  const section = ({ id: deviceId, name, isActive, monitorName }) => (
     <Section key={deviceId} title={isActive ? `${name} · active` : name}>
       <Card isDivided>
         <ListRow
           icon="bluetooth-outline"
           title="Connected equipment"
-          detail="Link a battery monitor"
+          detail={monitorName === null ? 'Link a battery monitor' : `Linked to ${monitorName}`}
           aria-label={`Connected equipment of ${name}`}
           onPress={() => navigation.navigate('ConnectedEquipment', { deviceId })}
         />

@@ -1,5 +1,12 @@
 import { batteryEventFormSchema, batteryEventFormValues } from '../../../src/logic/records/batteryEvent.js';
-import { deviceFormSchema, deviceFormValues, deviceSchema } from '../../../src/logic/records/device.js';
+import {
+  deviceFormSchema,
+  deviceFormSchemaAmong,
+  deviceFormValues,
+  deviceSchema,
+  distinctDeviceName,
+  topSpeedChoices,
+} from '../../../src/logic/records/device.js';
 import {
   serviceRecordFormSchema,
   serviceRecordFormValues,
@@ -75,4 +82,44 @@ test('a NUL in pasted text is dropped, and not what follows it', () => {
     title: 'To town',
     notes: 'ab',
   });
+});
+
+test('a device from the first release reads with the newer fields unset', () => {
+  const old = {
+    name: 'Chair',
+    type: 'scooter',
+    batteryChemistry: 'gel',
+    nominalVoltage: 24,
+    capacityAh: null,
+  };
+  const unset = { topSpeedMps: null, isPhoneMounted: false, make: null, model: null, serial: null };
+  expect(deviceSchema.parse(old)).toEqual({ ...old, ...unset });
+  expect(device({ make: ' ', serial: ' 0042 ' }).data).toMatchObject({ ...unset, serial: '0042' });
+});
+
+test('every offered top speed can be stored, and one chosen in other units stays on offer', () => {
+  const offered = [...topSpeedChoices('metric', null), ...topSpeedChoices('imperial', null)];
+  for (const { value } of offered) expect(device({ topSpeedMps: value }).data.topSpeedMps).toBe(value);
+  expect(topSpeedChoices('imperial', 6 / 3.6)[0]).toEqual({ value: 6 / 3.6, label: '3.7\u00a0mph' });
+  expect(topSpeedChoices('metric', 6 / 3.6)).toHaveLength(topSpeedChoices('metric', null).length);
+});
+
+test.each([
+  [' town  CHAIR ', 'already a device'],
+  ['unassigned', 'trips with no device'],
+])('a device cannot be called %p, even beside another mistake', (name, message) => {
+  const typed = { ...deviceFormValues(), name, nominalVoltage: 'x' };
+  const result = deviceFormSchemaAmong([{ name: 'Town chair' }]).safeParse(typed);
+  expect(problemsOf(result).name).toContain(message);
+});
+
+test('a device from a file is numbered where its name is taken', () => {
+  const long = 'x'.repeat(80);
+  const devices = [{ name: 'chair' }, { name: 'Chair (2)' }, { name: long }];
+  expect(['Scooter', 'Chair', 'Unassigned', long].map((name) => distinctDeviceName(name, devices))).toEqual([
+    'Scooter',
+    'Chair (3)',
+    'Unassigned (2)',
+    `${'x'.repeat(76)} (2)`,
+  ]);
 });
