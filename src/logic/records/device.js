@@ -37,10 +37,12 @@ export const hasBattery = ({ batteryChemistry }) => batteryChemistry !== 'none';
 const hiddenField = z.string().transform(() => null);
 
 const typedDevice = deviceSchema.extend({
-  name: deviceSchema.shape.name.refine(
-    (name) => !isSameName(name, UNASSIGNED_NAME),
-    `“${UNASSIGNED_NAME}” stands for trips with no device. Choose another name.`,
-  ),
+  name: deviceSchema.shape.name
+    .overwrite((name) => name.replace(/\s+/g, ' '))
+    .refine(
+      (name) => !isSameName(name, UNASSIGNED_NAME),
+      `“${UNASSIGNED_NAME}” stands for trips with no device. Choose another name.`,
+    ),
   make: blankAsNull(optionalName),
   model: blankAsNull(optionalName),
   serial: blankAsNull(optionalName),
