@@ -6,7 +6,11 @@ export const DEFAULT_PREFS = {
   mapStyle: 'standard',
   layout: 'compact',
   keepScreenOn: false,
+  handsFreeOn: false,
+  keepsNextRide: false,
   disclaimerAcceptedAt: null,
+  lastBackupAt: null,
+  backupReminderPutOffAt: null,
   hasSeenScreenOffNote: false,
   ...SOUND_DEFAULTS,
 };

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
-import { DEFAULT_PREFS } from '../config/prefs';
+import { prefsFrom } from '../logic/prefs';
 import { createListeners } from '../utils/listeners';
 import { createQueue } from '../utils/queue';
+import { logError } from './log';
 
 const STORAGE_KEY = 'prefs';
 
@@ -17,16 +18,26 @@ function unitsOfLocale() {
   return isImperial ? 'imperial' : 'metric';
 }
 
+function parse(json) {
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    logError('reading preferences', error);
+    return null;
+  }
+}
+
 async function load() {
-  prefs ??= {
-    ...DEFAULT_PREFS,
-    units: unitsOfLocale(),
-    ...JSON.parse(await AsyncStorage.getItem(STORAGE_KEY)),
-  };
+  prefs ??= prefsFrom(parse(await AsyncStorage.getItem(STORAGE_KEY)), unitsOfLocale());
   return prefs;
 }
 
-export const getPrefs = () => enqueue(load);
+/** It never rejects. While storage cannot be read it gives the defaults, and no change is saved over the rider's own. */
+export const getPrefs = () =>
+  enqueue(load).catch((error) => {
+    logError('reading preferences', error);
+    return prefsFrom(null, unitsOfLocale());
+  });
 
 export function changePrefs(fields) {
   return enqueue(async () => {
