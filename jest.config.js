@@ -6,6 +6,7 @@ const UNBUILT_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@noble',
+  '@exodus',
   '@reduxjs',
   'react-redux',
   'immer',

@@ -6,6 +6,7 @@ import { hasStreetMap } from '../../components/map/StreetMap';
 import AppText from '../../components/text/AppText';
 import Notice from '../../components/text/Notice';
 import { LAYOUT_CHOICES, MAP_STYLE_CHOICES, THEME_CHOICES, UNIT_CHOICES } from '../../config/prefs';
+import { useDevices } from '../../store/devices';
 import { usePrefs } from '../../store/prefs';
 import { BROWSER_LIMITS } from '../browserLimits';
 import PrefChoice from './PrefChoice';
@@ -13,8 +14,14 @@ import PrefSwitch from './PrefSwitch';
 
 const NO_STREET_MAP = 'This version has no street map, so routes are drawn on a plain grid in every style.';
 
+function devicesDetail(devices) {
+  const linked = devices.filter(({ monitorName }) => monitorName !== null).map(({ name }) => name);
+  return linked.length === 0 ? 'Link a battery monitor' : `Battery monitor linked to ${linked.join(', ')}`;
+}
+
 export default function SettingsScreen({ navigation }) {
   const { soundsOn } = usePrefs();
+  const { data: devices = [] } = useDevices();
   const open = (screen) => () => navigation.navigate(screen);
   return (
     <Page title="Settings">
@@ -23,7 +30,7 @@ export default function SettingsScreen({ navigation }) {
           <ListRow
             icon="battery-charging-outline"
             title="Mobility devices and battery"
-            detail="Link a battery monitor"
+            detail={devicesDetail(devices)}
             onPress={open('DeviceSettings')}
           />
           <ListRow

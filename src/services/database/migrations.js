@@ -161,6 +161,29 @@ export const MIGRATIONS = [
   ALTER TABLE devices ADD COLUMN model TEXT;
   ALTER TABLE devices ADD COLUMN serial TEXT;
 
+  -- Until now a later record in the category settled a due date, if it was near that date or set one of its own.
+  ALTER TABLE serviceRecords ADD COLUMN isDueSettled INTEGER NOT NULL DEFAULT 0;
+  UPDATE serviceRecords AS due SET isDueSettled = 1 WHERE nextDueDay IS NOT NULL AND EXISTS (
+    SELECT 1 FROM serviceRecords AS later
+    WHERE later.deviceId = due.deviceId AND later.category = due.category AND later.day > due.day
+      AND (later.nextDueDay IS NOT NULL OR later.day >= date(due.nextDueDay, '-30 days'))
+  );
+
   ALTER TABLE observations ADD COLUMN isApproximate INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE observations ADD COLUMN isLeftOut INTEGER NOT NULL DEFAULT 0;
+
+  ALTER TABLE trips ADD COLUMN correction TEXT; -- JSON: what the rider left out, and the figures as saved.
+  ALTER TABLE trips ADD COLUMN pauses TEXT; -- JSON [{ fromT, toT }]. Null where they are not known.
+  ALTER TABLE trips ADD COLUMN monitorDeviceId TEXT; -- Whose monitor was heard. No reference: it outlives that device.
+  ALTER TABLE trips ADD COLUMN startSocPct REAL;
+  ALTER TABLE trips ADD COLUMN endSocPct REAL;
+  ALTER TABLE trips ADD COLUMN heardShare REAL;
+  ALTER TABLE trips ADD COLUMN loadMidpointDevPct REAL;
+  ALTER TABLE trips ADD COLUMN sagMohm REAL;
+  CREATE INDEX tripDistances ON trips (state, day, deviceId, isDemo, distanceM); -- Covers the Trips list's totals.
+
+  ALTER TABLE powerSamples ADD COLUMN socPct REAL;
+  ALTER TABLE monitorLinks ADD COLUMN lowLevelsSounded INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE reports ADD COLUMN hasRideTables INTEGER NOT NULL DEFAULT 1;
   `,
 ];
