@@ -9,6 +9,7 @@ import {
   press,
   stopAndSave,
   tap,
+  tapTwice,
   test,
 } from './support/app.js';
 import { installRideBench, ride, skipAhead, stand } from './support/ride.js';
@@ -182,10 +183,9 @@ test('a permission taken away mid-trip is explained, and the trip can still be s
 test('a double tap acts once, and Discard asks first', async ({ page }) => {
   await openApp(page);
   await start(page);
-  await page.waitForTimeout(500);
-  await button(page, 'Pause').dblclick({ delay: 60 });
+  await tapTwice(button(page, 'Pause'), 550);
   await expect(status(page)).toContainText('Paused');
-  await button(page, 'Stop').dblclick({ delay: 60 });
+  await tapTwice(button(page, 'Stop'), 550);
   await press(page, 'Keep recording');
   await expect(status(page)).toContainText('Recording');
   await press(page, 'Stop');

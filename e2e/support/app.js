@@ -36,21 +36,41 @@ export async function openApp(page, { url = '/', ...options } = {}) {
 }
 
 // A little more than the app's own limits for a double tap.
-const DOUBLE_TAP = { ms: 500, px: 48 };
+const DOUBLE_TAP = { ms: 2200, px: 56 };
 const lastTaps = new WeakMap();
 
-/** Clicks as a person would: never so soon after a click on the same spot that the two make a double tap. */
-export async function tap(locator) {
-  const page = locator.page();
+async function spotOf(locator) {
   await locator.click({ trial: true });
   const { x, y, width, height } = await locator.boundingBox();
-  const spot = { x: x + width / 2, y: y + height / 2 };
-  const last = lastTaps.get(page);
-  if (last && Math.hypot(spot.x - last.x, spot.y - last.y) < DOUBLE_TAP.px) {
-    await page.waitForTimeout(Math.max(0, last.t + DOUBLE_TAP.ms - Date.now()));
-  }
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+function pressAsSwitch(element) {
+  element.focus();
+  element.click();
+}
+
+/** Clicks. Where that would make a double tap, it presses as a switch does, at no spot, instead of waiting. */
+export async function tap(locator) {
+  const spot = await spotOf(locator);
+  const last = lastTaps.get(locator.page());
+  const isSoon = last && Date.now() - last.t < DOUBLE_TAP.ms;
+  if (isSoon && Math.hypot(spot.x - last.x, spot.y - last.y) < DOUBLE_TAP.px)
+    return locator.evaluate(pressAsSwitch);
   await locator.click();
+  lastTaps.set(locator.page(), { ...spot, t: Date.now() });
+}
+
+/** Taps one spot twice, `gapMs` apart, whatever has come to lie there by the second time. */
+export async function tapTwice(locator, gapMs) {
+  const page = locator.page();
+  await page.waitForTimeout(Math.max(0, (lastTaps.get(page)?.t ?? 0) + DOUBLE_TAP.ms - Date.now()));
+  const spot = await spotOf(locator);
+  await page.mouse.click(spot.x, spot.y);
+  await page.waitForTimeout(gapMs);
+  await page.mouse.click(spot.x, spot.y);
   lastTaps.set(page, { ...spot, t: Date.now() });
+  return spot;
 }
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });

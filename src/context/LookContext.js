@@ -4,6 +4,7 @@ import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, ThemeProvider, useTheme } from 'react-native-paper';
 import { PALETTES } from '../styles/palettes';
 import { useTextScale } from '../styles/textScale';
+import { LOW_BELOW_HEIGHT } from '../styles/tokens';
 
 // On a narrow screen, or in large text, icons beside words give up their room.
 const CROWDED = { belowWidth: 350, fromTextScale: 1.3 };
@@ -29,10 +30,12 @@ function paperTheme(palette) {
 export function LookProvider({ theme, children }) {
   const textScale = Math.min(useTextScale(), MAX_TEXT_SCALE);
   const reducesMotion = useReducedMotion();
-  const isCrowded = useWindowDimensions().width < CROWDED.belowWidth || textScale >= CROWDED.fromTextScale;
+  const { width, height } = useWindowDimensions();
+  const isLow = width > height && height < LOW_BELOW_HEIGHT;
+  const isCrowded = width < CROWDED.belowWidth || textScale >= CROWDED.fromTextScale;
   const look = useMemo(
-    () => ({ ...paperTheme(PALETTES[theme]), textScale, isCrowded, reducesMotion }),
-    [theme, textScale, isCrowded, reducesMotion],
+    () => ({ ...paperTheme(PALETTES[theme]), textScale, isCrowded, isLow, reducesMotion }),
+    [theme, textScale, isCrowded, isLow, reducesMotion],
   );
   return (
     <ThemeProvider theme={look}>
@@ -42,7 +45,7 @@ export function LookProvider({ theme, children }) {
   );
 }
 
-/** `{ colors, isDark, outlineWidth, textScale, isCrowded, reducesMotion }` */
+/** `{ colors, isDark, outlineWidth, textScale, isCrowded, isLow, reducesMotion }`. A phone lying flat `isLow`. */
 export const useLook = () => useTheme();
 
 /** Raises the text size within it to `minScale`, unless the rider's own is larger. */

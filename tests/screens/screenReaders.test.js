@@ -6,7 +6,7 @@ import Labelled from '../../src/components/forms/Labelled';
 import Sheet from '../../src/components/layout/Sheet';
 import AppText from '../../src/components/text/AppText';
 import Notice from '../../src/components/text/Notice';
-import AppShell from '../../src/context/AppShell';
+import AppShell from '../../src/components/layout/AppShell';
 
 jest.mock(
   'react-native-safe-area-context',

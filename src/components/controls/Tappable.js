@@ -3,7 +3,7 @@ import { Animated, Platform, Pressable } from 'react-native';
 import { useDialogs } from '../../context/DialogContext';
 import { useLook } from '../../context/LookContext';
 import { TOUCH } from '../../styles/tokens';
-import { isSecondTap } from './doubleTap';
+import { useIsSecondTap } from './doubleTap';
 
 const SpringingPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -22,18 +22,19 @@ export default function Tappable({ onPress, repeats = false, role = 'button', st
   const dialogs = useDialogs();
   const [depth] = useState(() => new Animated.Value(0));
   const isBusy = useRef(false);
+  const isSecondTap = useIsSecondTap(`${props['aria-label']} ${props['aria-checked']}`, repeats);
 
   const springTo = (toValue) =>
     Animated.spring(depth, { toValue, speed: 40, useNativeDriver: Platform.OS !== 'web' }).start();
   const between = (outputRange) => depth.interpolate({ inputRange: [0, 1], outputRange });
 
   async function press(event) {
-    if (!repeats && (isBusy.current || isSecondTap(event))) return;
+    if ((isBusy.current && !repeats) || isSecondTap(event)) return;
     isBusy.current = true;
     try {
       await onPress();
     } catch (error) {
-      dialogs.tell({ title: 'That did not work', text: error.message });
+      dialogs.tellFailure(error);
     } finally {
       isBusy.current = false;
     }

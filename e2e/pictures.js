@@ -1,11 +1,11 @@
 // Makes docs/record.png: the browser build on its demo ride, in the three themes.
 import { chromium, expect } from '@playwright/test';
-import { figure, openApp, press } from '../e2e/support/app.js';
-import { APPS } from './lib/apps.js';
-import { buildApp } from './lib/build.js';
-import { inRoot, main } from './lib/commands.js';
-import { serveFolder } from './lib/server.js';
-import { findTestBrowser, installMissingBrowser } from './lib/testBrowser.js';
+import { figure, openApp, press } from './support/app.js';
+import { APPS } from '../scripts/lib/apps.js';
+import { buildApp } from '../scripts/lib/build.js';
+import { inRoot, main } from '../scripts/lib/commands.js';
+import { serveFolder } from '../scripts/lib/server.js';
+import { findTestBrowser, installMissingBrowser } from '../scripts/lib/testBrowser.js';
 
 const PHONE = { width: 390, height: 844 };
 const MARGIN_PX = 24;
