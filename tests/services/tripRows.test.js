@@ -9,6 +9,7 @@ const sampleAt = (t) => ({
   watts: 1e21,
   consumedAh: null,
   midpointDevPct: 0.1,
+  socPct: 81.5,
 });
 
 test('rows come back exactly and in order, however they were batched', async () => {

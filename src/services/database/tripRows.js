@@ -7,10 +7,13 @@ const ROW_TYPES = {
     table: 'trackPoints',
     fields: ['t', 'lat', 'lon', 'altM', 'accuracyM', 'speedMps', 'gradePct', 'segment'],
   },
-  samples: { table: 'powerSamples', fields: ['t', 'volts', 'amps', 'watts', 'consumedAh', 'midpointDevPct'] },
+  samples: {
+    table: 'powerSamples',
+    fields: ['t', 'volts', 'amps', 'watts', 'consumedAh', 'midpointDevPct', 'socPct'],
+  },
 };
 const OBSERVATION_FIELDS = ['id', 't', 'lat', 'lon', 'category', 'text'];
-const OBSERVATION_FLAGS = ['isApproximate'];
+const OBSERVATION_FLAGS = ['isApproximate', 'isLeftOut'];
 
 const valuesOf = (row, fields) => fields.map((field) => row[field]);
 
