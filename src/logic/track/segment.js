@@ -1,19 +1,11 @@
 // Carries believable fixes through the stages that make a segment: speed, motion, position, height, points.
 // Each function takes and gives a step's result so far: `{ track, points, sounds }`.
-import { stepFollower } from './position/follower.js';
-import { createJitter, restartJitter, stepJitter } from './position/jitter.js';
-import { createMotion, stepMotion } from './position/motion.js';
+import { createPath, restartPath, stepPath, unpickedTip } from './position/path.js';
 import { addPoint, closeRoute, createRoute } from './route.js';
-import { createSpeed, restartSpeed, stepSpeed } from './position/speed.js';
-import { createStrides, stepStrides, tipOf } from './position/strides.js';
 import { createTerrain, restartTerrain, stepTerrain } from './height/terrain.js';
 
 export const createSegment = () => ({
-  jitter: createJitter(),
-  speed: createSpeed(),
-  motion: createMotion(),
-  follower: null,
-  strides: createStrides(),
+  path: createPath(),
   terrain: createTerrain(),
   route: createRoute(),
 });
@@ -23,28 +15,23 @@ function addMark(result, mark) {
   return { ...result, track: { ...result.track, route }, points: [...result.points, ...finals] };
 }
 
-function addMove({ track, points, sounds }, move, steepPct) {
-  const follower = stepFollower(track.follower, move);
-  const { strides, picked } = stepStrides(track.strides, move, follower.position);
-  const ground = stepTerrain(track.terrain, move, tipOf(strides).alongM, steepPct);
-  const moved = { ...track, follower, strides, terrain: ground.terrain };
+function addStep({ track, points, sounds }, { move, alongM, picked }, steepPct) {
+  const ground = stepTerrain(track.terrain, move, alongM, steepPct);
+  const moved = { ...track, terrain: ground.terrain };
   return picked.reduce(addMark, { track: moved, points, sounds: [...sounds, ...ground.sounds] });
 }
 
 export function extendSegment(result, fix, steepPct) {
-  const { jitter, fix: steadied } = stepJitter(result.track.jitter, fix);
-  const { speed, sample } = stepSpeed(result.track.speed, steadied);
-  const { motion, moves } = stepMotion(result.track.motion, sample);
-  const sensed = { ...result, track: { ...result.track, jitter, speed, motion } };
-  return moves.reduce((soFar, move) => addMove(soFar, move, steepPct), sensed);
+  const { path, steps } = stepPath(result.track.path, fix);
+  const followed = { ...result, track: { ...result.track, path } };
+  return steps.reduce((soFar, step) => addStep(soFar, step, steepPct), followed);
 }
 
 /** Ends the segment at its last point. */
 export function cutSegment({ track, points, sounds }) {
   const { route, finals } = closeRoute(track.route, track.terrain);
   const learned = {
-    jitter: restartJitter(track.jitter),
-    speed: restartSpeed(track.speed),
+    path: restartPath(track.path),
     terrain: restartTerrain(track.terrain),
   };
   return {
@@ -56,6 +43,6 @@ export function cutSegment({ track, points, sounds }) {
 
 /** Ends the segment where the rider is. */
 export function endSegment(result) {
-  const { trail } = result.track.strides;
-  return cutSegment(trail.length > 1 ? addMark(result, trail.at(-1)) : result);
+  const tip = unpickedTip(result.track.path);
+  return cutSegment(tip ? addMark(result, tip) : result);
 }
