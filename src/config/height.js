@@ -76,7 +76,15 @@ export const CLIMB = {
   fullSmoothingSwingM: 8,
   slopePct: 3,
   overshootShare: 0.2,
-  maxUnseenM: 15,
+  unratedSwingM: 3,
 };
+
+export const FIGURES = { maxUnseenM: 15, maxBlindShare: 0.2, maxCoarseShare: 0.5 };
+
+export const SOURCES = { gps: { climbZ: 2.9 }, barometer: { climbZ: 4.5 }, tilt: { climbZ: 4.5 } };
+
+// Points stay open to correction until `unsettledPoints` newer ones exist. A point's grade is worked out again
+// when each of `regradeAges` follow it, since more of the slope is then known.
+export const ROUTE = { unsettledPoints: 28, regradeAges: [2, 6, 14] };
 
 export const CHIME = { steepForM: 5, easedShare: 0.5, easedZ: 0.7 };

@@ -1,6 +1,6 @@
 // The open segment's latest points. They can still be straightened, regraded or taken back; the oldest
 // become final as new ones arrive, and only then count towards the totals.
-import { REGRADE_AGES, UNSETTLED_POINTS } from '../../config/track.js';
+import { ROUTE } from '../../config/height.js';
 import { haversineM } from '../../utils/geo.js';
 import { sumOf } from './maths.js';
 import { straighten } from './position/straighten.js';
@@ -21,12 +21,13 @@ function measured(route) {
   return { ...route, unsettledM: sumOf(line.slice(1), (point, i) => haversineM(line[i], point)) };
 }
 
-const groundUnder = (point, terrain) => (point.hasHeight ? groundAt(terrain, point.alongM) : null);
-const placedOn = (ground, point) => ({
-  ...point,
-  altM: ground?.altM ?? null,
-  gradePct: ground?.gradePct ?? null,
-});
+const NO_GROUND = { altM: null, gradePct: null, levelM: null, heightSource: null, heightErrorM: null };
+const groundUnder = (point, terrain) => (point.hasHeight && groundAt(terrain, point.alongM)) || NO_GROUND;
+
+function regrade(point, terrain) {
+  const { altM, gradePct } = groundUnder(point, terrain);
+  return { ...point, altM, gradePct };
+}
 
 function straightenEnd(points, openCount, isLast) {
   const from = Math.max(0, points.length - openCount);
@@ -37,10 +38,10 @@ function straightenEnd(points, openCount, isLast) {
 function settle(route, count, terrain) {
   let { totals, lastFinal } = route;
   const finals = route.points.slice(0, count).map((point) => {
-    const ground = groundUnder(point, terrain);
-    totals = addToTotals(totals, lastFinal, point, ground);
+    const placed = { ...point, ...groundUnder(point, terrain) };
+    totals = addToTotals(totals, lastFinal, placed);
     lastFinal = point;
-    const { movingSec, alongM, hasHeight, ...stored } = placedOn(ground, point);
+    const { movingSec, alongM, hasHeight, ...stored } = placed;
     return stored;
   });
   return { route: measured({ ...route, totals, lastFinal, points: route.points.slice(count) }), finals };
@@ -58,11 +59,11 @@ export function addPoint(route, mark, terrain) {
     false,
   );
   const regraded = points.map((old, i) =>
-    REGRADE_AGES.includes(points.length - 1 - i) ? placedOn(groundUnder(old, terrain), old) : old,
+    ROUTE.regradeAges.includes(points.length - 1 - i) ? regrade(old, terrain) : old,
   );
   return settle(
     { ...route, points: regraded, openCount },
-    Math.max(0, points.length - UNSETTLED_POINTS),
+    Math.max(0, points.length - ROUTE.unsettledPoints),
     terrain,
   );
 }

@@ -82,15 +82,18 @@ export function groundAt({ profile: { nodes }, noise, datum }, alongM) {
   const minSwingM = Math.max(CLIMB.minSwingM, climbZ * Math.sqrt(varianceOver(noise, kind, memorySec)));
   const windows = windowsAround(nodes, index, noise);
   const gradePct = bestWindow(windows)?.pct ?? null;
+  const steepest = steepestPct(windows);
   const halfSec = smoothSec * Math.min(1, minSwingM / CLIMB.fullSmoothingSwingM);
   const levelM =
     smoothLevelM(nodes, index, halfSec) + ((gradePct ?? 0) / 100) * (alongM - nodes[index].alongM);
   return {
-    kind,
-    levelM,
+    heightSource: kind === 'gps' ? 'gps' : 'barometer',
+    levelM: roundTo(levelM, 2),
     altM: roundTo(levelM + datum.m, 1),
-    gradePct: gradePct === null ? null : roundTo(gradePct, 1),
-    steepestPct: steepestPct(windows),
-    minSwingM: Number.isFinite(minSwingM) ? minSwingM : null,
+    gradePct:
+      steepest === null ? null : roundTo(Math.sign(gradePct) * Math.min(Math.abs(gradePct), steepest), 1),
+    heightErrorM: Number.isFinite(minSwingM)
+      ? roundTo(Math.sqrt(varianceOver(noise, kind, memorySec)), 2)
+      : null,
   };
 }
