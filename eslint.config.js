@@ -39,6 +39,7 @@ const PLATFORM = [
 const folders = (...names) => names.map((name) => `**/${name}/**`);
 const SCREENS = folders('navigation', 'screens');
 const VIEWS = [...SCREENS, ...folders('components', 'context', 'styles')];
+const ABOVE_COMPONENTS = [...DEVICE_PACKAGES, ...SCREENS, 'react-redux', ...folders('store', 'services')];
 
 function layer(files, forbidden) {
   const group = [...forbidden, ...folders('desktop', 'tests', 'scripts')];
@@ -83,10 +84,8 @@ export default defineConfig([
     },
   },
   layer(['src/{navigation,screens}/**'], [...DEVICE_PACKAGES]),
-  layer(
-    ['src/{components,context,styles}/**'],
-    [...DEVICE_PACKAGES, ...SCREENS, 'react-redux', ...folders('store', 'services')],
-  ),
+  layer(['src/components/**'], ABOVE_COMPONENTS),
+  layer(['src/{context,styles}/**'], [...ABOVE_COMPONENTS, ...folders('components')]),
   layer(['src/store/**'], [...DEVICE_PACKAGES, ...VIEWS]),
   layer(['src/services/**'], [...REACT, ...VIEWS, ...folders('store')]),
   layer(['src/logic/**'], [...REACT, ...PLATFORM, ...VIEWS, ...folders('store', 'services')]),
@@ -103,5 +102,6 @@ export default defineConfig([
     files: ['**/*.cjs', '*.config.js', '{scripts,bin,bench,tests,e2e}/**'],
     languageOptions: { globals: globals.node },
   },
+  { files: ['scripts/**'], rules: { 'no-restricted-imports': ['error', { patterns: folders('e2e') }] } },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },
 ]);

@@ -1,15 +1,22 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
-import AppShell from '../context/AppShell';
+import AppShell from '../components/layout/AppShell';
 import StartFailureScreen from '../screens/StartFailureScreen';
+import { logError } from '../services/log';
 import { usePrefs } from '../store/prefs';
 import { fillStore, store } from '../store/store';
 
 preventAutoHideAsync();
 
+const logFailedTap = (error) => logError('a tap', error);
+
 function Themed({ children }) {
-  return <AppShell theme={usePrefs().theme}>{children}</AppShell>;
+  return (
+    <AppShell theme={usePrefs().theme} onFailure={logFailedTap}>
+      {children}
+    </AppShell>
+  );
 }
 
 async function tryToStart(start) {
