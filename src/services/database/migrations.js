@@ -180,8 +180,10 @@ export const MIGRATIONS = [
   ALTER TABLE trips ADD COLUMN heardShare REAL;
   ALTER TABLE trips ADD COLUMN loadMidpointDevPct REAL;
   ALTER TABLE trips ADD COLUMN sagMohm REAL;
-  CREATE INDEX tripDistances ON trips (state, day, deviceId, isDemo, distanceM); -- Covers the Trips list's totals.
 
+  ALTER TABLE trackPoints ADD COLUMN levelM REAL;
+  ALTER TABLE trackPoints ADD COLUMN heightSource TEXT;
+  ALTER TABLE trackPoints ADD COLUMN heightErrorM REAL;
   ALTER TABLE powerSamples ADD COLUMN socPct REAL;
   ALTER TABLE monitorLinks ADD COLUMN lowLevelsSounded INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE reports ADD COLUMN hasRideTables INTEGER NOT NULL DEFAULT 1;
