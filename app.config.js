@@ -1,3 +1,5 @@
+import { withInfoPlist } from 'expo/config-plugins.js';
+
 const NAME = 'Wheelchair Trip Tracker';
 const APP_ID = 'app.wheelchairtriptracker';
 const NEAR_BLACK = '#0A0A0F';
@@ -16,6 +18,13 @@ function readGoogleMapsKey() {
   }
   return key;
 }
+
+// expo-task-manager adds this mode for periodic fetching, which the app never does.
+const withoutFetchMode = (config) =>
+  withInfoPlist(config, (mod) => {
+    mod.modResults.UIBackgroundModes = mod.modResults.UIBackgroundModes.filter((mode) => mode !== 'fetch');
+    return mod;
+  });
 
 const icon = (name) => `./assets/icons/${name}.png`;
 const androidPermissions = (...names) => names.map((name) => `android.permission.${name}`);
@@ -55,6 +64,10 @@ export default {
   },
   web: { output: 'single', lang: 'en-GB', themeColor: NEAR_BLACK, favicon: icon('favicon') },
   plugins: [
+    // The first in this list is the last to run.
+    withoutFetchMode,
+    // Built with Xcode 27, an app without scenes is ended at launch (expo/expo 46664).
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: icon('adaptive'), imageWidth: 280, backgroundColor: NEAR_BLACK }],
     [
       'expo-location',

@@ -84,7 +84,15 @@ describe('the Android manifest', () => {
 
 describe('Info.plist', () => {
   test('lets location and audio run in the background, and not Bluetooth', () => {
-    expect([...build.plist.UIBackgroundModes].sort()).toEqual(['audio', 'fetch', 'location']);
+    expect([...build.plist.UIBackgroundModes].sort()).toEqual(['audio', 'location']);
+  });
+
+  test('adopts scenes, without which iOS 27 ends the app at launch', () => {
+    expect(build.plist.UIApplicationSceneManifest.UISceneConfigurations).toEqual({
+      UIWindowSceneSessionRoleApplication: [
+        expect.objectContaining({ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }),
+      ],
+    });
   });
 
   test.each([
