@@ -1,22 +1,10 @@
+// The switch of each kind of sound is in logic/sounds/catalogue.js.
 export const SOUND_DEFAULTS = {
   soundsOn: false,
   soundVolume: 0.8,
   vibrationOn: false,
   steepPct: 6,
-  slopeSoundsOn: true,
-  tripSoundsOn: true,
-  gpsSoundsOn: true,
-  monitorSoundsOn: true,
-  batterySoundOn: true,
-  pausedSoundOn: true,
-  bellOn: true,
-  movingSoundOn: false,
-  spokenProgressOn: false,
   speakAheadOn: true,
-  slopeAheadSoundsOn: true,
-  notedAheadSoundOn: true,
-  wayBackSoundOn: true,
-  stillOpenSoundOn: true,
 };
 
 // The volume stops short of zero, so that the bell is never silent without the rider knowing.

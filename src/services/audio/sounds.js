@@ -1,6 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
-import { DEFAULT_PREFS } from '../../config/prefs';
 import { describeCue, SOUNDS } from '../../logic/sounds/catalogue';
 import { planCues } from '../../logic/sounds/plan';
 import { createListeners } from '../../utils/listeners';
@@ -17,13 +16,6 @@ onPrefsChange(({ soundsOn }) => soundsOn || endUnaskedSound());
 
 const logFailure = (error) => logError('sound', error);
 
-function readPrefs() {
-  return getPrefs().catch((error) => {
-    logFailure(error);
-    return DEFAULT_PREFS;
-  });
-}
-
 /** Runs the jobs side by side, so that one that fails costs neither the others nor the caller anything. */
 const attempt = (...jobs) => Promise.all(jobs.map((job) => Promise.resolve().then(job).catch(logFailure)));
 
@@ -35,7 +27,7 @@ function vibrate({ tone }) {
 }
 
 async function deliver(sounds) {
-  const prefs = await readPrefs();
+  const prefs = await getPrefs();
   const { shown, played, announced, felt } = planCues(sounds, prefs, now());
   await attempt(
     ...played.map((cue) => () => playCue(cue, prefs.soundVolume)),
@@ -52,7 +44,7 @@ export async function playSounds(sounds) {
 
 /** The rider asked for it, so it sounds even with sounds off. It never rejects: a failure is shown as a cue. */
 export async function ringBell() {
-  const prefs = await readPrefs();
+  const prefs = await getPrefs();
   const bell = describeCue({ t: now(), sound: 'bell', isAsked: true });
   const failure = { ...bell, tone: 'warning', text: 'The bell could not be played' };
   const outcome = await playCue(bell, prefs.soundVolume).then(
@@ -71,7 +63,7 @@ export async function ringBell() {
 
 /** Plays a sound whatever its switch says. It rejects if the sound cannot start. */
 export async function previewSound(sound) {
-  const { units, soundVolume, vibrationOn, ...prefs } = await readPrefs();
+  const { units, soundVolume, vibrationOn, ...prefs } = await getPrefs();
   const { example, pref } = SOUNDS[sound];
   const cue = describeCue({ ...example, sound, units, isAsked: true }, { ...prefs, [pref]: true });
   await playCue(cue, soundVolume);
@@ -80,7 +72,7 @@ export async function previewSound(sound) {
 
 /** A note that means nothing, to set the volume by. */
 export async function playVolumeSample() {
-  await attempt(async () => playCue(VOLUME_SAMPLE, (await readPrefs()).soundVolume));
+  await attempt(async () => playCue(VOLUME_SAMPLE, (await getPrefs()).soundVolume));
 }
 
 /** Tells of each fresh cue, heard or not: `{ t, sound, text, icon, tone }`, with an Ionicons name as the icon. */
