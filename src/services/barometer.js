@@ -2,7 +2,9 @@ import { Barometer, Pedometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 import { PRESSURE_EVERY_MS } from '../config/sounds';
 import { createListeners } from '../utils/listeners';
+import { onAppFrontChange } from './appFront';
 import { now } from './clock';
+import { logError } from './log';
 
 const grants = createListeners();
 
@@ -36,19 +38,22 @@ export function startBarometer(onPressure) {
 
   async function subscribe() {
     try {
-      if ((await getBarometerAccess()) !== 'granted' || isStopped || subscription) return;
+      if ((await getBarometerAccess()) !== 'granted' || isStopped) return;
+      subscription?.remove();
       Barometer.setUpdateInterval(PRESSURE_EVERY_MS);
       subscription = Barometer.addListener(report);
-    } catch {
+    } catch (error) {
       // The ride goes on with GPS altitude alone.
+      logError('barometer', error);
     }
   }
 
-  const stopWaiting = grants.listen(subscribe);
+  // The system may have dropped the sensor while the app was away, or the rider allowed it in Settings.
+  const stops = [grants.listen(subscribe), onAppFrontChange((isInFront) => isInFront && subscribe())];
   subscribe();
   return () => {
     isStopped = true;
-    stopWaiting();
+    stops.forEach((stop) => stop());
     subscription?.remove();
   };
 }

@@ -29,3 +29,16 @@ test('a copy that runs out of space leaves nothing behind', async () => {
   await expect(pickFiles()).rejects.toThrow('No space');
   expect([...storage.files.keys()]).toEqual(OWN_FILES);
 });
+
+test('a file that its provider streams is read whole, and one that gives nothing is not called damaged', async () => {
+  willPick(
+    { name: 'cloud.gpx', content: 'streamed', isStreamed: true },
+    { name: 'offline.gpx', isStreamed: true },
+    { name: 'blank.gpx', content: '', isStreamed: true },
+  );
+  const { openPicked } = require('../../src/services/files/picked');
+  const [cloud, ...empties] = await pickFiles();
+  expect(Buffer.from(await openPicked(cloud).readBytes(0, cloud.size)).toString()).toBe('streamed');
+  expect(empties).toHaveLength(2);
+  for (const file of empties) expect(() => openPicked(file)).toThrow('save it to this phone first');
+});

@@ -1,5 +1,8 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
+import { createListeners } from '../../utils/listeners';
+import { logError } from '../log';
 
 const TASK = 'trip-recording';
 
@@ -12,6 +15,9 @@ const OPTIONS = {
   activityType: Location.ActivityType.OtherNavigation,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
+  // In the background, iOS holds a fix back until it is this much newer than the last. At the default of 0, one
+  // stamp from the future would hold back all that follow. Android's patch mends the same test.
+  ...(Platform.OS === 'ios' && { deferredUpdatesInterval: Number.MIN_SAFE_INTEGER }),
   foregroundService: {
     notificationTitle: 'A trip is open',
     notificationBody: 'Open the app to pause or stop it.',
@@ -19,12 +25,21 @@ const OPTIONS = {
   },
 };
 
+const deliveries = createListeners();
+
 export const recordsInBackground = true;
+
+/** Timers stand still on a locked Android phone, so work that falls due there must look at each delivery. */
+export const onLocationDelivery = deliveries.listen;
 
 /** Call at module scope: the system unregisters a task that is not defined when its event comes. */
 export function receiveLocations(onLocations) {
-  // An iOS error comes with no locations, and must not end the trip.
-  defineTask(TASK, ({ data }) => onLocations(data?.locations ?? []));
+  defineTask(TASK, ({ data, error }) => {
+    // An iOS error comes with no locations, and must not end the trip.
+    if (error) logError('location', error);
+    deliveries.tell();
+    return onLocations(data?.locations ?? []);
+  });
 }
 
 /** Android allows this only while the app is in front. */

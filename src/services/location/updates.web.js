@@ -3,6 +3,9 @@ let stopWatching = null;
 
 export const recordsInBackground = false;
 
+// A browser's timers keep running.
+export const onLocationDelivery = () => () => {};
+
 export function receiveLocations(onLocations) {
   deliver = onLocations;
 }

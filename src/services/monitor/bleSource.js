@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { Platform } from 'react-native';
 import { BleErrorCode, BleManager, ScanMode, State } from 'react-native-ble-plx';
 import {
   MAX_SCAN_STARTS,
@@ -8,9 +8,16 @@ import {
   SCAN_START_WINDOW_MS,
 } from '../../config/monitor';
 import { createQueue } from '../../utils/queue';
+import { isAppInFront, onAppFrontChange } from '../appFront';
+import { onLocationDelivery } from '../location/updates';
+import { logError } from '../log';
 import { askToScan, mayScan } from './blePermission';
 
-const SCAN_OPTIONS = { allowDuplicates: true, scanMode: ScanMode.LowLatency };
+// Balanced listens about a quarter of the time. LowPower can rest for longer than a reading stays fresh.
+const scanOptions = () => ({
+  allowDuplicates: true,
+  scanMode: isAppInFront() ? ScanMode.LowLatency : ScanMode.Balanced,
+});
 
 const TROUBLE_OF_ERROR = {
   [BleErrorCode.BluetoothUnsupported]: 'unsupported',
@@ -28,13 +35,29 @@ const TROUBLE_OF_STATE = {
 const enqueue = createQueue();
 let manager = null;
 let listener = null;
-let timer = null;
 let recentStartsT = [];
-let restartDueT = Infinity;
+// The one job that is waiting: `{ job, fromT, delayMs, timer }`.
+let scheduled = null;
+
+function unschedule() {
+  clearTimeout(scheduled?.timer);
+  scheduled = null;
+}
+
+function runScheduled() {
+  const { job } = scheduled;
+  unschedule();
+  job();
+}
 
 function schedule(job, delayMs) {
-  clearTimeout(timer);
-  timer = setTimeout(job, delayMs);
+  unschedule();
+  scheduled = { job, fromT: Date.now(), delayMs, timer: setTimeout(runScheduled, delayMs) };
+}
+
+// Android's timers stand still in the background, so each frame and each fix stands in for them.
+function runIfDue() {
+  if (scheduled && Math.abs(Date.now() - scheduled.fromT) >= scheduled.delayMs) runScheduled();
 }
 
 function fail(trouble) {
@@ -44,12 +67,15 @@ function fail(trouble) {
   schedule(restart, SCAN_RETRY_MS);
 }
 
-const failWith = (error) => fail(TROUBLE_OF_ERROR[error.errorCode] ?? 'scanFailed');
+function failWith(error) {
+  const trouble = TROUBLE_OF_ERROR[error.errorCode];
+  if (!trouble) logError('monitor scan', error);
+  fail(trouble ?? 'scanFailed');
+}
 
 function onScanned(error, device) {
   if (error) return failWith(error);
-  // Android still delivers while another app is in front, but this app's timers stand still.
-  if (Date.now() > restartDueT) restart();
+  runIfDue();
   if (!device.manufacturerData) return;
   const { id, localName, name, rssi, manufacturerData } = device;
   // iOS caches `name`, so a renamed monitor shows in `localName` first.
@@ -84,31 +110,29 @@ async function startScan() {
   if (waitMs > 0) return schedule(restart, waitMs);
   await manager.stopDeviceScan();
   recentStartsT.push(Date.now());
-  restartDueT = Date.now() + SCAN_RESTART_MS;
   schedule(onSettled, SCAN_SETTLE_MS);
-  // The shunt advertises no service, so there is nothing to filter by.
-  await manager.startDeviceScan(null, SCAN_OPTIONS, onScanned);
+  // The shunt advertises no service. Given none, the patched library filters by its maker on Android.
+  await manager.startDeviceScan(null, scanOptions(), onScanned);
 }
 
 function restart() {
-  restartDueT = Infinity;
   return enqueue(startScan).catch(failWith);
 }
 
 async function stopScan() {
-  clearTimeout(timer);
+  unschedule();
   await manager?.stopDeviceScan();
 }
 
 export const bleSource = {
   listen(callbacks) {
     listener = callbacks;
-    // The rider may be back from the phone's settings, or from long enough away for the scan to be demoted.
-    const wakes = AppState.addEventListener('change', (state) => state === 'active' && restart());
+    // The scan's mode follows the screen, and the rider may be back from the phone's settings.
+    const stops = [onAppFrontChange(restart), onLocationDelivery(runIfDue)];
     restart();
     return () => {
       listener = null;
-      wakes.remove();
+      stops.forEach((stop) => stop());
       enqueue(stopScan).catch(failWith);
     };
   },
@@ -116,5 +140,7 @@ export const bleSource = {
     if (await mayScan()) return;
     await askToScan().then(restart, failWith);
   },
+  // In the background, iOS reports only devices that advertise a service.
+  hearsInBackground: Platform.OS === 'android',
   standIn: null,
 };

@@ -1,8 +1,9 @@
-import { AppState } from 'react-native';
 import { createListeners } from '../../utils/listeners';
 import { createQueue } from '../../utils/queue';
+import { isAppInFront, onAppFrontChange } from '../appFront';
 import { now } from '../clock';
 import { onRecordsChange, read } from '../database/database';
+import { logError } from '../log';
 import { getRecorder, onRecorderChange, record } from '../recorder/recorder';
 import { findMonitorKey, getMonitorLink } from './links';
 import { relayMonitor } from './relay';
@@ -12,6 +13,7 @@ const NO_MONITOR = { deviceId: null, isLinked: false, isStandIn: false, trouble:
 
 const changes = createListeners();
 let feed = NO_MONITOR;
+let stopFeed = null;
 
 /** `{ deviceId, isLinked, isStandIn, trouble }`, where `trouble` names an entry of MONITOR_MESSAGES. */
 export const getMonitorFeed = () => feed;
@@ -30,12 +32,11 @@ async function findWanted() {
   const deviceId = trip?.deviceId ?? active?.id ?? null;
   const link = await getMonitorLink(deviceId);
   // With no trip and nobody looking, a scan would only drain the phone.
-  const isNeeded = Boolean(link) && (Boolean(trip) || AppState.currentState !== 'background');
+  const isNeeded = Boolean(link) && (Boolean(trip) || isAppInFront());
   return { deviceId, link, isNeeded };
 }
 
-/** Follows the monitor of the open trip's device, or else of the active one. Gives the function that stops it. */
-export function startMonitorFeed() {
+function followMonitor() {
   const enqueue = createQueue();
   // Undefined until the first look, which must keep what a restored trip last heard.
   let linkId;
@@ -63,7 +64,7 @@ export function startMonitorFeed() {
   }
 
   // Records that cannot be read are reported by every screen, and the next change tries again.
-  const refollow = () => enqueue(follow).catch(() => {});
+  const refollow = () => enqueue(follow).catch((error) => logError('monitor feed', error));
 
   function onRecorder({ state }) {
     if (tripId === (state.trip?.id ?? null)) return;
@@ -71,12 +72,23 @@ export function startMonitorFeed() {
     refollow();
   }
 
-  const appStates = AppState.addEventListener('change', refollow);
-  const stops = [onRecordsChange(refollow), onRecorderChange(onRecorder), () => appStates.remove(), endRelay];
+  const stops = [
+    onRecordsChange(refollow),
+    onRecorderChange(onRecorder),
+    onAppFrontChange(refollow),
+    endRelay,
+  ];
   refollow();
   return () => {
     isStopped = true;
+    stopFeed = null;
     stops.forEach((stop) => stop());
     publish(NO_MONITOR);
   };
 }
+
+/**
+ * Follows the monitor of the open trip's device, or else of the active one, and gives the function that stops it.
+ * The screen and the location task both call it, and share one feed.
+ */
+export const startMonitorFeed = () => (stopFeed ??= followMonitor());

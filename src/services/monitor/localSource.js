@@ -26,6 +26,7 @@ export const localSource = {
     return () => clearInterval(timer);
   },
   askPermission: async () => {},
+  hearsInBackground: false,
   standIn: {
     keyHex: STAND_IN_KEY,
     getMode: () => current().mode,

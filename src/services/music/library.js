@@ -24,6 +24,7 @@ async function sweepCopies() {
 
 /** Gives the reason if the file is refused, or else null. */
 async function importTrack(file) {
+  if (file.problem) return file.problem;
   if (file.size > MAX_TRACK_GB * 1e9) return `It is larger than ${MAX_TRACK_GB} GB.`;
   // iOS tells a file's format by its extension, so the copy keeps it.
   const extension = file.name.match(/\.[a-z0-9]{1,5}$/i)?.[0] ?? '';

@@ -3,7 +3,7 @@ import { File, Paths, storage } from './expo-file-system';
 
 const picker = (globalThis.documentPicker ??= { next: [] });
 
-/** Sets what the rider will choose next, as `{ name, content }`. With nothing set, they cancel. */
+/** Sets what the rider will choose next, as `{ name, content, isStreamed }`. With nothing set, they cancel. */
 export function willPick(...files) {
   picker.next = files;
 }
@@ -17,11 +17,12 @@ function copyToCache({ name, content }) {
 }
 
 // Otherwise Android gives the rider's own file, which the app could delete.
-function leaveInPlace({ name, content }) {
+// A streamed file with no content is one that its provider cannot fetch.
+function leaveInPlace({ name, content, isStreamed }) {
   const uri = `content://documents/${name}`;
-  const bytes = Buffer.from(content);
-  storage.files.set(uri, [bytes]);
-  return { name, size: bytes.length, uri };
+  if (content !== undefined) storage.files.set(uri, [Buffer.from(content)]);
+  if (isStreamed) storage.streamed.add(uri);
+  return { name, size: isStreamed ? null : Buffer.byteLength(content), uri };
 }
 
 export async function getDocumentAsync({ multiple = false, copyToCacheDirectory = true } = {}) {

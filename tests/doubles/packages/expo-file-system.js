@@ -8,10 +8,13 @@ export const storage = (globalThis.phoneStorage ??= {
   directories: new Set(Object.values(ROOTS)),
   freeBytes: Infinity,
   openHandles: 0,
+  // The URIs of files that an Android provider streams. `copy` gives them as empty, with no error.
+  streamed: new Set(),
 });
 
 export function wipeFiles() {
   storage.files.clear();
+  storage.streamed.clear();
   Object.assign(storage, { directories: new Set(Object.values(ROOTS)), freeBytes: Infinity, openHandles: 0 });
 }
 
@@ -138,7 +141,7 @@ export class File extends Entry {
 
   async copy(destination, { overwrite = false } = {}) {
     await Promise.resolve();
-    const bytes = this.bytesSync();
+    const bytes = storage.streamed.has(this.path) ? '' : this.bytesSync();
     const target = destination instanceof Directory ? new File(destination, this.name) : destination;
     target.create({ overwrite });
     target.write(bytes);

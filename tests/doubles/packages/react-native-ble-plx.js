@@ -1,10 +1,20 @@
 // A radio that keeps the rules of the library and of Android. What an app must never do lands in `radio.faults`.
+import { isAndroid, isAway } from '../system';
+
 export const { BleErrorCode } = jest.requireActual('react-native-ble-plx/src/BleError');
 export const { ScanMode, State } = jest.requireActual('react-native-ble-plx/src/TypeDefinition');
 
 const START_WINDOW_MS = 30_000;
 const MAX_STARTS = 5;
 const DEMOTED_AFTER_MS = 10 * 60_000;
+// The patch's filter on Android: Victron's id, then 0x10.
+const FILTERED_START = Buffer.from([0xe1, 0x02, 0x10]).toString('base64');
+// For each mode, how long Android listens and how often.
+const DUTY_MS = {
+  [ScanMode.LowPower]: [512, 10_240],
+  [ScanMode.Balanced]: [1024, 4096],
+  [ScanMode.LowLatency]: [1, 1],
+};
 
 const quietRadio = () => ({
   state: State.PoweredOn,
@@ -35,10 +45,18 @@ export function setRadioState(state) {
   radio.stateListeners.forEach((listener) => listener(state));
 }
 
+function isHeard({ options, startedT }, { manufacturerData }) {
+  // iOS falls silent, with no error.
+  if (!isAndroid()) return !isAway();
+  const [windowMs, everyMs] = DUTY_MS[options.scanMode];
+  return manufacturerData?.startsWith(FILTERED_START) && (Date.now() - startedT) % everyMs < windowMs;
+}
+
 /** One advertisement, which only a scan of the right kind and age hears. */
 export function advertise(device) {
   const { scan } = radio;
   if (!scan || scan.serviceIds || Date.now() - scan.startedT > DEMOTED_AFTER_MS) return;
+  if (!isHeard(scan, device)) return;
   if (!scan.options?.allowDuplicates && scan.heard.has(device.id)) return;
   scan.heard.add(device.id);
   radio.scanListener(null, { name: null, localName: null, rssi: -60, manufacturerData: null, ...device });

@@ -7,7 +7,7 @@ import {
   radio,
   setRadioState,
 } from '../../doubles/packages/react-native-ble-plx';
-import { SHUNT, broadcast } from '../../support/shunt';
+import { READOUT_OFF_FRAME, SHUNT, broadcast } from '../../support/shunt';
 import { becomeAndroid, freshPhone, setAppState, wait } from '../../support/phoneSystem';
 
 function join() {
@@ -73,14 +73,13 @@ test('it restarts every four minutes, so it still hears after an hour', async ()
   expect(member.troubles).toEqual([]);
 });
 
-test('it restarts behind another app too, where timers stand still', async () => {
+test('a locked iPhone hears nothing, and hears again once unlocked', async () => {
   const member = await joined();
-  for (let minute = 0; minute < 30; minute++) {
-    jest.setSystemTime(Date.now() + 60_000);
-    advertise({ id: SHUNT.address, manufacturerData: 'AAAA' });
-    await wait(0);
-  }
-  expect(member.adverts).toHaveLength(30);
+  await setAppState('background');
+  await broadcast(5);
+  expect([member.adverts, member.troubles]).toEqual([[], []]);
+  await setAppState('active');
+  expect(await isHearing(member)).toBe(true);
 });
 
 test('coming and going never passes the start limit, and ends up listening', async () => {
@@ -92,7 +91,7 @@ test('coming and going never passes the start limit, and ends up listening', asy
 
 test('at the start limit, a running scan is kept', async () => {
   const member = await joined();
-  for (let i = 0; i < 12; i++) await setAppState('active');
+  for (let i = 0; i < 12; i++) await setAppState(i % 2 ? 'active' : 'background');
   expect(await isHearing(member)).toBe(true);
 });
 
@@ -152,6 +151,50 @@ describe('on Android', () => {
     await askPermission();
     expect([...granted]).toEqual(names.map((name) => `android.permission.${name}`));
     expect(await isHearing(member)).toBe(true);
+  });
+
+  describe('locked, where timers stand still', () => {
+    let member;
+
+    beforeEach(async () => {
+      becomeAndroid({ version: 34, allows: true });
+      await askPermission();
+      const { receiveLocations, startUpdates } = require('../../../src/services/location/updates');
+      receiveLocations(() => {});
+      await startUpdates();
+      member = await joined();
+      await setAppState('background');
+    });
+
+    async function pass(seconds, eachSecond) {
+      for (let i = 0; i < seconds; i++) {
+        jest.setSystemTime(Date.now() + 1000);
+        await eachSecond();
+        await wait(0);
+      }
+    }
+    const sendFrame = () => advertise({ id: SHUNT.address, manufacturerData: READOUT_OFF_FRAME });
+    const sendFix = () => require('expo-task-manager').runTasks({});
+
+    test('frames keep a thrifty scan going, and unlocking makes it keen', async () => {
+      expect(radio.scan.options.scanMode).toBe(ScanMode.Balanced);
+      await pass(900, sendFrame);
+      member.adverts.length = 0;
+      await pass(10, sendFrame);
+      expect(member.adverts.length).toBeGreaterThanOrEqual(2);
+      await setAppState('active');
+      expect(await isHearing(member)).toBe(true);
+    });
+
+    test.each([
+      ['the monitor is silent for a quarter of an hour', () => {}, 900],
+      ['the scan fails', () => failScan(BleErrorCode.ScanStartFailed), 12],
+    ])('fixes keep it going when %s', async (_, mishap, seconds) => {
+      mishap();
+      await pass(seconds, sendFix);
+      await pass(5, sendFrame);
+      expect(member.adverts).not.toEqual([]);
+    });
   });
 
   test('a refusal starts no scan', async () => {
