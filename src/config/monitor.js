@@ -33,6 +33,30 @@ export const LONG_PAUSE_MS = 15 * 60_000;
 // A gap this long that ends on a full battery may have held a charge, which leaves no trace in the count.
 export const RECHARGE_GAP_MS = 60 * 60_000;
 
+// A chair is taken to be rolling for this long after GPS last showed it move.
+export const ROLLING_FOR_MS = 10_000;
+
+// A shunt at rest reads a little either side of zero.
+export const CHARGER_MIN_AMPS = 0.2;
+
+// Chairs do not drive while plugged in, so after this long on a charger any movement is GPS drift.
+export const CHARGER_CERTAIN_MS = 30_000;
+
+// An unheard pause, or an unheard rest with no pause, that is long enough to suspect a charger in it.
+export const CHARGEABLE_PAUSE_MS = 60_000;
+export const CHARGEABLE_REST_MS = 30 * 60_000;
+
+// With less of the riding heard, the peak and the lowest voltage were more likely missed than caught.
+export const EXTREMES_MIN_HEARD_SHARE = 0.5;
+export const WHOLLY_HEARD_SHARE = 0.95;
+
+// Across a gap, energy moves by a step of the counter times the voltage, which is 2.4 Wh or more.
+export const BRIDGED_ENERGY_STEP_WH = 5;
+
+// Sag is read from sudden changes of current, before the pack's slow drift has time to add to them.
+export const SAG = { maxSpanMs: 2500, minStepAmps: 2, minSteps: 20, minFit: 0.5 };
+export const UNDER_LOAD = { minAmps: 3, minReadings: 10 };
+
 // Over a shorter trip, one step of the counter would swamp the use per kilometre.
 export const MIN_USE_RATE_DISTANCE_M = 100;
 
@@ -40,7 +64,34 @@ export const RANGE_RESERVE_PCT = 20;
 export const RANGE_MIN_TRIPS = 3;
 export const RANGE_RECENT_TRIPS = 10;
 export const RANGE_MIN_TRIP_M = 500;
+export const RANGE_MIN_TRIP_AH = 0.2;
 export const RANGE_USE_QUANTILE = 0.8;
+
+export const WAY_BACK = {
+  minMeasuredM: 200,
+  // The way so far is kept as this many marks at most, which grow further apart on a long ride.
+  maxMarks: 120,
+  finestMarkM: 25,
+  // Within this distance of the way out, the rider has rejoined it.
+  rejoinM: 25,
+  // Lifting 170 kg by a metre takes 0.46 Wh, and a drive wastes about 40%. A descent repays only part.
+  climbWhPerM: 0.8,
+  descentSavesWhPerM: 0.3,
+  // However steep the way, at least this share of its use is taken to be for the distance.
+  minLevelShare: 0.4,
+  // A loop is nearly home within these shares of its farthest point, and of the way back.
+  homeShareOfFarthest: 0.5,
+  homeShareOfWayBack: 1 / 3,
+};
+
+// The monitor's own capacity can be read from its count and its charge once this much has been used.
+export const CAPACITY_SHOWS_BELOW_PCT = 95;
+
+// The Battery page and the report give sag as the drop at this current, which is level riding for many chairs.
+export const SAG_SHOWN_AT_AMPS = 10;
+
+// A resting voltage is taken only while less than this flows either way.
+export const RESTING_MAX_AMPS = 1;
 
 // Android demotes a scan after 10 minutes, and refuses a sixth start within 30 seconds.
 export const SCAN_RESTART_MS = 4 * 60_000;

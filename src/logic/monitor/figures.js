@@ -1,4 +1,10 @@
-import { COUNTER_STEP_AH, MIN_USE_RATE_DISTANCE_M } from '../../config/monitor.js';
+import {
+  BRIDGED_ENERGY_STEP_WH,
+  SAG_SHOWN_AT_AMPS,
+  WHOLLY_HEARD_SHARE,
+  COUNTER_STEP_AH,
+  MIN_USE_RATE_DISTANCE_M,
+} from '../../config/monitor.js';
 import { UNIT_SYSTEMS, figure } from '../../utils/units.js';
 import { floorTo } from '../../utils/numbers.js';
 
@@ -35,8 +41,20 @@ export function ampHoursFigure(consumedAh, isPartial = false) {
   return totalFigure(consumedAh, 1, 'Ah', isPartial);
 }
 
-export const energyFigure = (energyWh, isPartial = false) =>
-  totalFigure(energyWh, energyWh < 10 ? 1 : 0, 'Wh', isPartial);
+/** A trip's energy: in whole Wh where its riding was heard, and more coarsely where the counter stood in. */
+export function energyFigure({ energyWh, consumptionPartial, heardShare }) {
+  if (!Number.isFinite(energyWh)) return figure(null);
+  const stepWh = heardShare >= WHOLLY_HEARD_SHARE ? 1 : BRIDGED_ENERGY_STEP_WH;
+  if (energyWh < stepWh && !consumptionPartial) return { value: `under ${stepWh}`, unit: 'Wh' };
+  const steps = consumptionPartial ? floorTo(energyWh / stepWh, 0) : Math.round(energyWh / stepWh);
+  return totalFigure(steps * stepWh, 0, 'Wh', consumptionPartial);
+}
+
+export const sagVolts = (sagMohm) => (sagMohm == null ? null : (sagMohm * SAG_SHOWN_AT_AMPS) / 1000);
+export const sagFigure = (sagMohm) => figure(sagVolts(sagMohm), 2, 'V');
+export const SAG_LABEL = `Voltage sag at ${SAG_SHOWN_AT_AMPS} A`;
+
+export const shareFigure = (share) => figure(share == null ? null : 100 * share, 0, '%');
 
 /** A saved trip's Ah per kilometre or mile. */
 export function consumptionRateFigure({ consumedAh, distanceM, consumptionPartial }, units) {

@@ -4,7 +4,7 @@ import base64 from 'base64-js';
 import { READING_BOUNDS } from '../../config/monitor.js';
 import { roundTo } from '../../utils/numbers.js';
 import { isKey } from './key.js';
-import { RECORD_BYTES, packRecord, unpackRecord } from './record.js';
+import { PAYLOAD_BYTES, packPayload, unpackPayload } from './payload.js';
 
 const VICTRON_COMPANY_ID = 0x02e1;
 const READOUT_PREFIX = 0x10;
@@ -16,17 +16,17 @@ const BATTERY_SENSE_PRODUCTS = [0xa3a4, 0xa3a5];
 const AUX_MIDPOINT = 1;
 const AUX_NONE = 3;
 
-const OFFSETS = { company: 0, prefix: 2, product: 4, recordType: 6, counter: 7, keyByte: 9, record: 10 };
-const FRAME_BYTES = OFFSETS.record + RECORD_BYTES;
+const OFFSETS = { company: 0, prefix: 2, product: 4, recordType: 6, counter: 7, keyByte: 9, payload: 10 };
+const FRAME_BYTES = OFFSETS.payload + PAYLOAD_BYTES;
 
 const wordAt = (bytes, offset) => bytes[offset] | (bytes[offset + 1] << 8);
 const wordBytes = (word) => [word & 0xff, (word >> 8) & 0xff];
 
 // In counter mode, encrypting and decrypting are the same operation.
-function crypt(record, key, counter) {
+function crypt(payload, key, counter) {
   const block = new Uint8Array(16);
   block.set(wordBytes(counter));
-  return ctr(key, block).encrypt(record);
+  return ctr(key, block).encrypt(payload);
 }
 
 function midpointDeviationPct({ volts, auxVolts, auxMode }) {
@@ -52,7 +52,7 @@ function decrypt(bytes, keyHex) {
   if (!isKey(keyHex)) return { result: 'noKey', counter };
   const key = hexToBytes(keyHex);
   if (key[0] !== bytes[OFFSETS.keyByte]) return { result: 'keyMismatch', counter };
-  const values = unpackRecord(crypt(bytes.slice(OFFSETS.record, FRAME_BYTES), key, counter));
+  const values = unpackPayload(crypt(bytes.slice(OFFSETS.payload, FRAME_BYTES), key, counter));
   if (!isWithinBounds(values)) return { result: 'outOfRange', counter };
   return { result: 'reading', counter, reading: toReading(values) };
 }
@@ -98,6 +98,9 @@ export function encodeFrame({ midpointVolts = null, ...values }, keyHex, counter
   bytes[OFFSETS.recordType] = BATTERY_MONITOR_RECORD;
   bytes.set(wordBytes(counter), OFFSETS.counter);
   bytes[OFFSETS.keyByte] = key[0];
-  bytes.set(crypt(packRecord({ ...values, auxVolts: midpointVolts, auxMode }), key, counter), OFFSETS.record);
+  bytes.set(
+    crypt(packPayload({ ...values, auxVolts: midpointVolts, auxMode }), key, counter),
+    OFFSETS.payload,
+  );
   return base64.fromByteArray(bytes);
 }

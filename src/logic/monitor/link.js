@@ -13,6 +13,8 @@ export const createLink = () => ({
   problem: null,
   goodCounters: [],
   badCounters: [],
+  latestCharges: [],
+  knownSocPct: null,
 });
 
 const extendRun = (counters, counter) =>
@@ -23,7 +25,19 @@ const isConclusive = (counters) => counters.length >= FRAMES_TO_JUDGE_KEY;
 /** Whether enough different frames in a row have made sense for the key to be the right one. */
 export const isKeyProven = (link) => isConclusive(link.goodCounters);
 
-const withProblem = (link, problem) => ({ ...link, problem, reading: null, heardT: null, goodCounters: [] });
+const withProblem = ({ badCounters }, problem) => ({ ...createLink(), badCounters, problem });
+
+// The middle one of three different frames, so that no single frame decides it.
+const STEADY_FRAMES = 3;
+
+const steadyCharge = (latestCharges) =>
+  latestCharges.length < STEADY_FRAMES ? null : [...latestCharges].sort((a, b) => a - b)[1];
+
+function addCharge(link, t, socPct) {
+  if (socPct === null) return [];
+  const earlier = statusOf(link, t) === 'receiving' ? link.latestCharges : [];
+  return [...earlier, socPct].slice(-STEADY_FRAMES);
+}
 
 function takeBadFrame(link, { result, counter }) {
   if (link.problem === 'key' && link.goodCounters.length === 0) return link;
@@ -39,7 +53,9 @@ function takeGoodFrame(link, t, { counter, reading }) {
   const next = { ...link, goodCounters: extendRun(link.goodCounters, counter), badCounters: [] };
   // A key that has failed can still give one good-looking frame by chance.
   if (link.problem === 'key' && !isKeyProven(next)) return { link: next, reading: null };
-  return { link: { ...next, problem: null, heardT: t, reading }, reading };
+  const latestCharges = isRepeat ? link.latestCharges : addCharge(link, t, reading.socPct);
+  const knownSocPct = steadyCharge(latestCharges) ?? link.knownSocPct;
+  return { link: { ...next, problem: null, heardT: t, reading, latestCharges, knownSocPct }, reading };
 }
 
 /** Takes a `readout` event. `reading` is set when the readout is a fresh, good one. */
@@ -66,7 +82,7 @@ function statusOf({ heardT, problem }, t) {
   return ageMs > STALE_AFTER_MS ? 'stale' : 'receiving';
 }
 
-/** A stale reading still shows, with its age. An unavailable one does not. */
+/** A stale reading still shows, with its age. An unavailable one does not, but its `knownSocPct` stays. */
 export function viewLink(link, t) {
   const monitor = statusOf(link, t);
   const shown = monitor === 'unavailable' ? null : link.reading;
@@ -77,6 +93,8 @@ export function viewLink(link, t) {
     watts: shown?.watts ?? null,
     volts: shown?.volts ?? null,
     socPct: shown?.socPct ?? null,
+    steadySocPct: shown && steadyCharge(link.latestCharges),
+    knownSocPct: link.knownSocPct,
     alarms: alarmNames(shown?.alarmBits ?? 0),
   };
 }

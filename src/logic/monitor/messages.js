@@ -66,6 +66,9 @@ export const MONITOR_MESSAGES = {
 export const SCREEN_OFF_NOTE =
   'Battery readings stop while the screen is off. Trip use stays right if it is on at Start and Stop.';
 
+export const OTHER_DEVICE_NOTE =
+  'The battery readings came from another device’s monitor, so they will be left out.';
+
 const AGE_UNITS = Object.entries({ days: 86_400, h: 3600, min: 60 });
 
 export function ageText(ageSec) {

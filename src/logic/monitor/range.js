@@ -1,15 +1,10 @@
-import {
-  COUNTER_STEP_AH,
-  RANGE_MIN_TRIPS,
-  RANGE_RESERVE_PCT,
-  RANGE_USE_QUANTILE,
-} from '../../config/monitor.js';
+import { RANGE_MIN_TRIPS, RANGE_RESERVE_PCT, RANGE_USE_QUANTILE } from '../../config/monitor.js';
 import { floorTo } from '../../utils/numbers.js';
 
 function heavyUseAhPerM(trips) {
-  // A trip too light to move the counter must not promise an endless range.
-  const rates = trips.map(({ consumedAh, distanceM }) => Math.max(consumedAh, COUNTER_STEP_AH) / distanceM);
-  return rates.sort((a, b) => a - b)[Math.ceil(RANGE_USE_QUANTILE * rates.length) - 1];
+  const rates = trips.map(({ consumedAh, distanceM }) => consumedAh / distanceM).sort((a, b) => a - b);
+  // Never the heaviest, so that one odd trip cannot decide the range.
+  return rates[Math.min(Math.ceil(RANGE_USE_QUANTILE * rates.length), rates.length - 1) - 1];
 }
 
 function whatIsMissing({ capacityAh, socPct, trips }) {

@@ -1,7 +1,7 @@
-import { MAX_INTEGRATION_GAP_MS, RECHARGE_GAP_MS, RESET_SLACK_AH } from '../../config/monitor.js';
-import { roundTo } from '../../utils/numbers.js';
-
-const MS_PER_HOUR = 3_600_000;
+import { CHARGER_CERTAIN_MS, CHARGER_MIN_AMPS, MISSED_END_MS, ROLLING_FOR_MS } from '../../config/monitor.js';
+import { clamp, roundTo } from '../../utils/numbers.js';
+import { addToCondition, createCondition } from './condition.js';
+import { isOnCharger, measureSpan } from './span.js';
 
 // Charge is added up two ways, each falling back on the other where it has nothing: by the monitor's own
 // counter, and by integrating the current. The second stands in for the first once the counter has reset.
@@ -13,88 +13,138 @@ export const createTally = () => ({
   energyWh: 0,
   hasReset: false,
   unmeasuredMs: 0,
-  peakWatts: null,
-  minVolts: null,
-  maxMidpointDevPct: null,
+  startSocPct: null,
+  endSocPct: null,
+  condition: createCondition(),
+  // `restMs` is the longest standstill since the last reading.
+  way: { distanceM: 0, movedT: null, restMs: 0 },
+  heard: { distanceM: 0, ms: 0, unheardMs: 0 },
+  // The riding whose use is known, heard or not.
+  measured: { distanceM: 0, ah: 0, wh: 0 },
 });
 
-const meanOf = (a, b) => (a === null || b === null ? null : (a + b) / 2);
-const pick = (choose, a, b) => (a === null || b === null ? (a ?? b) : choose(a, b));
-
-/** The charge used by the counter, or null where the two counts cannot be compared. */
-function counterChangeAh(from, to, explainedAh) {
-  if (from.consumedAh === null || to.consumedAh === null) return { usedAh: null, isReset: false };
-  const usedAh = roundTo(from.consumedAh - to.consumedAh, 6);
-  const isReset = from.monitorId !== to.monitorId || -usedAh > RESET_SLACK_AH + explainedAh;
-  return { usedAh: isReset ? null : usedAh, isReset };
+function restMsAt({ way, last }, t) {
+  if (!last || way.movedT === null) return 0;
+  return Math.max(way.restMs, t - Math.max(way.movedT, last.t));
 }
 
-/** What was used between two readings. */
-function measure(from, to, touchesPause) {
-  const spanMs = Math.abs(to.t - from.t);
-  const hours = spanMs / MS_PER_HOUR;
-  const isGap = spanMs > MAX_INTEGRATION_GAP_MS;
-  const meanAmps = meanOf(from.amps, to.amps);
-  const meanWatts = meanOf(from.watts, to.watts);
-  // Across a gap that holds a pause, a charger may have hidden some of the riding.
-  const mayHideCharger = isGap && touchesPause;
-  const explainedAh = mayHideCharger ? 0 : Math.max(0, meanAmps ?? 0) * hours;
-  const { usedAh: byCounterAh, isReset } = counterChangeAh(from, to, explainedAh);
-  const drawnAh = isGap || meanAmps === null ? null : -meanAmps * hours;
-  // A count far ahead of the current means that more time passed than the phone's clock says.
-  const byCurrentAh = byCounterAh > Math.max(0, drawnAh) + RESET_SLACK_AH ? null : drawnAh;
-  const integratedAh = byCurrentAh ?? byCounterAh;
-  const meanVolts = meanOf(from.volts, to.volts) ?? to.volts ?? 0;
-  const hasBegunCharging = mayHideCharger && to.amps > 0 && from.amps <= 0;
-  const mayHaveRecharged = spanMs >= RECHARGE_GAP_MS && to.consumedAh >= -RESET_SLACK_AH;
+/** The chair was rolling at `t`, and the trip is now `distanceM` long. */
+export const addMovement = (tally, { t, distanceM }) => ({
+  ...tally,
+  way: { distanceM, movedT: t, restMs: restMsAt(tally, t) },
+});
+
+function chargerSinceT(from, t, amps, isRolling) {
+  if (!(amps > CHARGER_MIN_AMPS)) return null;
+  const sinceT = from?.chargerSinceT ?? t;
+  return !isRolling || from?.t - sinceT >= CHARGER_CERTAIN_MS ? sinceT : null;
+}
+
+function readingAt({ last: from, way }, t, reading, isRolling) {
+  const { volts, amps, watts, consumedAh, midpointDevPct, socPct = null, monitorId = null } = reading;
   return {
-    isReset,
-    byCurrentAh,
-    countedAh: byCounterAh ?? byCurrentAh ?? 0,
-    integratedAh: integratedAh ?? 0,
-    energyWh:
-      byCurrentAh === null || meanWatts === null ? (integratedAh ?? 0) * meanVolts : meanWatts * hours,
-    unmeasuredMs: integratedAh === null || hasBegunCharging || mayHaveRecharged ? spanMs : 0,
+    t,
+    volts,
+    amps,
+    watts,
+    consumedAh,
+    midpointDevPct,
+    socPct,
+    monitorId,
+    distanceM: way.distanceM,
+    chargerSinceT: chargerSinceT(from, t, amps, isRolling),
+    // The latest voltage that nothing flowing in had raised.
+    packVolts: (amps > CHARGER_MIN_AMPS ? null : volts) ?? from?.packVolts ?? null,
   };
 }
 
-function noteExtremes(tally, { watts, volts, midpointDevPct }) {
+function addFirstReading(tally, to, startedAt) {
+  const lateMs = Math.max(0, to.t - startedAt);
+  const hasMissedStart = lateMs > MISSED_END_MS;
   return {
-    peakWatts: pick(Math.max, tally.peakWatts, watts && Math.max(0, watts)),
-    minVolts: pick(Math.min, tally.minVolts, volts),
-    maxMidpointDevPct: pick(Math.max, tally.maxMidpointDevPct, midpointDevPct && Math.abs(midpointDevPct)),
+    firstT: tally.firstT ?? to.t,
+    last: to,
+    startSocPct: tally.firstT === null && !hasMissedStart ? to.socPct : tally.startSocPct,
+    endSocPct: to.socPct,
+    unmeasuredMs: tally.unmeasuredMs + (hasMissedStart ? lateMs : 0),
+    heard: { ...tally.heard, unheardMs: tally.heard.unheardMs + (hasMissedStart ? lateMs : 0) },
   };
 }
 
-/** Adds a reading. `touchesPause` says that the trip was paused at some time since the one before. */
-export function addToTally(tally, t, reading, touchesPause) {
-  const next = { ...tally, ...noteExtremes(tally, reading) };
-  const { amps, watts, consumedAh, monitorId = null } = reading;
-  if (amps === null && consumedAh === null) return next;
-  const from = tally.last;
-  const to = { t, volts: reading.volts ?? from?.volts ?? null, amps, watts, consumedAh, monitorId };
-  if (!from) return { ...next, firstT: t, last: to };
+/** The charge where the riding ended, which a charger afterwards does not raise. */
+function endCharge(endSocPct, to, span, riddenM) {
+  if (isOnCharger(to)) return span.isRidingUnheard ? null : endSocPct;
+  if (to.socPct === null) return span.isRidingUnheard ? null : endSocPct;
+  if (riddenM > 0 || span.isRidingUnheard) return to.socPct;
+  return endSocPct === null ? null : Math.min(endSocPct, to.socPct);
+}
 
-  const span = measure(from, to, touchesPause);
-  // Braking downhill gives charge back to the trip, but a charger during a pause does not.
-  const kept = (amount) => (touchesPause ? Math.max(0, amount) : amount);
+const addHeard = ({ distanceM, ms, unheardMs }, { isGap, spanMs }, riddenM) =>
+  isGap
+    ? { distanceM, ms, unheardMs: unheardMs + spanMs }
+    : { distanceM: distanceM + riddenM, ms: ms + spanMs, unheardMs };
+
+function addSpan(tally, to, { pausedMs, isRolling }) {
+  const { last: from, way, measured } = tally;
+  const riddenM = to.distanceM - from.distanceM;
+  const restMs = restMsAt(tally, to.t);
+  const span = measureSpan(from, to, {
+    riddenM,
+    pausedMs,
+    restMs,
+    isRolling,
+    isTracked: way.movedT !== null,
+  });
   // A count that drops out is carried on by the current, so that none of its steps is lost.
   const canCarryCount = from.consumedAh !== null && span.byCurrentAh !== null;
   return {
-    ...next,
-    last: { ...to, consumedAh: consumedAh ?? (canCarryCount ? from.consumedAh - span.byCurrentAh : null) },
-    countedAh: tally.countedAh + kept(span.countedAh),
-    integratedAh: tally.integratedAh + kept(span.integratedAh),
-    energyWh: tally.energyWh + kept(span.energyWh),
+    last: { ...to, consumedAh: to.consumedAh ?? (canCarryCount ? from.consumedAh - span.byCurrentAh : null) },
+    countedAh: tally.countedAh + span.countedAh,
+    integratedAh: tally.integratedAh + span.integratedAh,
+    energyWh: tally.energyWh + span.energyWh,
     hasReset: tally.hasReset || span.isReset,
-    unmeasuredMs: tally.unmeasuredMs + span.unmeasuredMs,
+    unmeasuredMs: tally.unmeasuredMs + (span.isMeasured ? 0 : span.spanMs),
+    endSocPct: endCharge(tally.endSocPct, to, span, riddenM),
+    heard: addHeard(tally.heard, span, riddenM),
+    measured:
+      span.isMeasured && (isRolling || riddenM > 0)
+        ? {
+            distanceM: measured.distanceM + riddenM,
+            ah: measured.ah + span.integratedAh,
+            wh: measured.wh + span.energyWh,
+          }
+        : measured,
+  };
+}
+
+/** Adds a reading. `pausedMs` is how long the trip has been paused since the one before. */
+export function addToTally(tally, t, reading, { startedAt, pausedMs }) {
+  if (reading.amps === null && reading.consumedAh === null) return tally;
+  const { last, way } = tally;
+  const isRolling = way.movedT !== null && t - way.movedT <= ROLLING_FOR_MS;
+  const to = readingAt(tally, t, reading, isRolling);
+  return {
+    ...tally,
+    ...(last ? addSpan(tally, to, { pausedMs, isRolling }) : addFirstReading(tally, to, startedAt)),
+    condition: addToCondition(tally.condition, last, to),
+    way: { ...way, restMs: 0 },
   };
 }
 
 // A trip that gave back more than it drew has used nothing.
 const used = (amount) => roundTo(Math.max(0, amount), 3);
 
-export const tallyAh = ({ last, hasReset, countedAh, integratedAh }) =>
-  last ? used(hasReset ? integratedAh : countedAh) : null;
+export const tallyAh = ({ firstT, hasReset, countedAh, integratedAh }) =>
+  firstT === null ? null : used(hasReset ? integratedAh : countedAh);
 
-export const tallyWh = ({ last, energyWh }) => (last && last.volts !== null ? used(energyWh) : null);
+export const tallyWh = ({ condition, energyWh }) => (condition.minVolts === null ? null : used(energyWh));
+
+/** The share of the distance that was heard, or of the time on a trip that GPS did not follow. */
+export function heardShareOf({ firstT, heard, way }, missedEndMs) {
+  if (firstT === null) return null;
+  const [part, whole] =
+    way.distanceM > 0
+      ? [heard.distanceM, way.distanceM]
+      : [heard.ms, heard.ms + heard.unheardMs + missedEndMs];
+  return whole > 0 ? roundTo(clamp(part / whole, 0, 1), 2) : 0;
+}

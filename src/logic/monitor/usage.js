@@ -5,13 +5,17 @@ import {
   MISSED_END_MS,
   READING_INTERVAL_MS,
 } from '../../config/monitor.js';
-import { addToTally, createTally, tallyAh, tallyWh } from './tally.js';
+import { conditionFigures } from './condition.js';
+import { isOnCharger } from './span.js';
+import { addMovement, addToTally, createTally, heardShareOf, tallyAh, tallyWh } from './tally.js';
 
 // `pause` and `stop` each hold `{ t, tally }` as it stood then. The running tally goes on, in case the trip does.
 export const createUsage = (startedAt) => ({
   startedAt,
+  deviceId: null,
   tally: createTally(),
-  hasPausedSinceReading: false,
+  // The pauses that have ended since the last reading.
+  endedPausesMs: 0,
   sampledT: null,
   pause: null,
   stop: null,
@@ -25,27 +29,36 @@ function wouldTakeLastReading(end, t) {
   return end.t - end.tally.last.t > MAX_INTEGRATION_GAP_MS && t - end.t <= LAST_READING_WAIT_MS;
 }
 
-const toSample = (t, { volts, amps, watts, consumedAh, midpointDevPct }) => ({
+function pausedMsSinceReading({ endedPausesMs, pause, tally }, t) {
+  return endedPausesMs + (pause ? Math.max(0, t - Math.max(pause.t, tally.last?.t ?? pause.t)) : 0);
+}
+
+const toSample = (t, { volts, amps, watts, consumedAh, midpointDevPct, socPct = null }) => ({
   t,
   volts,
   amps,
   watts,
   consumedAh,
   midpointDevPct,
+  socPct,
 });
 
 function takeReading(usage, { t, reading }) {
-  if (t < usage.startedAt && !usage.tally.last) return { usage, samples: [] };
-  const tally = addToTally(usage.tally, t, reading, usage.hasPausedSinceReading);
-  const isCounted = tally.last !== usage.tally.last;
+  // A trip with no device of its own hears whichever is active, and stays with the first.
+  const deviceId = usage.deviceId ?? reading.deviceId ?? null;
+  const isForeign = (reading.deviceId ?? deviceId) !== deviceId;
+  if (isForeign || (t < usage.startedAt && !usage.tally.last)) return { usage, samples: [] };
+  const pausedMs = pausedMsSinceReading(usage, t);
+  const tally = addToTally(usage.tally, t, reading, { startedAt: usage.startedAt, pausedMs });
   const withLastReading = (end) => (wouldTakeLastReading(end, t) ? { ...end, tally } : end);
   const isDue = usage.sampledT === null || t - usage.sampledT >= READING_INTERVAL_MS;
   const isSampled = isDue && (!endAt(usage, t) || wouldTakeLastReading(usage.stop, t));
   return {
     usage: {
       ...usage,
+      deviceId,
       tally,
-      hasPausedSinceReading: isCounted ? usage.pause !== null : usage.hasPausedSinceReading,
+      endedPausesMs: tally === usage.tally ? usage.endedPausesMs : 0,
       sampledT: isSampled ? t : usage.sampledT,
       pause: withLastReading(usage.pause),
       stop: withLastReading(usage.stop),
@@ -54,52 +67,76 @@ function takeReading(usage, { t, reading }) {
   };
 }
 
-const pauseUsage = (usage, t) => ({
+const pauseUsage = (usage, { t }) => ({
   ...usage,
-  hasPausedSinceReading: true,
   pause: usage.pause ?? { t, tally: usage.tally },
   stop: null,
 });
 
-const CONTROLS = {
+const STEPS = {
+  moved: (usage, event) => ({ ...usage, tally: addMovement(usage.tally, event) }),
   pause: pauseUsage,
-  resume: (usage) => ({ ...usage, pause: null, stop: null }),
-  stop: (usage, t) => ({ ...pauseUsage(usage, t), stop: endAt(usage, t) ?? { t, tally: usage.tally } }),
+  resume: (usage, { t }) => ({
+    ...usage,
+    endedPausesMs: pausedMsSinceReading(usage, t),
+    pause: null,
+    stop: null,
+  }),
+  stop: (usage, { t }) => ({
+    ...pauseUsage(usage, { t }),
+    stop: endAt(usage, t) ?? { t, tally: usage.tally },
+  }),
 };
 
-/** Takes a `reading`, `pause`, `resume` or `stop` event. */
+/** Takes a `reading`, `pause`, `resume` or `stop` event, or `moved`, which has the trip's `distanceM` so far. */
 export function stepUsage(usage, event) {
   if (event.type === 'reading') return takeReading(usage, event);
-  return { usage: CONTROLS[event.type](usage, event.t), samples: [] };
+  return { usage: STEPS[event.type](usage, event), samples: [] };
 }
 
-const hasMissed = (end) => end !== null && end.t - end.tally.last.t > MISSED_END_MS;
+/** How long before `end` the monitor fell silent, where that is long enough to matter. */
+function missedEndMs(end, startedAt) {
+  const silentMs = end ? end.t - (end.tally.last?.t ?? startedAt) : 0;
+  return silentMs > MISSED_END_MS ? silentMs : 0;
+}
 
 function isPartial(usage, end) {
-  const { firstT, last, unmeasuredMs } = (end ?? usage).tally;
-  if (!last) return false;
-  const hasMissedStart = firstT - usage.startedAt > MISSED_END_MS;
-  return hasMissedStart || hasMissed(end) || unmeasuredMs > MAX_INTEGRATION_GAP_MS;
+  const { firstT, unmeasuredMs } = (end ?? usage).tally;
+  return firstT !== null && unmeasuredMs + missedEndMs(end, usage.startedAt) > MAX_INTEGRATION_GAP_MS;
+}
+
+/** Carries a stopped usage over a stretch that was left out. Nothing until `t` counts, not even by the counter. */
+export function restartUsage({ stop, startedAt }, t) {
+  const unmeasuredMs = stop.tally.unmeasuredMs + missedEndMs(stop, startedAt);
+  return { ...createUsage(t), tally: { ...stop.tally, last: null, unmeasuredMs } };
 }
 
 export function viewUsage(usage, t) {
   const end = endAt(usage, t);
+  const { last } = usage.tally;
   return {
     tripAh: tallyAh((end ?? usage).tally),
     isTripAhPartial: isPartial(usage, end),
-    isAwaitingLastReading: wouldTakeLastReading(end, t) && hasMissed(end),
+    isAwaitingLastReading: wouldTakeLastReading(end, t) && missedEndMs(end) > 0,
+    isOnCharger: last !== null && isOnCharger(last),
   };
 }
 
 export function totalUsage(usage) {
   const { tally } = usage.stop ?? usage;
-  const { peakWatts, minVolts, maxMidpointDevPct } = tally;
+  const missedMs = missedEndMs(usage.stop, usage.startedAt);
+  const heardShare = heardShareOf(tally, missedMs);
   return {
     consumedAh: tallyAh(tally),
     energyWh: tallyWh(tally),
     consumptionPartial: isPartial(usage, usage.stop),
-    peakWatts,
-    minVolts,
-    maxMidpointDevPct,
+    startSocPct: tally.startSocPct,
+    endSocPct: missedMs > 0 ? null : tally.endSocPct,
+    heardShare,
+    ...conditionFigures(tally.condition, heardShare),
   };
 }
+
+/** A monitor says nothing about another device's battery. Unassigned is no other device. */
+export const isAnotherDevice = (heardDeviceId, deviceId) =>
+  Boolean(heardDeviceId && deviceId) && deviceId !== heardDeviceId;

@@ -1,6 +1,9 @@
+import { MOVING_MPS } from '../../config/track.js';
 import { createLink, stepLink } from '../monitor/link.js';
-import { stepUsage } from '../monitor/usage.js';
+import { stepUsage, viewUsage } from '../monitor/usage.js';
+import { followWayBack, viewWayBack } from '../monitor/wayBack.js';
 import { addPower } from '../sketch/sketch.js';
+import { unsettledPoints, viewTrack } from '../track/track.js';
 import { onTrackReading } from './sensors.js';
 
 export function feedUsage(state, event) {
@@ -17,5 +20,28 @@ export function onReadout(state, event, settings) {
   const tracked = onTrackReading(next, heard, settings);
   return { ...tracked, ...feedUsage(tracked.state, heard) };
 }
+
+/** After a fix: tells the battery's figures that the chair is rolling, and where. */
+export function followRide(state, t) {
+  if (!state.trip) return state;
+  const { distanceM, speedMps } = viewTrack(state.track, t);
+  if (!(speedMps >= MOVING_MPS) && distanceM <= state.usage.tally.way.distanceM) return state;
+  const { usage } = stepUsage(state.usage, { type: 'moved', t, distanceM });
+  const newest = unsettledPoints(state.track).at(-1);
+  return {
+    ...state,
+    usage,
+    wayBack: newest ? followWayBack(state.wayBack, newest, distanceM) : state.wayBack,
+  };
+}
+
+/** The device whose monitor the open trip's readings came from. */
+export const heardDeviceIdOf = ({ usage, trip }) => usage.deviceId ?? trip.deviceId;
+
+export const viewPower = (state, t) => ({
+  heardDeviceId: heardDeviceIdOf(state),
+  ...viewUsage(state.usage, t),
+  ...viewWayBack(state.wayBack, state.usage.tally, state.trip.device?.capacityAh),
+});
 
 export const onRelink = (state) => ({ state: { ...state, link: createLink() } });

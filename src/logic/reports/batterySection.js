@@ -31,7 +31,7 @@ function totalsOf(measured, units) {
   const wholeSums = { consumedAh: sumOf(whole, 'consumedAh'), distanceM: sumOf(whole, 'distanceM') };
   return [
     total('Charge used', ampHoursFigure(sumOf(measured, 'consumedAh'), isPartial)),
-    total('Energy', energyFigure(sumOf(measured, 'energyWh'), isPartial)),
+    total('Energy', energyFigure({ energyWh: sumOf(measured, 'energyWh'), consumptionPartial: isPartial })),
     total('Use per distance', consumptionRateFigure(wholeSums, units)),
     total('Lowest voltage', voltsFigure(lowestOf(measured, 'minVolts'))),
     total('Largest midpoint deviation', midpointFigure(largestOf(measured, 'maxMidpointDevPct'))),

@@ -54,12 +54,7 @@ export function consumptionColumns(units) {
       (trip) => ampHoursFigure(trip.consumedAh, trip.consumptionPartial),
       (trip) => rounded(trip.consumedAh, 2),
     ),
-    figureColumn(
-      'Energy',
-      'Wh',
-      (trip) => energyFigure(trip.energyWh, trip.consumptionPartial),
-      (trip) => rounded(trip.energyWh, 1),
-    ),
+    figureColumn('Energy', 'Wh', energyFigure, (trip) => rounded(trip.energyWh, 1)),
     figureColumn('Use per distance', `Ah/${UNIT_SYSTEMS[units].long}`, rateOf, wholeRate),
     valueColumn('Only partly measured', partialText),
     figureColumn(

@@ -7,6 +7,7 @@ import {
   watchPause,
   watchPhase,
   watchProgress,
+  watchWayBack,
 } from './watchers.js';
 
 const WATCHERS = Object.entries({
@@ -14,12 +15,19 @@ const WATCHERS = Object.entries({
   gps: watchGps,
   monitor: watchMonitor,
   batteryLevelsSounded: watchBattery,
+  hasWayBackSounded: watchWayBack,
   hasPauseSounded: watchPause,
   movingSoundedT: watchMoving,
   progress: watchProgress,
 });
 
-const NEW_TRIP = { gps: NO_SIGNAL, monitor: NO_SIGNAL, movingSoundedT: null, progress: null };
+const NEW_TRIP = {
+  gps: NO_SIGNAL,
+  monitor: NO_SIGNAL,
+  movingSoundedT: null,
+  progress: null,
+  hasWayBackSounded: false,
+};
 const NEW_MONITOR = { monitor: NO_SIGNAL, batteryLevelsSounded: 0 };
 
 export const createCues = () => ({ phase: 'idle', hasPauseSounded: false, ...NEW_TRIP, ...NEW_MONITOR });

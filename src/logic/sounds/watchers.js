@@ -1,3 +1,4 @@
+import { RANGE_RESERVE_PCT } from '../../config/monitor.js';
 import {
   GPS_HOLD_MS,
   LOW_BATTERY_LEVELS_PCT,
@@ -8,6 +9,7 @@ import {
 } from '../../config/sounds.js';
 import { MOVING_MPS } from '../../config/track.js';
 import { UNIT_SYSTEMS } from '../../utils/units.js';
+import { reachesReserve } from '../monitor/wayBack.js';
 import { holdSignal, watchSignal } from './signal.js';
 
 // Each watcher takes its own part of the cues, and gives `{ part, cue? }`.
@@ -15,7 +17,7 @@ import { holdSignal, watchSignal } from './signal.js';
 const CONTROLS = ['start', 'pause', 'resume', 'stop'];
 
 const isRiding = ({ phase, notCounting }) => phase === 'recording' && notCounting !== 'vehicle';
-const currentCharge = ({ monitor, socPct }) => (monitor === 'receiving' ? socPct : null);
+const currentCharge = ({ monitor, steadySocPct }) => (monitor === 'receiving' ? steadySocPct : null);
 
 export function watchPhase(phase, { type }, view) {
   const isByRider = view.phase !== phase && CONTROLS.includes(type);
@@ -37,7 +39,9 @@ export function watchMonitor(signal, { t }, { phase, isScreenOn, monitor }) {
 
 const levelsReached = (socPct) => LOW_BATTERY_LEVELS_PCT.filter((levelPct) => socPct <= levelPct).length;
 
-export function watchBattery(levelsSounded, event, view) {
+/** A monitor's first readout brings the `lowLevelsSounded` before the app last closed. */
+export function watchBattery(soundedSoFar, { lowLevelsSounded = 0 }, view) {
+  const levelsSounded = Math.max(soundedSoFar, lowLevelsSounded);
   const socPct = currentCharge(view);
   if (socPct === null) return { part: levelsSounded };
   const isCharging = view.watts < 0;
@@ -47,8 +51,18 @@ export function watchBattery(levelsSounded, event, view) {
   return { part: Math.min(levelsSounded, levelsReached(socPct - RECHARGED_BY_PCT)) };
 }
 
+/** Sounds once, and again only after a charge. At or below the reserve, the low-battery sound says it all. */
+export function watchWayBack(hasSounded, event, view) {
+  const { wayBackPct, isOnCharger } = view;
+  const socPct = currentCharge(view);
+  if (socPct === null || !Number.isFinite(wayBackPct)) return { part: hasSounded };
+  if (hasSounded) return { part: !(isOnCharger && !reachesReserve(socPct - RECHARGED_BY_PCT, wayBackPct)) };
+  const isDue = isRiding(view) && socPct > RANGE_RESERVE_PCT && reachesReserve(socPct, wayBackPct);
+  return { part: isDue, cue: isDue && { sound: 'wayBack', wayBackPct } };
+}
+
 export function watchPause(hasSounded, event, { phase, isMovingWhilePaused }) {
-  if (phase !== 'paused') return { part: false };
+  if (phase !== 'paused' && phase !== 'stopped') return { part: false };
   if (hasSounded || !isMovingWhilePaused) return { part: hasSounded };
   return { part: true, cue: { sound: 'movingWhilePaused' } };
 }

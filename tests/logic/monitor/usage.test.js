@@ -14,6 +14,10 @@ function reading(sec, fields) {
 const heard = (fromSec, toSec, vary = () => ({})) =>
   Array.from({ length: toSec - fromSec + 1 }, (_, i) => reading(fromSec + i, vary(fromSec + i)));
 
+/** The same readings from a chair that GPS shows rolling at 1 m/s. */
+const rolling = (readings) => readings.flatMap((event) => [moved(event.t / 1000), event]);
+const moved = (sec, distanceM = sec) => ({ ...tap('moved', sec), distanceM });
+
 // The state goes through JSON after every event, as it would if the app were killed there.
 function ride(...events) {
   let usage = createUsage(0);
@@ -58,6 +62,26 @@ test('peak power, lowest voltage and largest deviation ignore what is missing', 
   expect(ride(events)).toMatchObject({ peakWatts: 440, minVolts: 22, maxMidpointDevPct: 1.5 });
 });
 
+test('with most of the riding unheard there is no peak or lowest voltage, however long the rest was', () => {
+  const result = ride(heard(0, 600), moved(700, 90), reading(720), tap('stop', 720));
+  expect(result).toMatchObject({ ...total(1), heardShare: 0, peakWatts: null, minVolts: null });
+});
+
+test('sag and midpoint deviation come from the load, and a steady load shows no sag', () => {
+  const stopAndGo = (sec) => {
+    const amps = sec % 10 < 5 ? -0.2 : -15;
+    return { amps, volts: 25.6 + 0.06 * amps, midpointDevPct: amps < -1 ? -1.2 : 0.1 };
+  };
+  expect(ride(heard(0, 300, stopAndGo))).toMatchObject({ sagMohm: 60, loadMidpointDevPct: 1.2 });
+  expect(ride(heard(0, 300))).toMatchObject({ sagMohm: null, loadMidpointDevPct: null });
+});
+
+test('a trip stays with the device whose monitor it heard first', () => {
+  const from = (deviceId, consumedAh) => () => ({ deviceId, ...(consumedAh && { consumedAh }) });
+  const result = ride(heard(0, 720, from('chair')), heard(721, 900, from('scooter', -30)));
+  expect(result).toMatchObject({ ...total(1), usage: { deviceId: 'chair' } });
+});
+
 describe('a counter that cannot be trusted', () => {
   const resetAt600 = (sec) => (sec < 600 ? {} : { consumedAh: count((sec - 600) / 720) });
 
@@ -93,9 +117,41 @@ describe('charge that comes in', () => {
   const afternoon = [tap('resume', 1800), ...heard(1800, 2520, afterCharge)];
 
   test('downhill counts against what was used, but never below nothing', () => {
-    expect(ride(heard(0, 1440), heard(1441, 1800, charging))).toMatchObject(total(1));
-    const onlyDownhill = ride(heard(0, 360, (sec) => charging(sec + 1440)));
+    expect(ride(heard(0, 1440), rolling(heard(1441, 1800, charging)))).toMatchObject(total(1));
+    const onlyDownhill = ride(rolling(heard(0, 360, (sec) => charging(sec + 1440))));
     expect(onlyDownhill).toMatchObject({ consumedAh: 0, energyWh: 0, peakWatts: 0 });
+  });
+
+  test('at a standstill cancels nothing, even if GPS then drifts', () => {
+    const ridden = rolling(heard(0, 1440));
+    const drifting = [heard(1441, 1500, charging), rolling(heard(1501, 1800, charging))];
+    expect(ride(ridden, heard(1441, 1800, charging))).toMatchObject(total(2));
+    expect(ride(ridden, ...drifting)).toMatchObject(total(2));
+  });
+
+  test('unheard, after the riding was heard to its end, costs nothing', () => {
+    const result = ride(rolling(heard(0, 1440)), reading(1800, charging(1800)), tap('stop', 1800));
+    expect(result).toMatchObject({ ...total(2), energyWh: 48 });
+  });
+
+  test('may hide riding that shares a gap with a pause, a long rest or a charger', () => {
+    const isPartial = (...between) => ride(reading(0), moved(5), ...between).consumptionPartial;
+    expect(isPartial(moved(700), tap('pause', 720), reading(725))).toBe(false);
+    expect(isPartial(moved(700), tap('pause', 720), reading(900))).toBe(true);
+    expect(isPartial(moved(1500), reading(1505))).toBe(false);
+    expect(isPartial(moved(2000), reading(2005))).toBe(true);
+    expect(isPartial(moved(700), reading(720, { amps: 4 }))).toBe(true);
+  });
+
+  test('does not lend a charger’s voltage to a gap', () => {
+    expect(ride(reading(0), reading(1440, { amps: 8, volts: 29 })).energyWh).toBe(48);
+  });
+
+  test('leaves the charge at the end where the riding left it', () => {
+    const ridden = rolling(heard(0, 1440, (sec) => ({ socPct: 80 - sec / 360 })));
+    const pluggedIn = heard(1441, 1800, (sec) => ({ ...charging(sec), socPct: sec < 1460 ? 76 : 78 }));
+    const unplugged = reading(1801, { consumedAh: -2, amps: 0, socPct: 78 });
+    expect(ride(ridden, pluggedIn, unplugged)).toMatchObject({ startSocPct: 80, endSocPct: 76 });
   });
 
   test('during a pause cancels nothing', () => {
@@ -134,12 +190,14 @@ describe('the ends of a trip', () => {
       tripAh: 2,
       isTripAhPartial: false,
       isAwaitingLastReading: false,
+      isOnCharger: false,
     });
     expect(samples.at(-1).t).toBe(1_445_000);
   });
 
   test('a sheet that is closed leaves the trip paused, and the next Stop counts', () => {
-    expect(ride(screenOff, tap('pause', 1450), heard(2100, 2160), tap('stop', 2160))).toMatchObject(total(3));
+    const closed = [...screenOff, reading(1445), tap('pause', 1450)];
+    expect(ride(closed, heard(2100, 2160), tap('stop', 2160))).toMatchObject(total(3));
   });
 
   test('a reading long after Stop is no part of the trip', () => {

@@ -13,7 +13,7 @@ const STILL = {
   isScreenOn: true,
   monitor: 'receiving',
   watts: 100,
-  socPct: 80,
+  steadySocPct: 80,
 };
 
 /** Each leg is [seconds, changes to the view, first event]. The changes last. The state goes through JSON. */
@@ -100,7 +100,7 @@ describe('the monitor', () => {
 });
 
 describe('low battery', () => {
-  const at = (...levels) => levels.map((socPct) => [2, { socPct }]);
+  const at = (...levels) => levels.map((socPct) => [2, { steadySocPct: socPct }]);
   const left = (...levels) => levels.map((level) => `Battery low: ${level}% left`);
 
   test.each([
@@ -116,14 +116,25 @@ describe('low battery', () => {
   });
 
   test('waits while charging, and ignores an old reading', () => {
-    const charging = [2, { socPct: 15, watts: -200 }];
+    const charging = [2, { steadySocPct: 15, watts: -200 }];
     const old = [2, { watts: 50, monitor: 'stale' }];
     expect(heard(charging, old, [2, { monitor: 'receiving' }])).toEqual(['lowBattery 4']);
   });
 
   test('sounds again for another monitor', () => {
-    expect(texts(...at(25), [2, { socPct: 28 }, 'relink'])).toEqual(left(25, 28));
+    expect(texts(...at(25), [2, { steadySocPct: 28 }, 'relink'])).toEqual(left(25, 28));
   });
+});
+
+test('the way back sounds once as it reaches the reserve, and again only after a charge', () => {
+  const at = (steadySocPct, wayBackPct, isOnCharger = false) => [
+    1,
+    { steadySocPct, wayBackPct, isOnCharger },
+  ];
+  const outAndBack = [at(56, 35), at(55, 35), at(54, 20), at(54, 36)];
+  expect(heard(...outAndBack)).toEqual(['wayBack 1']);
+  expect(heard(...outAndBack, at(90, 36, true), at(65, 45))).toEqual(['wayBack 1', 'wayBack 5']);
+  expect(heard(at(40, null))).toEqual([]);
 });
 
 test('moving while paused sounds once a pause', () => {

@@ -1,5 +1,5 @@
 // The 15 bytes inside a frame are one little-endian number. Each field is a run of its bits.
-export const RECORD_BYTES = 15;
+export const PAYLOAD_BYTES = 15;
 
 const FIELDS = {
   timeToGoMin: { bit: 0, width: 16, missing: [0xffff] },
@@ -35,11 +35,11 @@ function writeField(bytes, { bit, width, perUnit = 1, missing = [0] }, value) {
 }
 
 /** Every field in its own unit, or null where the monitor has no value. */
-export const unpackRecord = (bytes) =>
+export const unpackPayload = (bytes) =>
   Object.fromEntries(Object.entries(FIELDS).map(([name, field]) => [name, readField(bytes, field)]));
 
-export function packRecord(values) {
-  const bytes = new Uint8Array(RECORD_BYTES);
+export function packPayload(values) {
+  const bytes = new Uint8Array(PAYLOAD_BYTES);
   for (const [name, field] of Object.entries(FIELDS)) writeField(bytes, field, values[name]);
   return bytes;
 }
