@@ -1,6 +1,10 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { batteryWarning } from '../logic/monitor/gauge';
+import { viewLink } from '../logic/monitor/link';
+import { now } from '../services/clock';
 import { getMonitorFeed, onMonitorFeedChange } from '../services/monitor/feed';
 import { getRangeBasis } from '../services/monitor/rangeBasis';
+import { getRecorder, onRecorderChange } from '../services/recorder/recorder';
 import { defineQuery } from './queries';
 import { useRecorder } from './recorder';
 
@@ -10,6 +14,20 @@ const DEMO_FEED = { deviceId: null, isLinked: true, isStandIn: false, isDemo: tr
 export function useShownMonitor() {
   const feed = useSyncExternalStore(onMonitorFeedChange, getMonitorFeed);
   return useRecorder(({ trip }) => trip?.isDemo) ? DEMO_FEED : feed;
+}
+
+/** The low-battery warning, straight from the recorder, whose mirror rests while Record is covered. */
+export function useCoveredBatteryWarning() {
+  const [warning, setWarning] = useState(null);
+  useEffect(() => {
+    function look({ state }) {
+      const next = batteryWarning(viewLink(state.link, now()));
+      setWarning((shown) => (shown?.title === next?.title && shown?.tone === next?.tone ? shown : next));
+    }
+    getRecorder().then(look);
+    return onRecorderChange(look);
+  }, []);
+  return warning;
 }
 
 export const useRangeBasis = defineQuery('rangeBasis', getRangeBasis);
