@@ -1,7 +1,7 @@
 // What a trip's row keeps of a correction. Its points and samples stay whole, so all of it can be put back.
 import { z } from 'zod';
 
-const timeRanges = z.array(z.object({ fromT: z.number(), toT: z.number() }));
+const timeRange = z.object({ fromT: z.number(), toT: z.number() });
 const ordinal = z.int().nonnegative();
 
 const correctionSchema = z.object({
@@ -10,8 +10,7 @@ const correctionSchema = z.object({
   // The first and last ordinal of each segment that still counts.
   keptPoints: z.array(z.tuple([ordinal, ordinal])),
   // When the monitor's readings count. It is empty if they came from another device.
-  readingTimes: timeRanges,
-  erasedTimes: timeRanges,
+  readingTimes: z.array(timeRange),
   // The figures with nothing left out.
   whole: z.record(z.string(), z.number().nullable()),
 });
@@ -28,7 +27,7 @@ function jsonField(schema) {
 }
 
 export const correctionField = jsonField(correctionSchema);
-export const pausesField = jsonField(timeRanges);
+export const pausesField = jsonField(z.array(timeRange.extend({ isErased: z.boolean().optional() })));
 
 export const correctionOf = (trip) => (trip.correction ? JSON.parse(trip.correction) : null);
 
@@ -41,8 +40,20 @@ export function keepPoints(keptPoints, points, skipped = 0) {
   );
 }
 
-export const keepSamples = (times, samples) =>
-  samples.filter(({ t }) => times.some(({ fromT, toT }) => t >= fromT && t <= toT));
+const isWithin = (times, { t }) => times.some(({ fromT, toT }) => t >= fromT && t <= toT);
+
+export const keepSamples = (times, samples) => samples.filter((sample) => isWithin(times, sample));
+
+/** The same samples as runs of ordinals, each `[first, last]`. */
+export function sampleRunsIn(times, samples) {
+  const runs = [];
+  samples.forEach((sample, i) => {
+    if (!isWithin(times, sample)) return;
+    if (runs.at(-1)?.[1] === i - 1) runs.at(-1)[1] = i;
+    else runs.push([i, i]);
+  });
+  return runs;
+}
 
 /** What counts of a batch of a trip's 'points' or 'samples', which follows `skipped` others. */
 export function countedRows(trip, type, rows, skipped) {

@@ -5,7 +5,19 @@ import { insertRow, insertValues, updateRow } from './rows';
 const ROW_TYPES = {
   points: {
     table: 'trackPoints',
-    fields: ['t', 'lat', 'lon', 'altM', 'accuracyM', 'speedMps', 'gradePct', 'segment'],
+    fields: [
+      't',
+      'lat',
+      'lon',
+      'altM',
+      'accuracyM',
+      'speedMps',
+      'gradePct',
+      'segment',
+      'levelM',
+      'heightSource',
+      'heightErrorM',
+    ],
   },
   samples: {
     table: 'powerSamples',
@@ -55,6 +67,37 @@ export async function readCountedRows(db, tripId, type, skipped) {
   return { rows: countedRows(trip, type, rows, skipped), next: skipped + rows.length, hasMore };
 }
 
+/** Deletes the rows that follow a trip's first so many `points` and `samples`. */
+export async function keepFirstRows(db, tripId, counts) {
+  for (const [type, { table }] of Object.entries(ROW_TYPES)) {
+    await db.runAsync(
+      `DELETE FROM ${table} WHERE tripSerial = (SELECT serial FROM trips WHERE id = ?) AND ordinal >= ?`,
+      [tripId, counts[type]],
+    );
+  }
+}
+
+/** Keeps only the rows in these runs of ordinals, each `[first, last]`. A run of points becomes a segment. */
+export async function keepOnlyRows(db, tripId, type, runs) {
+  const { table } = ROW_TYPES[type];
+  const { serial } = await findRows(db, tripId, table);
+  const run = (sql, ...values) => db.runAsync(`${sql} AND tripSerial = ?`, [...values, serial]);
+  // Kept rows wait below zero, so that no two ever share an ordinal.
+  let count = 0;
+  for (const [index, [first, last]] of runs.entries()) {
+    const segment = type === 'points' ? `, segment = ${index}` : '';
+    await run(
+      `UPDATE ${table} SET ordinal = ? - ordinal${segment} WHERE ordinal BETWEEN ? AND ?`,
+      first - count - 1,
+      first,
+      last,
+    );
+    count += last - first + 1;
+  }
+  await run(`DELETE FROM ${table} WHERE ordinal >= 0`);
+  await run(`UPDATE ${table} SET ordinal = -1 - ordinal WHERE ordinal < 0`);
+}
+
 export const deleteSamples = (db, tripId) =>
   db.runAsync('DELETE FROM powerSamples WHERE tripSerial = (SELECT serial FROM trips WHERE id = ?)', [
     tripId,
@@ -73,5 +116,6 @@ export async function appendToTrip(db, tripId, { points = [], samples = [], obse
 
 export async function storeSketch(db, tripId, { outline, runs, series }) {
   await updateRow(db, 'trips', tripId, { outline });
+  await db.runAsync('DELETE FROM tripSketches WHERE tripId = ?', [tripId]);
   await insertRow(db, 'tripSketches', { tripId, runs: JSON.stringify(runs), series: JSON.stringify(series) });
 }
