@@ -1,8 +1,10 @@
-import { getActivity, getTrip, listTrips } from '../services/trips';
-import { getWeekDistances, hasRealTrip } from '../services/tripTotals';
+import { getActivity, getTrip, listTrips, listTripsByWeek } from '../services/trips';
+import { getTripTotal, getWeekDistances, hasRealTrip } from '../services/tripTotals';
 import { defineQuery } from './queries';
 
 export const useTrips = defineQuery('trips', listTrips);
+export const useTripsByWeek = defineQuery('tripsByWeek', listTripsByWeek);
+export const useTripTotal = defineQuery('tripTotal', getTripTotal);
 export const useTrip = defineQuery('trip', getTrip);
 export const useActivity = defineQuery('activity', getActivity);
 export const useWeekDistances = defineQuery('weekDistances', getWeekDistances);

@@ -40,6 +40,40 @@ test('a demo ride belongs to no device, and is not Unassigned either', async () 
   expect(await listIds({ deviceId: UNASSIGNED })).toEqual(['loose']);
 });
 
+test('titles sort as people expect, a page at a time and both ways', async () => {
+  for (const id of ['Zoo', 'Ride 10', 'École', 'ride 2', 'Abbey']) await storeTrip({ id });
+  expect(await listIds({ sort: 'title' })).toEqual(['Abbey', 'École', 'ride 2', 'Ride 10', 'Zoo']);
+  expect(await listIds({ sort: 'titleReversed', limit: 2, offset: 1 })).toEqual(['Ride 10', 'ride 2']);
+});
+
+test('a week has the distance of all its trips that match, also those on the next page', async () => {
+  const totals = require('../../src/services/tripTotals');
+  const rides = {
+    '2026-06-28': 1,
+    '2026-06-29': 20,
+    '2026-07-05': 300,
+    '2026-07-06': 4000,
+    '2026-07-08': 50_000,
+  };
+  for (const [id, distanceM] of Object.entries(rides))
+    await storeTrip({ id, startedAt: Date.parse(id), distanceM });
+  await storeTrip({ id: 'demo', isDemo: true, startedAt: Date.parse('2026-07-07'), distanceM: 7 });
+  const weeksOf = async (query) => (await trips().listTripsByWeek(query)).weeksM;
+
+  expect(await weeksOf({ limit: 4 })).toEqual({ '2026-07-06': 54_000, '2026-06-29': 320 });
+  expect(await weeksOf({ limit: 4, fromDay: '2026-07-01', toDay: '2026-07-06' })).toEqual({
+    '2026-07-06': 4000,
+    '2026-06-29': 300,
+  });
+  expect(await totals.getTripTotal({ fromDay: '2026-07-01' })).toEqual({ tripCount: 3, distanceM: 54_300 });
+  expect(await totals.getWeekDistances('2026-07-08')).toEqual({
+    daysM: [4000, 0, 50_000, 0, 0, 0, 0],
+    todayIndex: 2,
+    thisWeekM: 54_000,
+    lastWeekM: 320,
+  });
+});
+
 test('no filter makes SQLite scan or sort the whole library', async () => {
   const db = await require('../../src/services/database/database').read((connection) => connection);
   const getAll = jest.spyOn(db, 'getAllAsync');

@@ -7,10 +7,11 @@ import ButtonRow from '../controls/ButtonRow';
 import PillButton from '../controls/PillButton';
 import SquareButton from '../controls/SquareButton';
 import AppText from '../text/AppText';
+import PeriodButtons from './PeriodButtons';
 import TripFilterSheet from './TripFilterSheet';
 
-/** The Filter button with its `children` beside it, over the filter that is in force. */
-export default function TripFilterBar({ filter, devices, onChange, children }) {
+/** The Filter button with its `children` beside it, over the filter that is in force. `periods` and `total` are optional. */
+export default function TripFilterBar({ filter, devices, onChange, periods, total, children }) {
   const { colors } = useLook();
   const [isOpen, setIsOpen] = useState(false);
   const text = filterText(filter, devices);
@@ -26,11 +27,19 @@ export default function TripFilterBar({ filter, devices, onChange, children }) {
         <PillButton icon="funnel-outline" label="Filter" onPress={() => setIsOpen(true)} />
         {children}
       </ButtonRow>
+      {periods && <PeriodButtons periods={periods} filter={filter} onChange={onChange} />}
       {text ? (
         <View style={[styles.inForce, { backgroundColor: colors.accentTint }]}>
-          <AppText variant="strong" tone="accentInk" style={{ flex: 1 }}>
-            {text}
-          </AppText>
+          <View style={{ flex: 1 }}>
+            <AppText variant="strong" tone="accentInk">
+              {text}
+            </AppText>
+            {total ? (
+              <AppText variant="strong" aria-live="polite">
+                {total}
+              </AppText>
+            ) : null}
+          </View>
           <SquareButton icon="close" label="Clear filter" onPress={() => onChange(NO_FILTER)} />
         </View>
       ) : null}

@@ -24,7 +24,7 @@ export default function TripFilterSheet({ filter, devices, onApply, onClose }) {
         label="Device"
         options={deviceChoices(devices)}
       />
-      <FormField as={DayPicker} control={control} name="fromDay" label="First day" isOptional />
+      <FormField as={DayPicker} control={control} name="fromDay" mends="toDay" label="First day" isOptional />
       <FormField as={DayPicker} control={control} name="toDay" label="Last day" isOptional />
     </Sheet>
   );

@@ -21,3 +21,13 @@ export function weekText(monday, today) {
   if (monday === mondayOf(today)) return 'This week';
   return dayAfter(monday, DAYS_PER_WEEK) === mondayOf(today) ? 'Last week' : `Week of ${dayText(monday)}`;
 }
+
+/** A list of trips, newest first, as rows `{ key, trip }` with a row `{ key, monday, distanceM }` before each week. */
+export function withWeekRows(trips, weeksM) {
+  const mondays = trips.map(({ day }) => day && mondayOf(day));
+  return trips.flatMap((trip, i) => {
+    const monday = mondays[i];
+    const week = { key: `week ${monday}`, monday, distanceM: weeksM[monday] ?? null };
+    return [...(monday === mondays[i - 1] ? [] : [week]), { key: `trip ${trip.id}`, trip }];
+  });
+}

@@ -1,35 +1,62 @@
 import { useCallback, useState } from 'react';
-import { FlatList } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import PillButton from '../../components/controls/PillButton';
+import EmptyState from '../../components/layout/EmptyState';
 import Loaded from '../../components/layout/Loaded';
-import Page, { pageBody } from '../../components/layout/Page';
+import Page from '../../components/layout/Page';
 import TripFilterBar from '../../components/trip/TripFilterBar';
-import TripRow from '../../components/trip/TripRow';
-import { isFiltering } from '../../logic/records/tripFilter';
+import TripWeekList from '../../components/trip/TripWeekList';
+import { countText } from '../../logic/files/wording';
+import { isFiltering, periodChoices } from '../../logic/records/tripFilter';
 import { usePrefs } from '../../store/prefs';
-import { useTrips } from '../../store/trips';
-import NoTrips from './NoTrips';
+import { useTripsByWeek, useTripTotal } from '../../store/trips';
+import { distanceFigure, figureText } from '../../utils/units';
+import { useToday } from '../devices/useToday';
 import { useAskToDeleteTrip } from './useAskToDeleteTrip';
 import { useTripFilter } from './useTripFilter';
 
-// A new filter draws its whole first page at once, so that is little more than a screenful.
-const FIRST_PAGE = 8;
+// A new filter draws its whole first page at once, so that is about a screenful.
+const ROW_HEIGHT = 120;
+
+function NoTrips({ isFiltered, onRecord }) {
+  if (isFiltered)
+    return <EmptyState icon="funnel-outline" text="No trips match this filter. Widen it, or clear it." />;
+  return (
+    <EmptyState
+      icon="map-outline"
+      text="No trips yet — start one from Record"
+      action={{ label: 'Go to Record', kind: 'gold', onPress: onRecord }}
+    />
+  );
+}
+
+function useTotalText(filter, units) {
+  const { data: total } = useTripTotal(filter, { skip: !isFiltering(filter) });
+  return (
+    total && `${countText(total.tripCount, 'trip')} · ${figureText(distanceFigure(total.distanceM, units))}`
+  );
+}
 
 export default function TripsScreen({ navigation }) {
   const { units } = usePrefs();
+  const today = useToday();
   const { filter, devices, onChange } = useTripFilter();
-  const [limit, setLimit] = useState(FIRST_PAGE);
-  const query = useTrips({ ...filter, limit });
+  const firstPage = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
+  const [limit, setLimit] = useState(firstPage);
+  const query = useTripsByWeek({ ...filter, limit });
+  const total = useTotalText(filter, units);
   const askToDelete = useAskToDeleteTrip();
   const open = useCallback(({ id }) => navigation.navigate('TripDetail', { tripId: id }), [navigation]);
+  // Doubling keeps the rows read in step with how far the rider scrolls.
+  const showMore = useCallback(() => setLimit(2 * limit), [limit]);
 
   function changeFilter(next) {
-    setLimit(FIRST_PAGE);
+    setLimit(firstPage);
     onChange(next);
   }
 
   const bar = (
-    <TripFilterBar filter={filter} devices={devices} onChange={changeFilter}>
+    <TripFilterBar {...{ filter, devices, total }} periods={periodChoices(today)} onChange={changeFilter}>
       <PillButton
         icon="flame-outline"
         label="Activity map"
@@ -37,22 +64,18 @@ export default function TripsScreen({ navigation }) {
       />
     </TripFilterBar>
   );
+  const empty = <NoTrips isFiltered={isFiltering(filter)} onRecord={() => navigation.navigate('Record')} />;
   return (
     <Page title="Trips" scrolls={false}>
       <Loaded query={query}>
-        {({ trips, hasMore }) => (
-          <FlatList
-            data={trips}
-            renderItem={({ item }) => (
-              <TripRow trip={item} units={units} onOpen={open} onDelete={askToDelete} />
-            )}
-            ListHeaderComponent={trips.length > 0 || isFiltering(filter) ? bar : null}
-            ListEmptyComponent={query.isFetching ? null : <NoTrips isFiltered={isFiltering(filter)} />}
-            // Doubling keeps the rows read in step with how far the rider scrolls.
-            onEndReached={() => hasMore && setLimit(2 * trips.length)}
-            initialNumToRender={6}
-            windowSize={5}
-            contentContainerStyle={[pageBody, { gap: 12 }]}
+        {({ trips, weeksM }) => (
+          <TripWeekList
+            {...{ trips, weeksM, today, units }}
+            heading={trips.length > 0 || isFiltering(filter) || !query.currentData ? bar : null}
+            empty={query.isFetching ? null : empty}
+            onOpen={open}
+            onDelete={askToDelete}
+            onNearEnd={query.currentData?.hasMore ? showMore : null}
           />
         )}
       </Loaded>
