@@ -30,6 +30,8 @@ async function dragToMiddle(slider) {
   await mouse.move(x + 10, y + height / 2);
   await mouse.down();
   await mouse.move(x + width / 2, y + height / 2, { steps: 5 });
+  // The time follows the finger before it lets go.
+  await expect(slider).toHaveAttribute('aria-valuetext', /^(0:5[89]|1:0[012]) of 2:00/);
   await mouse.up();
 }
 

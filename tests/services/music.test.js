@@ -16,7 +16,7 @@ function nowPlaying() {
   return [track?.title, isPlaying, positionSec];
 }
 
-const song = (name, seconds = 100) => ({ name, content: `audio ${seconds}` });
+const song = (name, seconds = 100) => ({ name, content: `audio ${seconds} of ${name}` });
 
 function importFiles(...files) {
   willPick(...files);
@@ -47,6 +47,18 @@ describe('the library', () => {
       tracks.map(({ fileName }) => `file:///documents/music/${fileName}`),
     );
     expect(speaker).toMatchObject({ players: [], heard: [] });
+  });
+
+  test('the same file is added once under any name, and another of its name and length is added', async () => {
+    const one = song('One.mp3');
+    await importFiles(one);
+    const other = { ...one, content: one.content.replace('One', 'Uno') };
+    const { addedCount, refused } = await importFiles(one, { ...one, name: 'Copy.mp3' }, other, other);
+    expect(addedCount).toBe(1);
+    expect(refused.map(({ reason }) => reason)).toEqual(
+      Array(3).fill('It is already in the playlist, as “One”.'),
+    );
+    expect([await titles(), storage.files.size]).toEqual([['One', 'One'], 2]);
   });
 
   test('a full disk is named and leaves no copy', async () => {
@@ -106,6 +118,14 @@ describe('playback', () => {
     expect(nowPlaying()).toEqual(['One', false, 0]);
     await skipToPrevious();
     expect(nowPlaying()).toEqual(['Three', false, 0]);
+  });
+
+  test('seeking past the end of the last track ends the playlist, as playing to its end does', async () => {
+    await playback().playTrack((await listTracks())[2]);
+    await playback().seekMusicTo(100);
+    await playFor(1);
+    expect(nowPlaying()).toEqual(['One', false, 0]);
+    expect(playingPlayers()).toEqual([]);
   });
 
   test('a pause and a resume from the lock screen are followed', async () => {

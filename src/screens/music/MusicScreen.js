@@ -5,13 +5,31 @@ import EmptyState from '../../components/layout/EmptyState';
 import Loaded from '../../components/layout/Loaded';
 import Page, { pageBody } from '../../components/layout/Page';
 import Section from '../../components/layout/Section';
+import Notice from '../../components/text/Notice';
+import { countText } from '../../logic/files/wording';
 import { importMusic } from '../../services/music/library';
 import { useTracks } from '../../store/music';
-import ImportOutcome from './ImportOutcome';
 import NowPlaying from './NowPlaying';
 import TrackRow from './TrackRow';
 
 const NO_MUSIC = 'No music yet. Import your own audio files, and they will play on while you record.';
+
+function ImportOutcome({ addedCount, refused }) {
+  return (
+    <>
+      {addedCount > 0 && <Notice tone="ok" title={`${countText(addedCount, 'track')} added`} announces />}
+      {refused.map(({ name, reason, isRepeat }, i) => (
+        <Notice
+          key={i}
+          tone={isRepeat ? 'info' : 'danger'}
+          title={`${name} was not added`}
+          text={reason}
+          announces
+        />
+      ))}
+    </>
+  );
+}
 
 export default function MusicScreen({ navigation }) {
   const query = useTracks();

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import StepSlider from '../../components/controls/StepSlider';
 import AppText from '../../components/text/AppText';
@@ -8,7 +9,10 @@ import { durationFigure } from '../../utils/units';
 
 export default function TrackProgress({ durationSec }) {
   const positionSec = useMusic('positionSec');
-  const [position, duration] = [positionSec, durationSec].map((sec) => durationFigure(sec).value);
+  const [draggedSec, setDraggedSec] = useState(null);
+  const [position, duration] = [draggedSec ?? positionSec, durationSec].map(
+    (sec) => durationFigure(sec).value,
+  );
   return (
     <View style={{ gap: 4 }}>
       <StepSlider
@@ -19,6 +23,7 @@ export default function TrackProgress({ durationSec }) {
         buttonStep={SEEK_STEP_SEC}
         less={{ label: `Rewind ${SEEK_STEP_SEC} seconds`, icon: 'play-back' }}
         more={{ label: `Forward ${SEEK_STEP_SEC} seconds`, icon: 'play-forward' }}
+        onSlide={setDraggedSec}
         onChange={seekMusicTo}
       />
       <View style={styles.times}>

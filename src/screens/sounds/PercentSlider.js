@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import StepSlider from '../../components/controls/StepSlider';
 import AppText from '../../components/text/AppText';
 
 export default function PercentSlider({ label, value, ...slider }) {
-  const valueText = `${value}%`;
+  const [dragged, setDragged] = useState(null);
+  const valueText = `${dragged ?? value}%`;
   return (
     <View style={styles.slider}>
       <View style={styles.caption}>
@@ -12,7 +14,7 @@ export default function PercentSlider({ label, value, ...slider }) {
           {valueText}
         </AppText>
       </View>
-      <StepSlider {...{ label, value, valueText }} {...slider} />
+      <StepSlider {...{ label, value, valueText }} onSlide={setDragged} {...slider} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { openPicked } from '../files/picked';
 
 // Only names are stored, as the folder's path changes with each update on iOS.
 const folder = () => new Directory(Paths.document, 'music');
@@ -10,6 +11,9 @@ export async function keepCopy({ uri }, fileName) {
 }
 
 export const uriOfCopy = async (fileName) => new File(folder(), fileName).uri;
+
+/** As a source: see `openPicked`. */
+export const openCopy = async (fileName) => openPicked(new File(folder(), fileName));
 
 export const listCopies = async () => (folder().exists ? folder().list() : []).map(({ name }) => name);
 

@@ -1,3 +1,5 @@
+import { openPicked } from '../files/picked';
+
 const urls = new Map();
 
 const folder = async () =>
@@ -16,6 +18,8 @@ export async function uriOfCopy(fileName) {
   }
   return urls.get(fileName);
 }
+
+export const openCopy = async (fileName) => openPicked({ blob: await (await handleOf(fileName)).getFile() });
 
 export async function listCopies() {
   const names = [];

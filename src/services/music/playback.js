@@ -2,6 +2,7 @@ import { RESTART_AFTER_SEC } from '../../config/music';
 import { createListeners } from '../../utils/listeners';
 import { createQueue } from '../../utils/queue';
 import { noteMusicStopped } from '../audio/mode';
+import { logError } from '../log';
 import { uriOfCopy } from './copies';
 import { createDeck } from './deck';
 import { listTracks } from './tracks';
@@ -36,15 +37,16 @@ function noteFailure() {
 }
 
 /** Commands take turns and never reject: a failure stops the music and is named in `problem`. */
-function inTurn(command) {
-  return enqueue(command).catch(() => {
+function runCommand(command) {
+  return enqueue(command).catch((error) => {
+    logError('music', error);
     pause();
     noteFailure();
   });
 }
 
 function byRider(command) {
-  return inTurn(() => {
+  return runCommand(() => {
     update({ problem: null });
     return command();
   });
@@ -72,10 +74,10 @@ async function placeInPlaylist() {
   return { tracks, index: tracks.findIndex(({ id }) => id === music.track?.id) };
 }
 
-async function moveOn({ error }) {
+async function moveOn({ error, shouldPlay = true }) {
   if (error) noteFailure();
   const { tracks, index } = await placeInPlaylist();
-  if (index + 1 < tracks.length) await load(tracks[index + 1], true);
+  if (index + 1 < tracks.length) await load(tracks[index + 1], shouldPlay);
   else if (error) unload();
   else await load(tracks[0], false);
 }
@@ -91,7 +93,7 @@ async function follow() {
 function onStatus(status) {
   const { track } = music;
   const isOver = status.didJustFinish || status.error;
-  inTurn(() => track && track === music.track && (isOver ? moveOn(status) : follow()));
+  runCommand(() => track && track === music.track && (isOver ? moveOn(status) : follow()));
 }
 
 // Until the rider chooses, the first track stands ready.
@@ -109,7 +111,7 @@ async function skip(step) {
 
 async function seek(sec) {
   // Some files state no length.
-  if (sec >= (music.track.durationSec || Infinity)) return skip(1);
+  if (sec >= (music.track.durationSec || Infinity)) return moveOn({ shouldPlay: music.isPlaying });
   update({ positionSec: sec });
   await deck.seek(sec);
   // Android gives up audio focus during a seek, and only play() asks for it again.

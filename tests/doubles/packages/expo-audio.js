@@ -1,7 +1,7 @@
 import { recipes } from '../../../scripts/sounds/recipes';
 import { storage } from './expo-file-system';
 
-// Plays nothing, and keeps time only through `playFor`. A stored file is playable if it reads "audio <seconds>".
+// Plays nothing, and keeps time only through `playFor`. A stored file is playable if it starts "audio <seconds>".
 const BUNDLED_SEC = Object.fromEntries(recipes.map(({ name, totalSec }) => [name, totalSec]));
 
 const silence = () => ({ players: [], heard: [], mode: null, hasFocus: false, isRefusing: false });
@@ -16,7 +16,7 @@ export const playingPlayers = () => speaker.players.filter((player) => player.pl
 function durationOf(source) {
   if (!source.uri) return BUNDLED_SEC[source] || 1;
   const content = Buffer.concat(storage.files.get(source.uri) ?? []).toString();
-  return content.startsWith('audio ') ? Number(content.slice('audio '.length)) : null;
+  return content.startsWith('audio ') ? parseFloat(content.slice('audio '.length)) : null;
 }
 
 class AudioPlayer {
