@@ -1,4 +1,5 @@
-import { withInfoPlist } from 'expo/config-plugins.js';
+import { withInfoPlist, withMainActivity } from 'expo/config-plugins.js';
+import { LINK_SCHEME } from './src/config/handsFree.js';
 
 const NAME = 'Wheelchair Trip Tracker';
 const APP_ID = 'app.wheelchairtriptracker';
@@ -26,6 +27,30 @@ const withoutFetchMode = (config) =>
     return mod;
   });
 
+const END_OF_ON_CREATE = '    super.onCreate(null)\n';
+const LINKS_ACTING_ONCE = `    // Android hands a rebuilt activity the link that first opened it, which must not act again.
+    val isFromHistory = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
+    if (savedInstanceState != null || isFromHistory) {
+      intent.setData(null)
+    }
+${END_OF_ON_CREATE}  }
+
+  // React Native drops a link that comes before JavaScript is running, so it is kept as the launch link.
+  override fun onNewIntent(intent: android.content.Intent) {
+    super.onNewIntent(intent)
+    setIntent(intent)
+`;
+
+const withLinksActingOnce = (config) =>
+  withMainActivity(config, (mod) => {
+    const { contents } = mod.modResults;
+    if (contents.includes(LINKS_ACTING_ONCE)) return mod;
+    if (!contents.includes(END_OF_ON_CREATE))
+      throw new Error('MainActivity is not the one that app.config.js edits.');
+    mod.modResults.contents = contents.replace(END_OF_ON_CREATE, LINKS_ACTING_ONCE);
+    return mod;
+  });
+
 const icon = (name) => `./assets/icons/${name}.png`;
 const androidPermissions = (...names) => names.map((name) => `android.permission.${name}`);
 const googleMapsKey = readGoogleMapsKey();
@@ -33,6 +58,7 @@ const googleMapsKey = readGoogleMapsKey();
 export default {
   name: NAME,
   slug: 'wheelchair-trip-tracker',
+  scheme: LINK_SCHEME,
   platforms: ['ios', 'android', 'web'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
@@ -66,6 +92,7 @@ export default {
   plugins: [
     // The first in this list is the last to run.
     withoutFetchMode,
+    withLinksActingOnce,
     // Built with Xcode 27, an app without scenes is ended at launch (expo/expo 46664).
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: icon('adaptive'), imageWidth: 280, backgroundColor: NEAR_BLACK }],

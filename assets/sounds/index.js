@@ -20,5 +20,7 @@ export const SOUND_FILES = {
   notedAhead: require('./notedAhead.wav'),
   wayBack: require('./wayBack.wav'),
   stillOpen: require('./stillOpen.wav'),
+  placeNoted: require('./placeNoted.wav'),
+  linkRefused: require('./linkRefused.wav'),
   volumeSample: require('./volumeSample.wav'),
 };

@@ -104,6 +104,8 @@ const RECIPES = {
     voice: WOOD,
     notes: [...run([HZ.A5, HZ.E6], 0.14, 0.2), ...run([HZ.A5, HZ.E6], 0.14, 0.2, 0.4).map(after(0.6))],
   },
+  placeNoted: { voice: CHIME, notes: run([HZ.D6], 0, 0.6) },
+  linkRefused: { voice: REED, notes: run([HZ.G5, HZ.G5], 0.18, 0.13, 0.22) },
   // Not a cue, so it has no entry in the catalogue.
   volumeSample: { voice: BREATH, notes: run([HZ.C6], 0, 0.6) },
 };

@@ -68,6 +68,11 @@ describe('the Android manifest', () => {
     expect(permissionsWhere(build, (attributes) => 'android:usesPermissionFlags' in attributes)).toEqual([]);
   });
 
+  test('takes hands-free links', () => {
+    const schemes = build.application.activity[0]['intent-filter'].flatMap(({ data = [] }) => data);
+    expect(schemes.map(({ $ }) => $['android:scheme'])).toContain('wheelchairtrip');
+  });
+
   test('turns cloud backup off', () => {
     expect(build.application.$['android:allowBackup']).toBe('false');
   });

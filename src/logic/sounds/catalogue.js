@@ -2,6 +2,7 @@ import { LOW_BATTERY_LEVELS_PCT } from '../../config/sounds.js';
 import {
   chargeText,
   notedAheadText,
+  placeNotedText,
   progressText,
   slopeAheadText,
   slopeText,
@@ -95,6 +96,16 @@ export const SOUND_KINDS = {
     traits: { rank: RANK.progress, speechPref: 'spokenProgressOn' },
     sounds: {
       progress: { icon: 'flag', text: progressText, example: { count: 2, elapsedSec: 25 * 60, socPct: 80 } },
+    },
+  },
+  linkSoundsOn: {
+    section: 'trip',
+    icon: 'mic-outline',
+    title: 'Hands-free links',
+    detail: 'When one notes a place, or can do nothing',
+    sounds: {
+      placeNoted: { label: 'Noted', tone: 'success', icon: 'location', text: placeNotedText },
+      linkRefused: { label: 'Refused', tone: 'warning', icon: 'close-circle', text: ({ reason }) => reason },
     },
   },
   batterySoundOn: {

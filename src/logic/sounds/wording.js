@@ -8,6 +8,7 @@ const LONG_UNIT_WORDS = { metric: 'kilometre', imperial: 'mile' };
 const SHORT_UNIT_WORDS = { metric: 'metres', imperial: 'feet' };
 
 const NOTED_THINGS = { obstacle: 'an obstacle', surface: 'the surface', ramp: 'a ramp', kerb: 'a kerb' };
+const notedThing = (category) => NOTED_THINGS[category] ?? 'a place';
 
 export const chargeText = (socPct) => figureText(chargeFigure(socPct));
 
@@ -29,11 +30,13 @@ export function slopeAheadText({ sound, gradePct, lengthM, units }, { isSpoken }
 }
 
 export function notedAheadText({ category, text, aheadM, units }, { isSpoken } = {}) {
-  const noted = `You noted ${NOTED_THINGS[category] ?? 'a place'} ${roughLength(aheadM, units, isSpoken)} ahead`;
+  const noted = `You noted ${notedThing(category)} ${roughLength(aheadM, units, isSpoken)} ahead`;
   const note = (text ?? '').trim().replace(/\s+/g, ' ');
   if (note.length > MAX_CUE_NOTE_LENGTH) return `${noted}: ${shortened(note, MAX_CUE_NOTE_LENGTH).trim()}…`;
   return note ? `${noted}: ${note}` : noted;
 }
+
+export const placeNotedText = ({ category }) => `Noted ${notedThing(category)} here`;
 
 export const wayBackText = ({ wayBackPct }) =>
   `The way back takes about ${Math.round(wayBackPct)}%, which would just reach your reserve`;
