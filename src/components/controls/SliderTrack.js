@@ -7,9 +7,9 @@ export default function SliderTrack({ label, valueText, value, min, max, step, o
   const { colors } = useLook();
   const isHeld = useRef(false);
 
-  function hold() {
+  function hold(next) {
     isHeld.current = true;
-    onSlide();
+    onSlide(next);
   }
 
   function release(next) {
@@ -32,7 +32,7 @@ export default function SliderTrack({ label, valueText, value, min, max, step, o
       thumbTintColor={colors.accentInk}
       onSlidingStart={hold}
       // A screen reader or a keyboard moves the thumb with no slide around it.
-      onValueChange={(next) => isHeld.current || onRelease(next)}
+      onValueChange={(next) => (isHeld.current ? onSlide : onRelease)(next)}
       onSlidingComplete={release}
     />
   );

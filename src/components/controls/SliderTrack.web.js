@@ -22,7 +22,7 @@ export default function SliderTrack({ label, valueText, value, min, max, step, o
   function slide(event) {
     if (event.nativeEvent.type !== 'input') return;
     setHeld(event.target.valueAsNumber);
-    onSlide();
+    onSlide(event.target.valueAsNumber);
   }
 
   return (
