@@ -187,5 +187,48 @@ export const MIGRATIONS = [
   ALTER TABLE powerSamples ADD COLUMN socPct REAL;
   ALTER TABLE monitorLinks ADD COLUMN lowLevelsSounded INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE reports ADD COLUMN hasRideTables INTEGER NOT NULL DEFAULT 1;
+
+  -- The memory of places, which is derived from saved trips: see docs/dev/places.md.
+  CREATE TABLE ways (
+    id INTEGER PRIMARY KEY,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    corners TEXT NOT NULL,
+    visits TEXT NOT NULL,
+    bands TEXT NOT NULL,
+    passes TEXT NOT NULL
+  );
+  CREATE INDEX waysByPosition ON ways (lat, lon);
+
+  CREATE TABLE hills (
+    id INTEGER PRIMARY KEY,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    json TEXT NOT NULL
+  );
+  CREATE INDEX hillsByPosition ON hills (lat, lon);
+
+  -- A saved trip with no row here is yet to be learned, and a row with no trip is yet to be forgotten.
+  CREATE TABLE tripWays (
+    id INTEGER PRIMARY KEY,
+    tripId TEXT UNIQUE REFERENCES tripSketches (tripId) ON DELETE SET NULL,
+    spans TEXT NOT NULL
+  );
+  CREATE TRIGGER relearnCorrectedTrip AFTER UPDATE ON tripSketches BEGIN
+    UPDATE tripWays SET tripId = NULL WHERE tripId = old.tripId;
+  END;
+
+  CREATE INDEX observationsByPosition ON observations (lat, lon);
+
+  CREATE TABLE placeMarks (
+    id TEXT PRIMARY KEY,
+    status TEXT NOT NULL,
+    category TEXT, -- Null for a slope, which runs from its foot to its top.
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    topLat REAL,
+    topLon REAL,
+    markedAt INTEGER NOT NULL
+  );
   `,
 ];
