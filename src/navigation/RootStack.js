@@ -7,6 +7,7 @@ import DeviceDetailScreen from '../screens/devices/DeviceDetailScreen';
 import DeviceFormScreen from '../screens/devices/DeviceFormScreen';
 import ServiceRecordScreen from '../screens/devices/ServiceRecordScreen';
 import ConnectedEquipmentScreen from '../screens/equipment/ConnectedEquipmentScreen';
+import HandsFreeScreen from '../screens/handsFree/HandsFreeScreen';
 import MusicScreen from '../screens/music/MusicScreen';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
 import NewReportScreen from '../screens/reports/NewReportScreen';
@@ -39,6 +40,7 @@ const PUSHED_SCREENS = {
   Report: ReportScreen,
   Sounds: SoundsScreen,
   Music: MusicScreen,
+  HandsFree: HandsFreeScreen,
   Transfer: TransferScreen,
   Disclaimer: DisclaimerScreen,
   DeviceSettings: DeviceSettingsScreen,

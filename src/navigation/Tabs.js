@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import DevicesScreen from '../screens/devices/DevicesScreen';
+import { useHandsFreeLinks } from '../screens/handsFree/useHandsFreeLinks';
 import RecordScreen from '../screens/record/RecordScreen';
 import ReportsScreen from '../screens/reports/ReportsScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
@@ -26,6 +27,7 @@ function BesideTabBar({ edge, children }) {
 }
 
 export default function Tabs() {
+  useHandsFreeLinks();
   const { width, height } = useWindowDimensions();
   const edge = width > height ? 'left' : 'bottom';
   return (

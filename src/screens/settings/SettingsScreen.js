@@ -20,7 +20,7 @@ function devicesDetail(devices) {
 }
 
 export default function SettingsScreen({ navigation }) {
-  const { soundsOn } = usePrefs();
+  const { soundsOn, handsFreeOn } = usePrefs();
   const { data: devices = [] } = useDevices();
   const open = (screen) => () => navigation.navigate(screen);
   return (
@@ -44,6 +44,12 @@ export default function SettingsScreen({ navigation }) {
             title="Music"
             detail="Play your own audio files"
             onPress={open('Music')}
+          />
+          <ListRow
+            icon="mic-outline"
+            title="Hands-free"
+            detail={handsFreeOn ? 'On' : 'Off'}
+            onPress={open('HandsFree')}
           />
           <PrefSwitch
             name="keepScreenOn"
