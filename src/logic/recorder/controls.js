@@ -1,5 +1,6 @@
 import { STILL_RECORDING_MS } from '../../config/recording.js';
 import { createUsage } from '../monitor/usage.js';
+import { createWayBack } from '../monitor/wayBack.js';
 import { createPowerSeries, createSketch } from '../sketch/sketch.js';
 import { createTrack } from '../track/track.js';
 import { clearPauseWatch, recentPosition, restartGps } from './gps.js';
@@ -19,6 +20,7 @@ export function onStart(state, { t, id, deviceId = null, device = null, utcOffse
       timeline: openTimeline(t),
       track: createTrack(device),
       usage: createUsage(t),
+      wayBack: createWayBack(),
       sketch: createSketch(),
       unsketched: [],
       powerSeries: createPowerSeries(),

@@ -1,6 +1,7 @@
-import { createUsage, totalUsage } from '../monitor/usage.js';
+import { createUsage, isAnotherDevice, totalUsage } from '../monitor/usage.js';
 import { createPowerSeries, extendSketch, finishSketch } from '../sketch/sketch.js';
 import { finishTrack } from '../track/track.js';
+import { heardDeviceIdOf } from './power.js';
 import { createRecorder } from './state.js';
 
 /** The monitor heard was that of the trip's device at Start, and says nothing about another one's battery. */
@@ -10,7 +11,8 @@ export const isOtherDevice = (trip, deviceId) =>
 /** What to store for a stopped trip that is saved to `deviceId`: its figures, its last points and its sketch. */
 export function finishRecording(state, deviceId) {
   const { trip, timeline, track, sketch, unsketched } = state;
-  const keepsReadings = !isOtherDevice(trip, deviceId);
+  const heardDeviceId = heardDeviceIdOf(state);
+  const keepsReadings = !isAnotherDevice(heardDeviceId, deviceId);
   const usage = keepsReadings ? state.usage : createUsage(trip.startedAt);
   const powerSeries = keepsReadings ? state.powerSeries : createPowerSeries();
   const { points, totals } = finishTrack(track);
@@ -20,6 +22,7 @@ export function finishRecording(state, deviceId) {
     figures: {
       ...totals,
       ...totalUsage(usage),
+      monitorDeviceId: keepsReadings ? heardDeviceId : null,
       endedAt: timeline.sinceT,
       elapsedSec,
       movingSec: Math.min(elapsedSec, Math.round(totals.movingSec)),

@@ -13,6 +13,7 @@ export const createRecorder = () => ({
   timeline: null,
   track: null,
   usage: null,
+  wayBack: null,
   sketch: null,
   unsketched: null,
   powerSeries: null,

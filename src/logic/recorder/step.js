@@ -1,8 +1,13 @@
 import { stepCues } from '../sounds/cues.js';
 import { onObservation, onPause, onRestart, onResume, onScreen, onStart, onStop } from './controls.js';
-import { onReadout, onRelink } from './power.js';
+import { followRide, onReadout, onRelink } from './power.js';
 import { onFix, onPreview, onTrackReading } from './sensors.js';
 import { viewRecorder } from './view.js';
+
+function onRiddenFix(before, fix, settings) {
+  const result = onFix(before, fix, settings);
+  return { ...result, state: followRide(result.state, fix.t) };
+}
 
 const HANDLERS = {
   start: onStart,
@@ -13,7 +18,7 @@ const HANDLERS = {
   observation: onObservation,
   relink: onRelink,
   screen: onScreen,
-  fix: onFix,
+  fix: onRiddenFix,
   preview: onPreview,
   pressure: onTrackReading,
   tilt: onTrackReading,

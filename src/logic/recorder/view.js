@@ -1,7 +1,7 @@
 import { viewLink } from '../monitor/link.js';
-import { viewUsage } from '../monitor/usage.js';
 import { viewTrack } from '../track/track.js';
 import { viewGps } from './gps.js';
+import { viewPower } from './power.js';
 import { elapsedMs } from './timeline.js';
 
 const NO_TRIP = {
@@ -15,13 +15,14 @@ const NO_TRIP = {
 };
 const HELD = { speedMps: null, gradePct: null, notCounting: null };
 
-function viewTrip({ timeline, track, usage }, t) {
+function viewTrip(state, t) {
+  const { timeline, track } = state;
   return {
     phase: timeline.phase,
     elapsedSec: Math.floor(elapsedMs(timeline, t) / 1000),
     ...viewTrack(track, t),
     ...(timeline.phase !== 'recording' && HELD),
-    ...viewUsage(usage, t),
+    ...viewPower(state, t),
   };
 }
 
