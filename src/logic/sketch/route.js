@@ -7,13 +7,18 @@ import {
 import { haversineM, roundPosition } from '../../utils/geo.js';
 import { simplifyLine } from './simplify.js';
 
-// A route is a list of runs `{ segment, band, lengthM, positions }`: stretches of one segment in one grade band.
-// Neighbouring runs of a segment share a position. `band` is null where the grade is unknown.
+// A route is a list of runs `{ segment, band, lengthM, riseM, positions }`: stretches of one segment in one grade
+// band. Neighbouring runs of a segment share a position. `band` is null where the grade is unknown.
 
 export const gradeBand = (gradePct) =>
   gradePct == null
     ? null
     : GRADE_BANDS_FROM_PCT.filter((fromPct) => Math.abs(gradePct) >= fromPct).length - 1;
+
+const STEEP_BAND = 2;
+
+/** A steep climb and the steep descent that follows it are two stretches, though they have one colour. */
+const isSameStretch = (a, b) => a.band === b.band && !(a.band >= STEEP_BAND && a.riseM * b.riseM < 0);
 
 /** The runs that `points` draw, carrying on from the point before them, if any. */
 export function runsOf(points, previous) {
@@ -21,13 +26,16 @@ export function runsOf(points, previous) {
   let from = previous;
   for (const point of points) {
     if (from?.segment === point.segment) {
-      const band = gradeBand(point.gradePct);
-      const last = runs.at(-1);
-      if (last?.segment !== point.segment || last.band !== band) {
-        runs.push({ segment: point.segment, band, lengthM: 0, positions: [roundPosition(from)] });
+      const { segment, gradePct } = point;
+      const lengthM = haversineM(from, point);
+      const step = { band: gradeBand(gradePct), riseM: ((gradePct ?? 0) / 100) * lengthM };
+      if (runs.at(-1)?.segment !== segment || !isSameStretch(runs.at(-1), step)) {
+        runs.push({ segment, band: step.band, lengthM: 0, riseM: 0, positions: [roundPosition(from)] });
       }
-      runs.at(-1).positions.push(roundPosition(point));
-      runs.at(-1).lengthM += haversineM(from, point);
+      const run = runs.at(-1);
+      run.positions.push(roundPosition(point));
+      run.lengthM += lengthM;
+      run.riseM += step.riseM;
     }
     from = point;
   }
@@ -38,6 +46,8 @@ const joinRuns = (a, b) => ({
   segment: a.segment,
   band: b.lengthM > a.lengthM ? b.band : a.band,
   lengthM: a.lengthM + b.lengthM,
+  // The first release stored runs without it.
+  riseM: (a.riseM ?? 0) + (b.riseM ?? 0),
   positions: [...a.positions, ...b.positions.slice(1)],
 });
 
@@ -52,7 +62,7 @@ function joinWhere(runs, belongTogether) {
   return joined;
 }
 
-const joinSameBands = (runs) => joinWhere(runs, (a, b) => a.band === b.band);
+const joinSameStretches = (runs) => joinWhere(runs, isSameStretch);
 
 /** One run per segment, for a casing or an outline. */
 export const wholeSegments = (runs) => joinWhere(runs, () => true);
@@ -73,8 +83,15 @@ function shedRun(runs) {
     const dropped = shortest(indexes.slice(0, -1), (i) => runs[i].lengthM);
     return runs.filter((_, i) => i !== dropped);
   }
-  const at = shortest(joinable, (i) => Math.min(runs[i].lengthM, runs[i + 1].lengthM));
-  return joinSameBands([...runs.slice(0, at), joinRuns(runs[at], runs[at + 1]), ...runs.slice(at + 2)]);
+  // One run keeps the steepest colour, so that the map goes on showing the trip's max grade.
+  const steepest = runs.reduce((a, b) =>
+    ((b.band ?? -1) - (a.band ?? -1) || b.lengthM - a.lengthM) > 0 ? b : a,
+  );
+  const at = shortest(joinable, (i) => {
+    const pair = [runs[i], runs[i + 1]];
+    return pair.includes(steepest) ? Infinity : Math.min(pair[0].lengthM, pair[1].lengthM);
+  });
+  return joinSameStretches([...runs.slice(0, at), joinRuns(runs[at], runs[at + 1]), ...runs.slice(at + 2)]);
 }
 
 /** Coarsens a route until it is within the limits. `maxPositions` must be at least twice `maxRuns`. */
@@ -91,6 +108,6 @@ export function fitRoute(route, maxRuns, maxPositions) {
 export const createRoute = () => ({ runs: [], toleranceM: FINEST_TOLERANCE_M });
 
 export function extendRoute({ runs, toleranceM }, added) {
-  const longer = joinSameBands([...runs, ...simplifyRuns(added, toleranceM)]);
+  const longer = joinSameStretches([...runs, ...simplifyRuns(added, toleranceM)]);
   return fitRoute({ runs: longer, toleranceM }, MAX_ROUTE_RUNS, MAX_ROUTE_POINTS);
 }

@@ -19,4 +19,12 @@ export const addToTotals = (totals, previous, point) => ({
   heights: stepHeightFigures(totals.heights, point),
 });
 
+/** The running totals after stored points, each with the `movingSec` so far in its segment. */
+export const totalsOfPoints = (points) =>
+  points.reduce(
+    (totals, point, i) =>
+      addToTotals(totals, points[i - 1]?.segment === point.segment ? points[i - 1] : null, point),
+    createTotals(),
+  );
+
 export const figuresOf = ({ heights, ...figures }) => ({ ...figures, ...finishHeightFigures(heights) });
