@@ -2,7 +2,7 @@
 import { open } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { writeGpx } from '../src/logic/files/gpxWriter.js';
+import { writeGpx } from '../src/logic/files/gpx/writer.js';
 import { readFile } from '../src/logic/files/readFile.js';
 import { inChunks } from '../src/logic/files/text.js';
 

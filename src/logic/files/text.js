@@ -1,6 +1,8 @@
+// Expo's own TextDecoder knows only UTF-8.
+import { getBOMEncoding, normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding-browser.js';
 import { MAX_LINE_LENGTH, READ_CHUNK_BYTES, WRITE_CHUNK_LENGTH } from '../../config/files.js';
 
-// A source is an open file: `{ name, size, readBytes(from, length) }`.
+// A source is an open file: `{ name, size, readBytes(from, length) }`. To be read as text it needs its `encoding` too.
 
 /** Joins small pieces of text into ones that are worth a write. */
 export async function* inChunks(pieces) {
@@ -14,25 +16,35 @@ export async function* inChunks(pieces) {
   if (chunk !== '') yield chunk;
 }
 
+const DECLARED_ENCODING = /^\s*<\?xml[^>]*\sencoding\s*=\s*["']([^"']+)/;
+
+/** The encoding that a file's first bytes declare, by a byte-order mark or as XML does. Otherwise UTF-8. */
+export function encodingOf(bytes) {
+  const label = DECLARED_ENCODING.exec(new TextDecoder().decode(bytes))?.[1];
+  const declared = label && normalizeEncoding(label);
+  // Some Windows programs declare UTF-16 in a UTF-8 file. In true UTF-16 the declaration would not have matched.
+  return getBOMEncoding(bytes) ?? (declared && !/utf-16|replacement/.test(declared) ? declared : 'utf-8');
+}
+
 /** A look at part of a source, which may begin or end within a character. */
 export const peekText = async (source, from, length) =>
-  new TextDecoder().decode(await source.readBytes(from, length));
+  new TextDecoder(source.encoding).decode(await source.readBytes(from, length));
 
 function decode(decoder, bytes, isLast) {
   try {
     return decoder.decode(bytes, { stream: !isLast });
   } catch {
-    throw new Error('Its text is damaged, or was not saved as UTF-8.');
+    throw new Error(`Its text is damaged, or was not saved as ${decoder.encoding.toUpperCase()}.`);
   }
 }
 
-/** A source's text, a piece at a time. `onRead` is told the fraction read so far. */
+/** A source's text, a piece at a time. `onRead` is told the fraction read so far, and is awaited. */
 export async function* readText(source, onRead) {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const decoder = new TextDecoder(source.encoding, { fatal: true });
   for (let from = 0; from < source.size; from += READ_CHUNK_BYTES) {
     const to = Math.min(source.size, from + READ_CHUNK_BYTES);
     yield decode(decoder, await source.readBytes(from, to - from), to === source.size);
-    onRead(to / source.size);
+    await onRead(to / source.size);
   }
 }
 

@@ -32,7 +32,8 @@ const RECORD_NOUNS = {
   report: 'report',
 };
 
-const listText = (items) => [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+export const listText = (items) =>
+  [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
 
 /** `added` counts records by their type. */
 export function importSummary(added, skippedTrips) {

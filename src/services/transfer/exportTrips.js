@@ -1,6 +1,6 @@
 import { FILE_TYPES } from '../../config/files';
 import { writeExportFile } from '../../logic/files/exportFile';
-import { writeGpx } from '../../logic/files/gpxWriter';
+import { writeGpx } from '../../logic/files/gpx/writer';
 import { fileNameOf } from '../../logic/files/wording';
 import { writeTripsCsv } from '../../logic/reports/csv';
 import { dayAt } from '../../utils/dates';

@@ -30,6 +30,7 @@ test('format version 1 reads as it always has', async () => {
 
 test.each([
   ['a byte-order mark', `\uFEFF${FILE}`],
+  ['two bytes to a character', Buffer.from(`\uFEFF${FILE}`, 'utf16le')],
   ['Windows line ends', FILE.replaceAll('\n', '\r\n')],
   ['old Mac line ends', FILE.replaceAll('\n', '\r')],
   ['blank lines', `\n\n${FILE.replaceAll('\n', '\n \n')}\n\n`],
@@ -101,7 +102,7 @@ test('a long file that is cut off or too large is refused after a look at its en
   const source = sourceOf(long.slice(0, -100));
   const readBytes = jest.spyOn(source, 'readBytes');
   await expect(readFile(source).next()).rejects.toThrow('cut off');
-  expect(readBytes).toHaveBeenCalledTimes(2);
+  expect(readBytes).toHaveBeenCalledTimes(3);
   await expect(readFile({ ...source, size: MAX_EXPORT_BYTES + 1 }).next()).rejects.toThrow(
     'limit for an export file is 4,000 MB',
   );

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { MAX_GPX_BYTES } from '../../../src/config/files';
-import { writeGpx } from '../../../src/logic/files/gpxWriter';
+import { writeGpx } from '../../../src/logic/files/gpx/writer';
 import { readFile } from '../../../src/logic/files/readFile';
 import { joinText } from '../../support/library';
 import { entriesIn, pointsOf, recordsOf, sourceOf } from '../../support/sources';

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
-import { OBSERVATION_CATEGORIES } from '../../config/recording.js';
-import { isPosition } from '../../utils/geo.js';
+import { OBSERVATION_CATEGORIES } from '../../../config/recording.js';
+import { isPosition } from '../../../utils/geo.js';
 
 const OPENING = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Wheelchair Trip Tracker" xmlns="http://www.topografix.com/GPX/1/1" xmlns:wtt="urn:wheelchair-trip-tracker:gpx:1">

@@ -1,10 +1,14 @@
-import { GPX_WAYPOINT_SLACK_MS } from '../../config/files.js';
-import { MAX_NOTE_LENGTH, OBSERVATION_CATEGORIES } from '../../config/recording.js';
-import { wrapLon } from '../../utils/geo.js';
-import { shortened } from './wording.js';
+import { GPX_WAYPOINT_SLACK_MS } from '../../../config/files.js';
+import { MAX_NOTE_LENGTH, OBSERVATION_CATEGORIES } from '../../../config/recording.js';
+import { wrapLon } from '../../../utils/geo.js';
+import { visitInSlices } from '../slices.js';
+import { shortened } from '../wording.js';
 
 // Beyond each route's first point, this many in all are enough to tell which route a waypoint lies on.
 const MAX_LANDMARKS = 2000;
+
+// Each is held against every landmark.
+const WAYPOINTS_PER_SLICE = 10;
 
 function observationOf({ t, lat, lon, name, description, comment, type }) {
   const category = Object.hasOwn(OBSERVATION_CATEGORIES, type.toLowerCase()) ? type.toLowerCase() : 'other';
@@ -16,7 +20,10 @@ function observationOf({ t, lat, lon, name, description, comment, type }) {
 function landmarksOf(routes) {
   const stride = Math.ceil(routes.reduce((count, { points }) => count + points.length, 0) / MAX_LANDMARKS);
   return routes.flatMap(({ points }, index) =>
-    points.filter((_, i) => i % stride === 0).map(({ lat, lon }) => ({ lat, lon, index })),
+    Array.from({ length: Math.ceil(points.length / stride) }, (_, i) => {
+      const { lat, lon } = points[i * stride];
+      return { lat, lon, index };
+    }),
   );
 }
 
@@ -41,16 +48,17 @@ function nearestInTime(spans, t) {
 }
 
 /** Each route's observations. A waypoint goes to the route ridden at about its time, else to the nearest. */
-export function shareOutWaypoints(waypoints, routes) {
+export function* shareOutWaypoints(waypoints, routes) {
   const landmarks = routes.length > 1 ? landmarksOf(routes) : [];
   const spans = routes
     .map(({ figures }, index) => ({ fromT: figures.startedAt, toT: figures.endedAt, index }))
     .filter(({ fromT }) => fromT !== null);
   const shares = routes.map(() => []);
-  for (const waypoint of waypoints) {
+  const share = (waypoint) => {
     const { t } = waypoint;
     const ridden = t === null ? null : nearestInTime(spans, t);
     shares[ridden ?? nearestRoute(landmarks, waypoint)].push(observationOf(waypoint));
-  }
+  };
+  yield* visitInSlices(waypoints, share, WAYPOINTS_PER_SLICE);
   return shares;
 }
