@@ -5,10 +5,10 @@ import { cleanFix, isAccurate } from './fix.js';
 import { createHeightSources, heightAtFix, takeHeightReading } from './heightSources.js';
 import { createJumps, stepJumps } from './position/jumps.js';
 import { isStill, liveSpeedMps } from './position/motion.js';
-import { keepPoints } from './route.js';
+import { createRoute, keepPoints } from './route.js';
 import { createSegment, cutSegment, endSegment, extendSegment } from './segment.js';
 import { tipOf } from './position/strides.js';
-import { figuresOf } from './totals.js';
+import { figuresOf, totalsOfPoints } from './totals.js';
 import { countRidden, createVehicle, seemsAboard, stepVehicle } from './position/vehicle.js';
 
 export const createTrack = (device = null) => ({
@@ -92,7 +92,13 @@ export function finishTrack(track) {
 export function viewTrack(track, t) {
   const { heard, jumps, vehicle } = track;
   const { motion } = pathOf(track);
-  const blank = { distanceM: track.shownM, speedMps: null, gradePct: null, notCounting: null };
+  const blank = {
+    distanceM: track.shownM,
+    speedMps: null,
+    gradePct: null,
+    gradeSource: null,
+    notCounting: null,
+  };
   if (heard === null) return blank;
   if (mayBeAboard(track, t)) return { ...blank, notCounting: 'vehicle' };
   const staleMs = 1000 * Math.max(SPEED.staleSec, 2 * Math.min(jumps.intervalSec ?? 0, OUTAGE.minSec));
@@ -104,9 +110,19 @@ export function viewTrack(track, t) {
     distanceM: track.shownM,
     speedMps: liveSpeedMps(motion),
     gradePct: jumps.last.height ? track.terrain.gradePct : null,
+    gradeSource: (jumps.last.height && track.terrain.gradeSource) ?? null,
     notCounting: isStill(motion, t) ? 'still' : null,
   };
 }
 
 /** The points that may still change, oldest first, for the live map. */
 export const unsettledPoints = (track) => track.route.points;
+
+/** The newest fix that was taken for true, or null after a break. */
+export const believedFix = (track) => track.jumps.last;
+
+/** The track of a trip of which only the stored points are left. It goes on in a new segment. */
+export function trackAfter(points, device) {
+  const totals = totalsOfPoints(points);
+  return { ...createTrack(device), route: createRoute(totals), shownM: totals.distanceM };
+}

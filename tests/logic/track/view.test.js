@@ -9,6 +9,7 @@ test('before any fix there is nothing to show', () => {
     distanceM: 0,
     speedMps: null,
     gradePct: null,
+    gradeSource: null,
     notCounting: null,
   });
 });
