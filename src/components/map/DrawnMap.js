@@ -2,10 +2,11 @@ import { memo, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { useLook } from '../../context/LookContext';
-import { pannedCentre, toPixel, toPlane } from '../../logic/map/camera';
+import { isNudge, pannedCentre, toPixel, toPlane } from '../../logic/map/camera';
 import MapMark, { MARK_SIZE } from './MapMark';
 
 const GRID_PX = 56;
+const PRESS_REACH_PX = 32;
 
 function pathOf(lines, origin) {
   const pair = (position) => {
@@ -47,36 +48,49 @@ function Grid({ size, through }) {
   return <Path d={[...columns, ...rows].join('')} stroke={colors.hairline} strokeWidth={1} opacity={0.55} />;
 }
 
-function useDrag(camera, onMove) {
+function useDrag(camera, onMove, onTap) {
   const start = useRef(null);
   return {
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
-    onResponderGrant: ({ nativeEvent: { pageX, pageY } }) => {
-      start.current = { camera, pageX, pageY };
+    onResponderGrant: ({ nativeEvent: { pageX, pageY, locationX, locationY } }) => {
+      start.current = { camera, pageX, pageY, tap: { x: locationX, y: locationY } };
       // On Android this keeps a scroll view around the map from taking the drag.
       return true;
     },
     onResponderMove: ({ nativeEvent: { pageX, pageY } }) => {
       const from = start.current;
-      const centre = pannedCentre(from.camera, { x: from.pageX - pageX, y: from.pageY - pageY });
-      onMove({ centre, scale: from.camera.scale });
+      const shift = { x: from.pageX - pageX, y: from.pageY - pageY };
+      if (from.tap && isNudge(shift)) return;
+      from.tap = null;
+      onMove({ centre: pannedCentre(from.camera, shift), scale: from.camera.scale });
     },
+    onResponderRelease: () => start.current.tap && onTap(start.current.tap),
   };
 }
 
+function placeAt(tap, marks, pixelOf) {
+  const reachOf = ({ position }) => Math.hypot(pixelOf(position).x - tap.x, pixelOf(position).y - tap.y);
+  const reached = marks.filter((mark) => mark.placeId && reachOf(mark) <= PRESS_REACH_PX);
+  return reached.sort((a, b) => reachOf(a) - reachOf(b))[0]?.placeId;
+}
+
 /** The route on a blank base, for where there is no street map. */
-export default function DrawnMap({ camera, frame, layers, marks, onMove }) {
+export default function DrawnMap({ camera, frame, layers, marks, onMove, onPressPlace }) {
   const size = { width: frame.width, height: frame.top + frame.height + frame.bottom };
-  const drag = useDrag(camera, onMove);
+  const pixelOf = (position) => toPixel(camera, frame, position);
+  const drag = useDrag(camera, onMove, (tap) => {
+    const placeId = placeAt(tap, marks, pixelOf);
+    if (placeId) onPressPlace(placeId);
+  });
   // Whole degrees: near enough for precise drawing, and seldom changing.
   const [lat, lon] = [Math.round(camera.centre.lat), Math.round(camera.centre.lon)];
   const origin = useMemo(() => ({ lat, lon }), [lat, lon]);
-  const anchor = toPixel(camera, frame, origin);
+  const anchor = pixelOf(origin);
   const strokeScale = Number(camera.scale.toPrecision(2));
   return (
     <View style={styles.map} {...drag}>
-      <Svg width={size.width} height={size.height}>
+      <Svg width={size.width} height={size.height} style={styles.drawing}>
         <Grid size={size} through={anchor} />
         <G transform={`translate(${anchor.x} ${anchor.y}) scale(${1 / camera.scale})`}>
           {layers.map((strokes, i) => (
@@ -84,8 +98,8 @@ export default function DrawnMap({ camera, frame, layers, marks, onMove }) {
           ))}
         </G>
       </Svg>
-      {marks.map(({ id, position, ...mark }) => {
-        const { x, y } = toPixel(camera, frame, position);
+      {marks.map(({ id, position, placeId, ...mark }) => {
+        const { x, y } = pixelOf(position);
         const isInView =
           Math.abs(x - size.width / 2) < size.width && Math.abs(y - size.height / 2) < size.height;
         return (
@@ -102,5 +116,7 @@ export default function DrawnMap({ camera, frame, layers, marks, onMove }) {
 
 const styles = StyleSheet.create({
   map: { ...StyleSheet.absoluteFill, touchAction: 'none', userSelect: 'none' },
+  // A tap's place is measured from the view that it lands on.
+  drawing: { pointerEvents: 'none' },
   mark: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -9,7 +9,26 @@ export const MARK_SIZE = 84;
 
 const DARK = GRADE_CASING.color;
 
-function Shape({ kind, headingDeg, number, colors }) {
+const PLACE_GLYPHS = {
+  noted: 'M-3.5 6 V-5.5 H5 L2.5 -2.5 L5 0.5 H-3.5',
+  slope: 'M-6 4 H5 V-4.5 Z',
+};
+
+// Smaller than a pin and with no colour, so that today's ride stands out.
+function Place({ kind, isSilenced, colors }) {
+  const ink = isSilenced ? colors.outline : colors.ink;
+  return (
+    <>
+      <Circle r={11} fill={colors.panel} stroke={ink} strokeWidth={1.5} />
+      <Path d={PLACE_GLYPHS[kind]} fill={ink} stroke={ink} strokeWidth={1.2} strokeLinejoin="round" />
+      {isSilenced && <Path d="M-8 -8 L8 8" stroke={colors.ink} strokeWidth={1.5} />}
+    </>
+  );
+}
+
+function Shape({ kind, headingDeg, number, isSilenced, colors }) {
+  if (kind in PLACE_GLYPHS) return <Place {...{ kind, isSilenced, colors }} />;
+  if (kind === 'focus') return <Circle r={16} fill="none" stroke={colors.accentInk} strokeWidth={4} />;
   if (kind === 'start') return <Circle r={7} fill="#FFFFFF" stroke={DARK} strokeWidth={4} />;
   if (kind === 'end')
     return (
@@ -58,15 +77,15 @@ function Shape({ kind, headingDeg, number, colors }) {
   );
 }
 
-/** `kind` is start, end, pin or rider. A pin shows its `number`, or else a flag. */
-export default function MapMark({ kind, headingDeg = null, number }) {
+/** `kind` is start, end, pin, focus, rider, or a remembered place: noted or slope. A pin shows its `number`, or else a flag. */
+export default function MapMark({ kind, headingDeg = null, number, isSilenced }) {
   const { colors } = useLook();
   return (
     // A street map's marker takes its size from one native child.
     <View collapsable={false} style={styles.square}>
       <Svg width={MARK_SIZE} height={MARK_SIZE}>
         <G transform={`translate(${MARK_SIZE / 2} ${MARK_SIZE / 2})`}>
-          <Shape {...{ kind, headingDeg, number, colors }} />
+          <Shape {...{ kind, headingDeg, number, isSilenced, colors }} />
         </G>
       </Svg>
       {number ? (

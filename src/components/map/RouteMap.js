@@ -1,12 +1,13 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '../../context/LookContext';
+import { withPinsNearby } from '../../logic/map/camera';
 import { useSize } from '../layout/useSize';
 import DrawnMap from './DrawnMap';
 import MapButtons from './MapButtons';
 import ScaleBar from './ScaleBar';
 import StreetMap, { hasStreetMap } from './StreetMap';
-import { casingStroke, gradeStrokes, heatStrokes } from './strokes';
+import { casingStroke, focusStrokes, gradeStrokes, leftOutStroke } from './strokes';
 import { useCamera } from './useCamera';
 
 const NONE = [];
@@ -14,10 +15,12 @@ const UNCOVERED = { top: 0, bottom: 0 };
 const FOOT_HEIGHT = 56;
 const MIN_HEIGHT_FOR_FOOT = 2 * FOOT_HEIGHT;
 
-function marksOf(runs, pins, rider) {
+function marksOf(runs, { pins = NONE, placeMarks = NONE, focus, rider }) {
   const start = runs[0]?.positions[0];
   const end = !rider && runs.at(-1)?.positions.at(-1);
   return [
+    ...placeMarks,
+    focus?.positions.length === 1 && { id: 'focus', kind: 'focus', position: focus.positions[0] },
     start && { id: 'start', kind: 'start', position: start },
     end && { id: 'end', kind: 'end', position: end },
     ...pins.map(({ id, lat, lon, number }) => ({ id, kind: 'pin', position: { lat, lon }, number })),
@@ -31,30 +34,43 @@ function frameOf({ width, height }, insets) {
   return { width, height: Math.max(1, height - insets.top - bottom), top: insets.top, bottom, hasFoot };
 }
 
+function useExtent({ runs = NONE, leftOutRuns = NONE, pins = NONE, focus, opening }) {
+  return useMemo(() => {
+    if (focus || opening) return [focus?.positions ?? opening];
+    const lines = [...runs, ...leftOutRuns].map(({ positions }) => positions);
+    return withPinsNearby(lines, pins);
+  }, [runs, leftOutRuns, pins, focus, opening]);
+}
+
 const useRouteLayers = (runs) => useMemo(() => [[casingStroke(runs)], gradeStrokes(runs)], [runs]);
 
-/**
- * Draws a route's `runs` by grade, with `pins`, or the `heat` of many routes. Given a `rider` it follows them,
- * and `newestRuns` is the part that still changes. `insets` is how much of its top and bottom is covered.
- */
-function RouteMap(props) {
-  const { label, units, mapStyle, rider, legend, style, insets = UNCOVERED } = props;
-  const { runs = NONE, newestRuns = NONE, heat = NONE, pins = NONE } = props;
+function useLayers({ runs = NONE, newestRuns = NONE, leftOutRuns = NONE, strokes = NONE, focus }) {
   const { colors } = useLook();
-  const [size, onLayout] = useSize();
-  const extent = useMemo(
-    () => [...[...runs, ...heat].map(({ positions }) => positions), pins],
-    [runs, heat, pins],
+  const below = useMemo(
+    () => [...strokes, leftOutStroke(leftOutRuns), ...focusStrokes(focus, colors)],
+    [strokes, leftOutRuns, focus, colors],
   );
-  const frame = useMemo(() => size && frameOf(size, insets), [size, insets]);
-  const view = useCamera({ extent, followed: rider?.position, frame });
   const [casing, grades] = useRouteLayers(runs);
   const [newestCasing, newestGrades] = useRouteLayers(newestRuns);
-  const heatLayer = useMemo(() => heatStrokes(heat), [heat]);
   // A street map redraws all that lies above a change, so there the newest part goes on top.
-  const route = hasStreetMap
-    ? [casing, grades, newestCasing, newestGrades]
-    : [casing, newestCasing, grades, newestGrades];
+  return hasStreetMap
+    ? [below, casing, grades, newestCasing, newestGrades]
+    : [below, casing, newestCasing, grades, newestGrades];
+}
+
+/**
+ * Draws a route's `runs` by grade, with its `pins` and `leftOutRuns`, over any other `strokes` and `placeMarks`.
+ * Given a `rider` it follows them, and `newestRuns` is the part that still changes. Else it frames the `positions`
+ * of its `focus`, the positions in `opening`, or the route. `insets` is how much of its top and bottom is covered.
+ */
+function RouteMap(props) {
+  const { label, units, mapStyle, rider, legend, focus, style, onPressPlace } = props;
+  const { runs = NONE, newestRuns = NONE, insets = UNCOVERED } = props;
+  const { colors } = useLook();
+  const [size, onLayout] = useSize();
+  const frame = useMemo(() => size && frameOf(size, insets), [size, insets]);
+  const view = useCamera({ extent: useExtent(props), followed: rider?.position, frame, focus });
+  const layers = useLayers(props);
   const [footSize, onFootLayout] = useSize();
   const footBottom = insets.bottom + 8;
   const BaseMap = hasStreetMap ? StreetMap : DrawnMap;
@@ -66,10 +82,11 @@ function RouteMap(props) {
             camera={view.camera}
             frame={frame}
             footTop={frame.hasFoot && footSize ? footBottom + footSize.height : 0}
-            layers={[heatLayer, ...route]}
-            marks={marksOf(runs.length > 0 ? runs : newestRuns, pins, rider)}
+            layers={layers}
+            marks={marksOf(runs.length > 0 ? runs : newestRuns, props)}
             mapStyle={mapStyle}
             onMove={view.moveTo}
+            onPressPlace={onPressPlace}
           />
         </View>
       )}

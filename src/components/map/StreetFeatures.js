@@ -47,7 +47,7 @@ function linesOf(layers) {
 }
 
 // Android takes a picture of a mark once, so it turns that picture. Apple's map shows the live view, and cannot.
-function Mark({ position, headingDeg = null, zIndex, ...mark }) {
+function Mark({ position, headingDeg = null, zIndex, placeId, onPressPlace, ...mark }) {
   const turnsPicture = Platform.OS === 'android' && headingDeg !== null;
   return (
     <Marker
@@ -55,20 +55,22 @@ function Mark({ position, headingDeg = null, zIndex, ...mark }) {
       anchor={CENTRE}
       rotation={turnsPicture ? headingDeg : 0}
       zIndex={zIndex}
+      onPress={placeId && (() => onPressPlace(placeId))}
     >
       <MapMark {...mark} headingDeg={turnsPicture ? 0 : headingDeg} />
     </Marker>
   );
 }
 
-const pictureOf = ({ id, number, headingDeg }) => [id, number, Number.isFinite(headingDeg)].join();
+const pictureOf = ({ id, number, isSilenced, headingDeg }) =>
+  [id, number, isSilenced, Number.isFinite(headingDeg)].join();
 
 /** A street map's children. Marks come first, because lines come and go far more often. */
-export default function StreetFeatures({ layers, marks }) {
+export default function StreetFeatures({ layers, marks, onPressPlace }) {
   return (
     <Fragment key={marks.map(pictureOf).join(' ')}>
       {marks.map(({ id, ...mark }, i) => (
-        <Mark key={id} zIndex={i} {...mark} />
+        <Mark key={id} zIndex={i} onPressPlace={onPressPlace} {...mark} />
       ))}
       {linesOf(layers).map(({ version, ...line }, i) => (
         <Line key={`${version} ${i}`} zIndex={marks.length + i} {...line} />

@@ -10,7 +10,7 @@ import { useStreetCamera } from './useStreetCamera';
 // Android crashes if a map mounts without a Google key.
 export const hasStreetMap = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
 
-function ShownMap({ camera, frame, footTop, layers, marks, mapStyle, onMove }) {
+function ShownMap({ camera, frame, footTop, layers, marks, mapStyle, onMove, onPressPlace }) {
   const look = useLook();
   const { isReady, mapProps, touchProps } = useStreetCamera({ camera, frame, onMove });
   // This also keeps the map maker's logo above the legend, as their terms require.
@@ -21,6 +21,8 @@ function ShownMap({ camera, frame, footTop, layers, marks, mapStyle, onMove }) {
         style={StyleSheet.absoluteFill}
         // Android crashes if the padding changes before the map is ready.
         mapPadding={isReady ? padding : undefined}
+        scrollEnabled={frame.hasFoot}
+        zoomEnabled={frame.hasFoot}
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
@@ -28,7 +30,7 @@ function ShownMap({ camera, frame, footTop, layers, marks, mapStyle, onMove }) {
         {...streetStyle(mapStyle, look, Platform.OS)}
         {...mapProps}
       >
-        <StreetFeatures layers={layers} marks={marks} />
+        <StreetFeatures layers={layers} marks={marks} onPressPlace={onPressPlace} />
       </MapView>
     </View>
   );

@@ -27,6 +27,14 @@ export const gradeStrokes = (runs) =>
     lines: linesOf(runs.filter(({ band }) => (band ?? -1) === i - 1)),
   }));
 
+export const leftOutStroke = (runs) => ({ ...UNKNOWN_GRADE_STROKE, lines: linesOf(wholeSegments(runs)) });
+
+/** A halo that shows on both sides of the route. */
+export const focusStrokes = (focus, colors) =>
+  focus?.positions.length > 1
+    ? [{ color: colors.ink, width: CASING_WIDTH + 7, lines: [focus.positions] }]
+    : [];
+
 export const heatKey = HEAT_STROKES;
 
 /** `heat` lists `{ level, positions }`, where the level indexes `heatKey`. */

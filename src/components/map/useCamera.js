@@ -5,8 +5,12 @@ const FIT_MARGIN_PX = 36;
 const ZOOM_FACTOR = 2;
 
 /** Follows `followed`, or else fits `extent`, until the rider moves the map. Zooming keeps following. */
-export function useCamera({ extent, followed, frame }) {
-  const [chosen, setChosen] = useState(null);
+export function useCamera({ extent, followed, frame, focus }) {
+  const [choice, setChoice] = useState(null);
+  // A map with no foot has no button to come back with, so it cannot be moved. A new focus takes any map back.
+  if (choice && (!frame.hasFoot || choice.focus !== focus)) setChoice(null);
+  const chosen = choice?.camera ?? null;
+  const setChosen = (camera) => setChoice(camera && frame.hasFoot ? { focus, camera } : null);
   const isFollowing = Boolean(followed);
   const fitted = useMemo(
     () => (frame && !isFollowing ? fitCamera(extent, frame, FIT_MARGIN_PX) : null),

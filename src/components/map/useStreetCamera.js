@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { useLook } from '../../context/LookContext';
-import { cameraOf, regionOf, zoomOf } from '../../logic/map/camera';
+import { cameraOf, isSameView, regionOf, zoomOf } from '../../logic/map/camera';
 
 const GLIDE_MS = 400;
 
@@ -26,7 +26,7 @@ export function useStreetCamera({ camera, frame, onMove }) {
   const { reducesMotion } = useLook();
   const map = useRef(null);
   const rider = useRef({ isTouching: false, actedLast: false, isMovingMap: false, leftAt: null });
-  const hasShown = useRef(false);
+  const shown = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [initial] = useState(() =>
     isApple() ? { initialRegion: regionOf(camera, frame) } : { initialCamera: googleCameraOf(camera) },
@@ -38,8 +38,8 @@ export function useStreetCamera({ camera, frame, onMove }) {
     const isThere = leftAt?.centre === centre && leftAt.scale === scale;
     if (!isReady || isTouching || isMovingMap || isThere) return;
     Object.assign(rider.current, { actedLast: false, leftAt: null });
-    show(map.current, { centre, scale }, frame.width, hasShown.current && !reducesMotion);
-    hasShown.current = true;
+    show(map.current, { centre, scale }, frame.width, shown.current !== null && !reducesMotion);
+    shown.current = { centre, scale };
   }, [isReady, centre, scale, frame, reducesMotion]);
 
   // Only Google's map says that a change is a gesture. On Apple's it is one if a touch came after our last move.
@@ -51,6 +51,8 @@ export function useStreetCamera({ camera, frame, onMove }) {
     if (!rider.current.isMovingMap) return;
     const leftAt = cameraOf(region, frame);
     Object.assign(rider.current, { isMovingMap: false, leftAt });
+    if (shown.current && isSameView(shown.current, leftAt)) return;
+    shown.current = leftAt;
     onMove(leftAt);
   }
 

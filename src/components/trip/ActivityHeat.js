@@ -1,7 +1,8 @@
+import { useMemo } from 'react';
 import { distanceFigure } from '../../utils/units';
 import Card from '../layout/Card';
 import StrokeKey from '../map/StrokeKey';
-import { heatKey } from '../map/strokes';
+import { heatKey, heatStrokes } from '../map/strokes';
 import Badge from '../text/Badge';
 import FigureGrid from '../text/FigureGrid';
 import FramedMap from './FramedMap';
@@ -15,6 +16,13 @@ const LEGEND = (
 );
 
 export default function ActivityHeat({ activity, units, mapStyle }) {
+  const drawn = useMemo(
+    () => ({
+      strokes: heatStrokes(activity.heat),
+      opening: activity.heat.flatMap(({ positions }) => positions),
+    }),
+    [activity],
+  );
   const figures = [
     { label: 'Trips', value: String(activity.tripCount) },
     { label: 'Distance', tone: 'accentInk', ...distanceFigure(activity.distanceM, units) },
@@ -23,7 +31,7 @@ export default function ActivityHeat({ activity, units, mapStyle }) {
     <>
       <FramedMap
         label="Map of your routes, thicker and warmer where you ride most"
-        heat={activity.heat}
+        {...drawn}
         {...{ units, mapStyle }}
         legend={LEGEND}
         style={{ flexGrow: 1, minHeight: 280 }}

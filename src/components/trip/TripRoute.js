@@ -8,10 +8,10 @@ import FramedMap from './FramedMap';
 const SHARE_OF_WINDOW = 0.46;
 const MIN_HEIGHT = 240;
 
-export default function TripRoute({ runs, observations, units, mapStyle }) {
+export default function TripRoute({ runs, leftOutRuns, observations, focus, units, mapStyle }) {
   const { height } = useWindowDimensions();
   const pins = useMemo(() => observations.filter(({ lat }) => lat !== null), [observations]);
-  if (runs.length === 0 && pins.length === 0) {
+  if (runs.length === 0 && !leftOutRuns?.length && pins.length === 0) {
     return (
       <Notice
         icon="map-outline"
@@ -22,7 +22,7 @@ export default function TripRoute({ runs, observations, units, mapStyle }) {
   return (
     <FramedMap
       label="Route map, coloured by grade"
-      {...{ runs, pins, units, mapStyle }}
+      {...{ runs, leftOutRuns, pins, focus, units, mapStyle }}
       legend={<GradeLegend hasUnknown={runs.some(({ band }) => band === null)} />}
       style={{ height: Math.max(MIN_HEIGHT, height * SHARE_OF_WINDOW) }}
     />

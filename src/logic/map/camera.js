@@ -12,6 +12,13 @@ const SCALES = { min: 0.05, max: 100_000 };
 const FOLLOW_M_PER_PX = 1.4;
 const CLOSEST_FIT_M_PER_PX = 0.25;
 
+// An unsteady finger moves this far in a tap.
+const NUDGE_PX = 12;
+const NUDGE_SCALE_SHARE = 0.05;
+
+// A pin this far outside a route's box is framed with it, however short the route.
+const PIN_REACH_M = 200;
+
 const clampLat = (lat) => clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT);
 const northing = (lat) => (Math.asinh(Math.tan(clampLat(lat) * RADIANS)) * METRES_PER_DEGREE) / RADIANS;
 const stretchAt = ({ lat }) => 1 / Math.cos(clampLat(lat) * RADIANS);
@@ -37,8 +44,8 @@ export const followCamera = (position) => ({
   scale: FOLLOW_M_PER_PX * stretchAt(position),
 });
 
-/** The camera that shows every list of positions, `margin` pixels clear of the edges. Null if there are none. */
-export function fitCamera(positionLists, frame, margin) {
+/** The north-west `corner` and the plane `extent` of the box around lists of positions. Null if there are none. */
+function boxAround(positionLists) {
   const origin = positionLists.find((positions) => positions.length > 0)?.[0];
   if (!origin) return null;
   let [west, east, south, north] = [0, 0, origin.lat, origin.lat];
@@ -49,12 +56,40 @@ export function fitCamera(positionLists, frame, margin) {
       [south, north] = [Math.min(south, lat), Math.max(north, lat)];
     }
   }
-  const corner = { lat: north, lon: origin.lon + west };
-  const extent = { x: (east - west) * METRES_PER_DEGREE, y: northing(north) - northing(south) };
+  return {
+    corner: { lat: north, lon: origin.lon + west },
+    extent: { x: (east - west) * METRES_PER_DEGREE, y: northing(north) - northing(south) },
+  };
+}
+
+/** What to fit: the lines, and those pins that would not shrink them to a dot. */
+export function withPinsNearby(lines, pins) {
+  const box = boxAround(lines);
+  if (!box) return [pins];
+  const { corner, extent } = box;
+  const reach = Math.max(PIN_REACH_M * stretchAt(corner), Math.hypot(extent.x, extent.y) / 4);
+  const isNear = ({ x, y }) => Math.max(-x, x - extent.x, -y, y - extent.y) <= reach;
+  return [...lines, pins.filter((pin) => isNear(toPlane(corner, pin)))];
+}
+
+/** The camera that shows every list of positions, `margin` pixels clear of the edges. Null if there are none. */
+export function fitCamera(positionLists, frame, margin) {
+  const box = boxAround(positionLists);
+  if (!box) return null;
+  const { corner, extent } = box;
   const centre = fromPlane(corner, { x: extent.x / 2, y: extent.y / 2 });
   const room = (pixels) => Math.max(pixels / 3, pixels - 2 * margin);
   const scale = Math.max(extent.x / room(frame.width), extent.y / room(frame.height));
   return { centre, scale: Math.max(scale, CLOSEST_FIT_M_PER_PX * stretchAt(centre)) };
+}
+
+export const isNudge = ({ x, y }) => Math.hypot(x, y) < NUDGE_PX;
+
+/** Whether two cameras differ by no more than a slip of the finger. */
+export function isSameView(before, after) {
+  const { x, y } = toPlane(before.centre, after.centre);
+  const isSameScale = Math.abs(after.scale / before.scale - 1) < NUDGE_SCALE_SHARE;
+  return isSameScale && isNudge({ x: x / before.scale, y: y / before.scale });
 }
 
 export const zoomedScale = (scale, factor) => clamp(scale / factor, SCALES.min, SCALES.max);

@@ -3,8 +3,11 @@ import {
   fitCamera,
   followCamera,
   groundMetresPerPixel,
+  isSameView,
+  pannedCentre,
   regionOf,
   toPixel,
+  withPinsNearby,
   zoomOf,
 } from '../../../src/logic/map/camera';
 import { scaleBar } from '../../../src/logic/map/scaleBar';
@@ -47,4 +50,18 @@ test.each([
   [20, 'imperial', '1 mi', 80.47],
 ])('at %d m a pixel the %s bar reads %s', (metresPerPixel, units, text, width) => {
   expect(scaleBar(metresPerPixel, 84, units)).toEqual({ text, width: expect.closeTo(width) });
+});
+
+test('a route is framed with the pins beside it, and without a distant one', () => {
+  const at = (x) => positionAt({ lat: 53.8, lon: 179.999 }, { x, y: 0 });
+  const [route, beside, distant] = [[at(0), at(500)], at(650), at(40_000)];
+  expect(withPinsNearby([route], [beside, distant])).toEqual([route, [beside]]);
+  expect(withPinsNearby([], [distant])).toEqual([[distant]]);
+});
+
+test('a slip of the finger leaves the view the same, and a drag or a pinch does not', () => {
+  const camera = { centre: { lat: 53.8, lon: -1.55 }, scale: 2 };
+  const dragged = (x) => ({ ...camera, centre: pannedCentre(camera, { x, y: 0 }) });
+  const views = [dragged(3), dragged(30), { ...camera, scale: 2.5 }];
+  expect(views.map((view) => isSameView(camera, view))).toEqual([true, false, false]);
 });
