@@ -9,6 +9,7 @@ import Notice from '../../components/text/Notice';
 import { countText } from '../../logic/files/wording';
 import { importMusic } from '../../services/music/library';
 import { useTracks } from '../../store/music';
+import LowChargeStrip from '../battery/LowChargeStrip';
 import NowPlaying from './NowPlaying';
 import TrackRow from './TrackRow';
 
@@ -50,13 +51,16 @@ export default function MusicScreen({ navigation }) {
   }
 
   const footer = (
-    <PillButton
-      icon="add"
-      kind={query.data?.length ? 'plain' : 'gold'}
-      label={isImporting ? 'Importing…' : 'Import audio files'}
-      disabled={isImporting}
-      onPress={importFiles}
-    />
+    <>
+      <LowChargeStrip />
+      <PillButton
+        icon="add"
+        kind={query.data?.length ? 'plain' : 'gold'}
+        label={isImporting ? 'Importing…' : 'Import audio files'}
+        disabled={isImporting}
+        onPress={importFiles}
+      />
+    </>
   );
 
   return (
