@@ -7,3 +7,13 @@ for (const file of readdirSync(doubles, { recursive: true }).filter((name) => na
 }
 
 jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('../doubles/expoSqlite'));
+
+// Beside Node's Buffer, which a phone lacks, this library would take Expo's TextDecoder for a complete one.
+const BYTES_PLATFORM = '../../node_modules/@exodus/bytes/fallback/platform.native.js';
+jest.doMock(BYTES_PLATFORM, () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const platform = jest.requireActual(BYTES_PLATFORM);
+  globalThis.Buffer = Buffer;
+  return { ...platform, isHermes: true };
+});
