@@ -56,9 +56,10 @@ test('acceptance 9: a Service-only PDF has the service records and no trips', as
 
 test('the preview, the PDF and the CSV agree, in the rider’s units', async ({ page }) => {
   await startJuneReport(page, { prefs: { units: 'imperial' } });
+  await tap(page.getByRole('switch', { name: /Ride-by-ride tables/ }));
   await press(page, 'Preview');
   await expectFigure(page, 'Distance', '2.17 mi');
-  await expect(page.getByText('0.62 mi').first()).toBeVisible();
+  await expectFigure(page, 'Charge used', '2.5 Ah');
 
   const { text } = await printPdf(page);
   expect(text).toContain('Market run 0.62 mi');
@@ -69,18 +70,20 @@ test('the preview, the PDF and the CSV agree, in the rider’s units', async ({ 
   expect(name).toBe('report-2026-06-01-to-2026-06-30-Quickie-Q500.csv');
   const rows = Papa.parse(content).data;
   const headings = rows.find((row) => row.includes('Title'));
-  expect(rows.find((row) => row.includes('Market run'))[headings.indexOf('Distance (mi)')]).toBe('0.62');
+  expect(rows.find((row) => row.includes('Market run'))[headings.indexOf('Distance (mi)')]).toBe('0.6214');
   expect(rows.flat()).toContain(`'${HOSTILE_NOTE}`);
 });
 
 test('a saved report outlives a restart, and can be deleted', async ({ page }) => {
   await startJuneReport(page);
+  await tap(page.getByRole('switch', { name: /Include coordinates/ }));
   await press(page, 'Preview');
   await press(page, 'Save report');
   await expect(page.getByText('Saved in Reports')).toBeVisible();
 
   await page.reload();
   await openTab(page, 'Reports');
+  await expect(page.getByText('Includes coordinates')).toBeVisible();
   await press(page, /1 Jun 2026 to 30 Jun 2026/);
   await expectFigure(page, 'Trips', '3');
   await press(page, 'Delete report');

@@ -18,5 +18,6 @@ export async function printPdf(page) {
   const bytes = await paper.pdf({ format: 'A4' });
   await paper.close();
   const { text } = await extractText(new Uint8Array(bytes));
-  return { bytes, text: text.join(' ').replace(/\s+/g, ' ') };
+  const pages = text.map((words) => words.replace(/\s+/g, ' '));
+  return { bytes, pages, text: pages.join(' ') };
 }

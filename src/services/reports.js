@@ -1,7 +1,8 @@
 import { FILE_TYPES } from '../config/files';
+import { REPORT_ROWS_PER_STEP } from '../config/reports';
 import { fileNameOf } from '../logic/files/wording';
 import { writeReportCsv } from '../logic/reports/csv';
-import { reportAsRow, reportFromRow } from '../logic/reports/definition';
+import { reportAsRow, reportFromRow, showsCoordinates } from '../logic/reports/definition';
 import { writeReportHtml } from '../logic/reports/html';
 import { buildReport } from '../logic/reports/report';
 import { countRows } from '../logic/reports/steps';
@@ -12,10 +13,8 @@ import { clearOutbox } from './files/outbox';
 import { sharePdf, shareText } from './files/share';
 import { newId } from './ids';
 import { getPrefs } from './prefs';
+import { RIDES_ON_DAYS, findFittedDay, sumRidesByMonth } from './rideSums';
 import { explainingFailure, pacedText } from './transfer/task';
-
-const IN_RANGE = 'deviceId IS ? AND day BETWEEN ? AND ?';
-const TRIPS_IN_RANGE = `${IN_RANGE} AND state = 'saved' AND NOT isDemo`;
 
 /** Saved reports, newest first, each with its `deviceName`. */
 export async function listReports() {
@@ -29,10 +28,11 @@ export async function listReports() {
 }
 
 async function savedIdOf(db, definition) {
-  const { deviceId, fromDay, toDay, sections, hasCoordinates } = reportAsRow(definition);
+  const { deviceId, fromDay, toDay, sections, hasCoordinates, hasRideTables } = reportAsRow(definition);
   const saved = await db.getFirstAsync(
-    'SELECT id FROM reports WHERE deviceId IS ? AND fromDay = ? AND toDay = ? AND sections = ? AND hasCoordinates = ?',
-    [deviceId, fromDay, toDay, sections, hasCoordinates],
+    `SELECT id FROM reports WHERE deviceId IS ? AND fromDay = ? AND toDay = ? AND sections = ?
+       AND hasCoordinates = ? AND hasRideTables = ?`,
+    [deviceId, fromDay, toDay, sections, hasCoordinates, hasRideTables],
   );
   return saved?.id ?? null;
 }
@@ -52,40 +52,76 @@ export async function deleteReport(id) {
   clearOutbox();
 }
 
-/** The records that a report draws on. Those of a section that was not chosen are not even read. */
-export function readReportRecords({ deviceId, fromDay, toDay, sections }) {
+const needs = (sections, ...keys) => keys.some((key) => sections.includes(key));
+
+const OBSERVATIONS = `trips JOIN observations ON tripId = trips.id WHERE ${RIDES_ON_DAYS} AND NOT isLeftOut`;
+
+/** What the first page draws on. Nothing is read for a section that was not chosen. */
+export function readReportSummary({ deviceId, fromDay, toDay, sections }) {
   return read(async (db) => {
     const device = await db.getFirstAsync('SELECT * FROM devices WHERE id = ?', [deviceId]);
     if (deviceId !== null && !device) throw new Error('This report’s device has been deleted.');
-    const select = (neededBy, sql) =>
-      neededBy.some((section) => sections.includes(section))
-        ? db.getAllAsync(sql, [deviceId, fromDay, toDay])
-        : [];
-    const history = (table) => `SELECT * FROM ${table} WHERE ${IN_RANGE} ORDER BY day, createdAt`;
+    const fittedDay = needs(sections, 'battery') ? await findFittedDay(db, deviceId, toDay) : null;
+    const select = (key, sql, values) => (needs(sections, key) ? db.getAllAsync(sql, values) : []);
     return {
       device,
-      trips: await select(
-        ['trips', 'battery'],
-        `SELECT * FROM trips WHERE ${TRIPS_IN_RANGE} ORDER BY day, startedAt`,
-      ),
-      batteryEvents: await select(['battery'], history('batteryEvents')),
-      serviceRecords: await select(['service'], history('serviceRecords')),
-      observations: await select(
-        ['observations'],
-        `SELECT observations.*, utcOffsetMin FROM trips JOIN observations ON tripId = trips.id
-         WHERE ${TRIPS_IN_RANGE} ORDER BY day, startedAt, t`,
+      fittedDay,
+      months: needs(sections, 'trips', 'battery') ? await sumRidesByMonth(db, deviceId, fromDay, toDay) : [],
+      monthsSinceFitted: fittedDay > fromDay ? await sumRidesByMonth(db, deviceId, fittedDay, toDay) : null,
+      // What is due may have been set long before the report's dates.
+      serviceRecords: await select('service', 'SELECT * FROM serviceRecords WHERE deviceId = ?', [deviceId]),
+      observationCounts: await select(
+        'observations',
+        `SELECT category, count(*) AS number FROM ${OBSERVATIONS} GROUP BY category ORDER BY number DESC`,
+        [deviceId, fromDay, toDay],
       ),
     };
   });
 }
 
+const RIDE_FIELDS = `title, notes, day, startedAt, utcOffsetMin, distanceM, elapsedSec, movingSec, maxSpeedMps,
+  ascentM, descentM, maxGradePct, consumedAh, energyWh, consumptionPartial, minVolts, maxMidpointDevPct,
+  startSocPct, endSocPct, heardShare, loadMidpointDevPct, sagMohm`;
+
+/** The rows of the tables, read a few at a time so that the screen can draw. `trips` is null unless asked for. */
+export async function readReportRows({ deviceId, fromDay, toDay, sections, hasRideTables }) {
+  async function select(keys, sql) {
+    const rows = [];
+    for (let hasMore = needs(sections, ...keys); hasMore;) {
+      const values = [deviceId, fromDay, toDay, REPORT_ROWS_PER_STEP, rows.length];
+      const page = await read((db) => db.getAllAsync(`${sql} LIMIT ? OFFSET ?`, values));
+      page.forEach((row) => rows.push(row));
+      hasMore = page.length === REPORT_ROWS_PER_STEP;
+    }
+    return rows;
+  }
+  const history = (table) =>
+    `SELECT * FROM ${table} WHERE deviceId = ? AND day BETWEEN ? AND ? ORDER BY day, createdAt, id`;
+  const rides = `SELECT ${RIDE_FIELDS} FROM trips WHERE ${RIDES_ON_DAYS} ORDER BY day, startedAt, serial`;
+  return {
+    trips: hasRideTables ? await select(['trips', 'battery'], rides) : null,
+    batteryEvents: await select(['battery'], history('batteryEvents')),
+    serviceRecords: await select(['service'], history('serviceRecords')),
+    observations: await select(
+      ['observations'],
+      `SELECT t, lat, lon, category, text, utcOffsetMin FROM ${OBSERVATIONS}
+       ORDER BY day, startedAt, serial, t, observations.id`,
+    ),
+  };
+}
+
 async function share(format, definition, task) {
   const { units } = await getPrefs();
-  const report = buildReport(definition, await readReportRecords(definition), {
-    units,
-    today: dayAt(Date.now()),
+  const summary = await readReportSummary(definition);
+  // Rows are what a spreadsheet is for.
+  const rows = await readReportRows({
+    ...definition,
+    hasRideTables: definition.hasRideTables || format === 'csv',
   });
-  const name = fileNameOf('report', report.fromDay, 'to', report.toDay, report.title);
+  const report = buildReport(definition, { summary, rows }, { units, today: dayAt(Date.now()) });
+  // Before the device's name, which is cut if it is long.
+  const kind = showsCoordinates(definition) ? 'report with coordinates' : 'report';
+  const name = fileNameOf(kind, report.fromDay, 'to', report.toDay, report.title);
   const textOf = (steps) => pacedText(steps, countRows(report), task);
   if (format === 'csv') return shareText(name, FILE_TYPES.csv, textOf(writeReportCsv(report)));
   let html = '';

@@ -1,6 +1,7 @@
-import { findSavedReport, listReports, readReportRecords } from '../services/reports';
+import { findSavedReport, listReports, readReportRows, readReportSummary } from '../services/reports';
 import { defineQuery } from './queries';
 
 export const useReports = defineQuery('reports', listReports);
 export const useSavedReportId = defineQuery('savedReportId', findSavedReport);
-export const useReportRecords = defineQuery('reportRecords', readReportRecords);
+export const useReportSummary = defineQuery('reportSummary', readReportSummary);
+export const useReportRows = defineQuery('reportRows', readReportRows);

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { AGEING_CHAIR, ageingPack } from '../support/ageingPack';
 import { storage } from '../doubles/packages/expo-file-system';
 import { shared } from '../doubles/packages/expo-sharing';
 import { buildExportFile } from '../support/library';
@@ -13,6 +14,7 @@ const JUNE = {
   toDay: '2026-06-30',
   sections: ALL,
   hasCoordinates: false,
+  hasRideTables: true,
 };
 
 const LIBRARY = {
@@ -49,10 +51,11 @@ async function exported(format, changes) {
 }
 
 const titlesIn = async (changes) =>
-  (await reports().readReportRecords({ ...JUNE, ...changes })).trips.map(({ title }) => title);
+  (await reports().readReportRows({ ...JUNE, ...changes })).trips.map(({ title }) => title);
 
 beforeEach(async () => {
   freshInstall();
+  await require('../../src/services/prefs').changePrefs({ units: 'metric' });
   await importText(await buildExportFile(LIBRARY));
 });
 
@@ -85,7 +88,39 @@ describe.each(['pdf', 'csv'])('as %s', (format) => {
   test('coordinates appear only when asked for', async () => {
     expect((await exported(format)).text).not.toMatch(/53\.8|-1\.5/);
     expect((await exported(format, { hasCoordinates: true })).text).toMatch(/53\.80\d+.*-1\.55\d+/);
+    expect(shared.at(-1).name).toBe(`report-with-coordinates-2026-06-01-to-2026-06-30-Chair.${format}`);
   });
+});
+
+test('ride-by-ride tables are in a PDF only if asked for, and always in a CSV', async () => {
+  expect((await exported('pdf', { hasRideTables: false })).text).not.toContain('Last evening');
+  expect((await exported('csv', { hasRideTables: false })).text).toContain('Last evening');
+});
+
+test('a CSV’s totals are the sums of its rows', async () => {
+  const trips = [434, 434, 444].map((distanceM, i) => ({
+    startedAt: `2026-06-0${i + 1}T10:00:00Z`,
+    device: 'Walker',
+    distanceM,
+    title: 'Short',
+  }));
+  await importText(await buildExportFile({ devices: [{ name: 'Walker' }], trips: trips }));
+  const rows = Papa.parse((await exported('csv', { deviceId: 'device Walker' })).text).data;
+  expect(rows.filter((row) => row[2] === 'Short').map((row) => row[3])).toEqual(['0.434', '0.434', '0.444']);
+  expect(rows.map((row) => row.slice(0, 4))).toContainEqual(['Trips', 'Distance', '1.312', 'km']);
+});
+
+test('the first page has the age of a battery fitted before the dates, its trends and what is due', async () => {
+  const library = ageingPack({ everyDays: 15 });
+  await importText(await buildExportFile(library));
+  const halfYear = { deviceId: `device ${AGEING_CHAIR}`, fromDay: '2026-01-01', hasRideTables: false };
+  const { text } = await exported('pdf', halfYear);
+  expect(text).toMatch(/Fitted 20 Aug 2024.*at least 82\.\d Ah.*1\.58 Ah\/km/s);
+  expect(text).toMatch(/50% more than 0\.60 V in Jan 2026.*leaves out 2 of 15 rides.*Tyres .* 4 May 2026/s);
+
+  const { batteryEvents } = require('../../src/services/deviceHistory');
+  await batteryEvents.add(halfYear.deviceId, { day: '2026-05-01', kind: 'replace' });
+  expect((await exported('pdf', halfYear)).text).toContain('7% more than 0.84 V in May 2026');
 });
 
 test('a range includes its last day, and a trip belongs to the local day on which it began', async () => {

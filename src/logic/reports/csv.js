@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import { tripDeviceText } from '../records/trip.js';
-import { textColumn } from './columns.js';
+import { textColumn, valueColumn } from './columns.js';
 import { recordSteps, textStep } from './steps.js';
-import { consumptionColumns, rideColumns } from './tripColumns.js';
+import { conditionColumns, consumptionColumns, rideColumns } from './tripColumns.js';
 
 // Without it, Excel reads accents in the computer's old code page.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -32,15 +32,24 @@ export function* writeTripsCsv(trips, units) {
     textColumn('Device', tripDeviceText),
     textColumn('Folder', (trip) => trip.folderName),
     textColumn('Notes', (trip) => trip.notes),
+    ...conditionColumns(),
   ];
   yield textStep(BYTE_ORDER_MARK);
   yield* tableSteps({ columns, records: trips }, columns.length);
 }
 
-/** The report's tables one below another, each under its title. */
+const TOTAL_COLUMNS = [
+  valueColumn('Section', (total) => total.section),
+  valueColumn('Total', (total) => total.label),
+  valueColumn('Value', (total) => total.exact.number),
+  valueColumn('Unit', (total) => total.exact.unit),
+  valueColumn('Only partly measured', (total) => (total.exact.isPartial ? 'yes' : null)),
+];
+
+/** The report's tables one below another, each under its title. The totals come last, so that they move no row. */
 export function* writeReportCsv({ title, fromDay, toDay, sections }) {
   const widths = sections.flatMap(({ tables }) => tables).map(({ columns }) => columns.length);
-  const width = widths.reduce((a, b) => Math.max(a, b));
+  const width = widths.reduce((a, b) => Math.max(a, b), TOTAL_COLUMNS.length);
   yield textStep(
     BYTE_ORDER_MARK +
       linesOf(
@@ -55,8 +64,13 @@ export function* writeReportCsv({ title, fromDay, toDay, sections }) {
   for (const section of sections) {
     if (section.summary) yield textStep(linesOf([[], [section.title, section.summary]], width));
     for (const table of section.tables) {
-      yield textStep(linesOf([[], [table.title ?? section.title]], width));
+      yield textStep(linesOf([[], [table.title]], width));
       yield* tableSteps(table, width);
     }
   }
+  const records = sections.flatMap(({ title: section, totals }) =>
+    totals.map((total) => ({ ...total, section })),
+  );
+  yield textStep(linesOf([[], ['Totals']], width));
+  for (const { text } of tableSteps({ columns: TOTAL_COLUMNS, records }, width)) yield textStep(text);
 }

@@ -15,17 +15,26 @@ export const reportSchema = withDaysInOrder(
       .min(1, 'Choose at least one section.')
       .transform((chosen) => SECTION_KEYS.filter((key) => chosen.includes(key))),
     hasCoordinates: z.boolean(),
+    // The first release's reports always had them, and its export files do not say so.
+    hasRideTables: z.boolean().default(true),
   }),
 );
+
+export const coversRides = (sections) => sections.includes('trips') || sections.includes('battery');
+
+export const showsCoordinates = ({ sections, hasCoordinates }) =>
+  hasCoordinates && sections.includes('observations');
 
 export const reportAsRow = (report) => ({
   ...report,
   sections: JSON.stringify(report.sections),
   hasCoordinates: Number(report.hasCoordinates),
+  hasRideTables: Number(report.hasRideTables),
 });
 
 export const reportFromRow = (row) => ({
   ...row,
   sections: JSON.parse(row.sections),
   hasCoordinates: Boolean(row.hasCoordinates),
+  hasRideTables: Boolean(row.hasRideTables),
 });

@@ -1,3 +1,5 @@
+import { roundTo } from '../../utils/numbers.js';
+
 const knownValues = (records, field) =>
   records.map((record) => record[field]).filter((value) => value !== null);
 
@@ -9,6 +11,17 @@ const combine = (pair) => (records, field) => {
 // Each is null, not 0, where nothing was measured.
 export const sumOf = combine((a, b) => a + b);
 export const lowestOf = combine((a, b) => Math.min(a, b));
-export const largestOf = combine((a, b) => (Math.abs(b) > Math.abs(a) ? b : a));
+export const largestOf = combine((a, b) => Math.max(a, b));
 
-export const total = (label, figure) => ({ label, ...figure });
+// Enough that a spreadsheet's sum of the rows rounds to the total that people read.
+const SPREADSHEET_DECIMALS = 4;
+
+export const forSpreadsheet = (number) =>
+  Number.isFinite(number) ? roundTo(number, SPREADSHEET_DECIMALS) : null;
+
+/** People read the `figure`. A spreadsheet gets `{ number, unit, isPartial }`. */
+export const total = (label, figure, number, { unit = figure.unit, isPartial = false } = {}) => ({
+  label,
+  ...figure,
+  exact: { number: forSpreadsheet(number), unit, isPartial },
+});

@@ -4,6 +4,9 @@ import {
   consumptionRateFigure,
   energyFigure,
   midpointFigure,
+  sagFigure,
+  SAG_LABEL,
+  sagVolts,
   voltsFigure,
 } from '../monitor/figures.js';
 import { averageSpeedMps, tripTitle } from '../records/trip.js';
@@ -16,11 +19,17 @@ import {
   textColumn,
   valueColumn,
 } from './columns.js';
+import { forSpreadsheet } from './totals.js';
 
 const dayAndStart = [valueColumn('Date', (trip) => trip.day), instantColumn('Started', 'startedAt')];
 
 const distanceColumn = (units) =>
-  figureColumn('Distance', UNIT_SYSTEMS[units].long, (trip) => distanceFigure(trip.distanceM, units));
+  figureColumn(
+    'Distance',
+    UNIT_SYSTEMS[units].long,
+    (trip) => distanceFigure(trip.distanceM, units),
+    (trip) => forSpreadsheet(trip.distanceM / UNIT_SYSTEMS[units].longM),
+  );
 
 export function rideColumns(units) {
   const { short, speed } = UNIT_SYSTEMS[units];
@@ -52,7 +61,7 @@ export function consumptionColumns(units) {
       'Charge used',
       'Ah',
       (trip) => ampHoursFigure(trip.consumedAh, trip.consumptionPartial),
-      (trip) => rounded(trip.consumedAh, 2),
+      (trip) => forSpreadsheet(trip.consumedAh),
     ),
     figureColumn('Energy', 'Wh', energyFigure, (trip) => rounded(trip.energyWh, 1)),
     figureColumn('Use per distance', `Ah/${UNIT_SYSTEMS[units].long}`, rateOf, wholeRate),
@@ -72,9 +81,26 @@ export function consumptionColumns(units) {
   ];
 }
 
+/** These came after the first release, so they stand to the right of its columns. */
+export const conditionColumns = () => [
+  figureColumn(
+    SAG_LABEL,
+    'V',
+    (trip) => sagFigure(trip.sagMohm),
+    (trip) => forSpreadsheet(sagVolts(trip.sagMohm)),
+  ),
+  valueColumn('Midpoint deviation under load (%)', (trip) => trip.loadMidpointDevPct),
+  valueColumn('Charge at start (%)', (trip) => trip.startSocPct),
+  valueColumn('Charge at end (%)', (trip) => trip.endSocPct),
+  valueColumn('Riding heard (%)', (trip) =>
+    trip.heardShare == null ? null : Math.round(100 * trip.heardShare),
+  ),
+];
+
 /** No titles, notes or speeds: those belong to the Trips section, which the rider may have left out. */
 export const batteryUseColumns = (units) => [
   ...dayAndStart,
   distanceColumn(units),
   ...consumptionColumns(units),
+  ...conditionColumns(),
 ];

@@ -10,7 +10,7 @@ import Loaded from '../../components/layout/Loaded';
 import Page from '../../components/layout/Page';
 import { REPORT_SECTIONS } from '../../config/reports';
 import { ownerChoices } from '../../logic/records/device';
-import { reportSchema } from '../../logic/reports/definition';
+import { coversRides, reportSchema, showsCoordinates } from '../../logic/reports/definition';
 import { periodsEndingOn } from '../../logic/reports/periods';
 import { useDevices } from '../../store/devices';
 import { dayAt } from '../../utils/dates';
@@ -24,8 +24,9 @@ function startingValues(devices, [period], asked = {}) {
     deviceId: asked.deviceId === undefined ? activeId : asked.deviceId,
     fromDay: asked.fromDay ?? period.fromDay,
     toDay: asked.toDay ?? period.toDay,
-    sections: Object.keys(REPORT_SECTIONS),
+    sections: asked.sections ?? Object.keys(REPORT_SECTIONS),
     hasCoordinates: false,
+    hasRideTables: false,
   };
 }
 
@@ -33,9 +34,13 @@ function ReportForm({ devices, asked, onBack, onPreview }) {
   const [periods] = useState(() => periodsEndingOn(dayAt(Date.now())));
   const form = useCheckedForm(reportSchema, startingValues(devices, periods, asked));
   const { control, handleSubmit } = form;
-  const hasObservations = useWatch({ control, name: 'sections' }).includes('observations');
+  const sections = useWatch({ control, name: 'sections' });
   const preview = handleSubmit((values) =>
-    onPreview({ ...values, hasCoordinates: hasObservations && values.hasCoordinates }),
+    onPreview({
+      ...values,
+      hasCoordinates: showsCoordinates(values),
+      hasRideTables: coversRides(sections) && values.hasRideTables,
+    }),
   );
   return (
     <Page
@@ -64,7 +69,16 @@ function ReportForm({ devices, asked, onBack, onPreview }) {
           options={REPORT_SECTIONS}
           isMultiple
         />
-        {hasObservations && (
+        {coversRides(sections) && (
+          <FormField
+            as={SwitchRow}
+            control={control}
+            name="hasRideTables"
+            title="Ride-by-ride tables"
+            detail="Lists every ride after the PDF’s first page. A CSV always has them."
+          />
+        )}
+        {sections.includes('observations') && (
           <FormField
             as={SwitchRow}
             control={control}
@@ -78,7 +92,7 @@ function ReportForm({ devices, asked, onBack, onPreview }) {
   );
 }
 
-/** `route.params` may give the `deviceId` (null for Unassigned), `fromDay` and `toDay` to start from. */
+/** `route.params` may give the `deviceId` (null for Unassigned), `fromDay`, `toDay` and `sections` to start from. */
 export default function NewReportScreen({ navigation, route }) {
   const query = useDevices();
   const goBack = () => navigation.goBack();

@@ -1,20 +1,24 @@
 import { useMemo } from 'react';
 import { FlatList, View } from 'react-native';
+import TrendCard from '../../components/battery/TrendCard';
 import Card from '../../components/layout/Card';
 import { pageBody } from '../../components/layout/Page';
 import Scroller from '../../components/layout/Scroller';
 import AppText from '../../components/text/AppText';
 import FigureGrid from '../../components/text/FigureGrid';
-import { subtitleText } from '../../logic/reports/report';
+import { filledTables, subtitleText } from '../../logic/reports/report';
 import RecordCard from './RecordCard';
 
-function SectionOpening({ title, summary, totals }) {
+function SectionOpening({ title, summary, lines, totals }) {
   return (
     <View style={{ gap: 10, paddingTop: 12 }}>
       <AppText role="heading" aria-level={2} variant="action" tone="accentInk">
         {title}
       </AppText>
       {summary ? <AppText tone="inkSoft">{summary}</AppText> : null}
+      {lines.map((line, i) => (
+        <AppText key={i}>{line}</AppText>
+      ))}
       {totals.length > 0 && (
         <Card>
           <FigureGrid figures={totals} minCellWidth={110} />
@@ -26,7 +30,7 @@ function SectionOpening({ title, summary, totals }) {
 
 function TableTitle({ text }) {
   return (
-    <AppText role="heading" aria-level={3} variant="eyebrow" tone="inkSoft" style={{ paddingTop: 8 }}>
+    <AppText role="heading" aria-level={2} variant="eyebrow" tone="inkSoft" style={{ paddingTop: 20 }}>
       {text}
     </AppText>
   );
@@ -42,18 +46,23 @@ function Aside({ text }) {
 
 const textParts = (Part, text) => (text ? [{ Part, props: { text } }] : []);
 
-const tableParts = ({ title, columns, records, emptyText, note }) => [
-  ...textParts(TableTitle, title),
+const tableParts = ({ title, columns, records, note }) => [
+  { Part: TableTitle, props: { text: title } },
+  ...textParts(Aside, note),
   ...records.map((record) => ({ Part: RecordCard, props: { columns, record } })),
-  ...textParts(Aside, records.length > 0 ? note : emptyText),
+];
+
+const sectionParts = (section) => [
+  { Part: SectionOpening, props: section },
+  ...section.trends.map((trend) => ({ Part: TrendCard, props: { trend } })),
+  ...textParts(Aside, section.notes.join(' ')),
 ];
 
 // One flat list, so that a report of years draws only the rows on the screen.
-const partsOf = ({ sections }) =>
-  sections.flatMap((section) => [
-    { Part: SectionOpening, props: section },
-    ...section.tables.flatMap(tableParts),
-  ]);
+const partsOf = (report) => [
+  ...report.sections.flatMap(sectionParts),
+  ...filledTables(report).flatMap(tableParts),
+];
 
 const renderPart = ({ item: { Part, props } }) => <Part {...props} />;
 const renderScroller = (props) => <Scroller {...props} />;

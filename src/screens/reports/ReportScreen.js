@@ -7,7 +7,7 @@ import { useDialogs } from '../../context/DialogContext';
 import { buildReport } from '../../logic/reports/report';
 import { deleteReport, exportReport, saveReport } from '../../services/reports';
 import { usePrefs } from '../../store/prefs';
-import { useReportRecords, useSavedReportId } from '../../store/reports';
+import { useReportRows, useReportSummary, useSavedReportId } from '../../store/reports';
 import { dayAt } from '../../utils/dates';
 import ExportButtons from '../transfer/ExportButtons';
 import ReportPreview from './ReportPreview';
@@ -28,11 +28,14 @@ export default function ReportScreen({ navigation, route }) {
   const { units } = usePrefs();
   const dialogs = useDialogs();
   const [today] = useState(() => dayAt(Date.now()));
-  const query = useReportRecords(definition);
   const savedId = useSavedReportId(definition).data;
+  const summary = useReportSummary(definition);
+  // The first page shows at once, however many rows follow it.
+  const rows = useReportRows(definition, { skip: !summary.data });
   const report = useMemo(
-    () => query.data && buildReport(definition, query.data, { units, today }),
-    [definition, query.data, units, today],
+    () =>
+      summary.data && buildReport(definition, { summary: summary.data, rows: rows.data }, { units, today }),
+    [definition, summary.data, rows.data, units, today],
   );
 
   async function confirmAndDelete() {
@@ -59,7 +62,9 @@ export default function ReportScreen({ navigation, route }) {
         />
       }
     >
-      <Loaded query={query}>{() => <ReportPreview report={report}>{saving}</ReportPreview>}</Loaded>
+      <Loaded query={rows.error ? rows : summary}>
+        {() => <ReportPreview report={report}>{saving}</ReportPreview>}
+      </Loaded>
     </Page>
   );
 }

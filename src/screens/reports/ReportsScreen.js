@@ -6,14 +6,18 @@ import EmptyState from '../../components/layout/EmptyState';
 import Loaded from '../../components/layout/Loaded';
 import Page, { pageBody } from '../../components/layout/Page';
 import AppText from '../../components/text/AppText';
+import Badge from '../../components/text/Badge';
 import { UNASSIGNED_NAME } from '../../config/devices';
 import { REPORT_SECTIONS } from '../../config/reports';
+import { coversRides, showsCoordinates } from '../../logic/reports/definition';
 import { useReports } from '../../store/reports';
 import { periodText } from '../../utils/dates';
 
 const NONE_YET = 'No saved reports yet. Make one for your own records, or to send to a technician.';
 
 function SavedReport({ report: { id, createdAt, deviceName, ...definition }, onOpen }) {
+  const contents = definition.sections.map((key) => REPORT_SECTIONS[key]);
+  if (definition.hasRideTables && coversRides(definition.sections)) contents.push('Ride by ride');
   return (
     <Card isDivided>
       <ListRow
@@ -23,8 +27,11 @@ function SavedReport({ report: { id, createdAt, deviceName, ...definition }, onO
         onPress={() => onOpen(definition)}
       >
         <AppText variant="note" tone="accentInk">
-          {definition.sections.map((key) => REPORT_SECTIONS[key]).join(' · ')}
+          {contents.join(' · ')}
         </AppText>
+        {showsCoordinates(definition) && (
+          <Badge tone="warn" icon="location-outline" label="Includes coordinates" />
+        )}
       </ListRow>
     </Card>
   );
