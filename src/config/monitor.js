@@ -54,7 +54,8 @@ export const WHOLLY_HEARD_SHARE = 0.95;
 export const BRIDGED_ENERGY_STEP_WH = 5;
 
 // Sag is read from sudden changes of current, before the pack's slow drift has time to add to them.
-export const SAG = { maxSpanMs: 2500, minStepAmps: 2, minSteps: 20, minFit: 0.5 };
+// A locked Android phone hears the monitor about every 4 s.
+export const SAG = { maxSpanMs: 5000, minStepAmps: 2, minSteps: 20, minFit: 0.5 };
 export const UNDER_LOAD = { minAmps: 3, minReadings: 10 };
 
 // Over a shorter trip, one step of the counter would swamp the use per kilometre.
@@ -90,7 +91,7 @@ export const CAPACITY_SHOWS_BELOW_PCT = 95;
 // The Battery page and the report give sag as the drop at this current, which is level riding for many chairs.
 export const SAG_SHOWN_AT_AMPS = 10;
 
-// A resting voltage is taken only while less than this flows either way.
+// A resting voltage is taken only while no more than this is drawn.
 export const RESTING_MAX_AMPS = 1;
 
 // Android demotes a scan after 10 minutes, and refuses a sixth start within 30 seconds.

@@ -1,9 +1,11 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { batteryWarning } from '../logic/monitor/gauge';
 import { viewLink } from '../logic/monitor/link';
+import { getDevice } from '../services/devices';
 import { now } from '../services/clock';
 import { getMonitorFeed, onMonitorFeedChange } from '../services/monitor/feed';
-import { getRangeBasis } from '../services/monitor/rangeBasis';
+import { getMonitorLink, listOtherLinks } from '../services/monitor/links';
+import { getBatteryLife, getRangeBasis } from '../services/rideSums';
 import { getRecorder, onRecorderChange } from '../services/recorder/recorder';
 import { defineQuery } from './queries';
 import { useRecorder } from './recorder';
@@ -31,3 +33,10 @@ export function useCoveredBatteryWarning() {
 }
 
 export const useRangeBasis = defineQuery('rangeBasis', getRangeBasis);
+export const useBatteryLife = defineQuery('batteryLife', getBatteryLife);
+
+export const useEquipment = defineQuery('equipment', async (deviceId) => ({
+  device: await getDevice(deviceId),
+  link: await getMonitorLink(deviceId),
+  otherLinks: await listOtherLinks(deviceId),
+}));

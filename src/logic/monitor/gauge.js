@@ -1,4 +1,4 @@
-import { RANGE_RESERVE_PCT } from '../../config/monitor.js';
+import { CHARGER_MIN_AMPS, RANGE_RESERVE_PCT, RESTING_MAX_AMPS } from '../../config/monitor.js';
 import { LOW_BATTERY_LEVELS_PCT } from '../../config/sounds.js';
 import { figureText } from '../../utils/units.js';
 import { chargeFigure } from './figures.js';
@@ -10,6 +10,10 @@ export const isInReserve = (socPct) => socPct !== null && socPct <= RANGE_RESERV
 
 /** The charge to show, from the recorder's view: one stray frame does not move it. */
 export const shownCharge = ({ steadySocPct, socPct }) => steadySocPct ?? socPct;
+
+/** A reading's voltage, or null while a load or a charger is moving it. */
+export const restingVolts = ({ volts, amps }) =>
+  amps !== null && amps >= -RESTING_MAX_AMPS && amps <= CHARGER_MIN_AMPS ? volts : null;
 
 /** `{ title, tone }` while the charge is low, or null. A monitor that falls silent does not end it. */
 export function batteryWarning({ monitor, knownSocPct }) {

@@ -76,7 +76,7 @@ export function ageText(ageSec) {
   return `${Math.max(0, Math.floor(ageSec / unitSec))} ${unit} ago`;
 }
 
-/** The line under the estimated range: what it rests on, or why there is none. */
+/** What the estimated range rests on, or why there is none. */
 export function rangeNote(reason, units) {
   const shortest = figureText(heightFigure(RANGE_MIN_TRIP_M, units));
   const reasons = {
@@ -84,5 +84,8 @@ export function rangeNote(reason, units) {
     charge: 'A range needs the charge level from the monitor.',
     trips: `A range needs ${RANGE_MIN_TRIPS} fully measured trips of ${shortest} or more.`,
   };
-  return reasons[reason] ?? `An estimate from recent trips, keeping ${RANGE_RESERVE_PCT}% in reserve.`;
+  return (
+    reasons[reason] ??
+    `The range on Record is an estimate from recent trips, keeping ${RANGE_RESERVE_PCT}% in reserve.`
+  );
 }

@@ -7,9 +7,9 @@ function heavyUseAhPerM(trips) {
   return rates[Math.min(Math.ceil(RANGE_USE_QUANTILE * rates.length), rates.length - 1) - 1];
 }
 
-function whatIsMissing({ capacityAh, socPct, trips }) {
+/** `capacity`, `trips` or null. */
+export function whatRangeLacks({ capacityAh, trips }) {
   if (!(capacityAh > 0)) return 'capacity';
-  if (socPct == null) return 'charge';
   return trips.length < RANGE_MIN_TRIPS ? 'trips' : null;
 }
 
@@ -18,7 +18,7 @@ function whatIsMissing({ capacityAh, socPct, trips }) {
  * With no estimate, `reason` is `capacity`, `charge` or `trips`.
  */
 export function estimateRange({ capacityAh, socPct, trips }) {
-  const reason = whatIsMissing({ capacityAh, socPct, trips });
+  const reason = whatRangeLacks({ capacityAh, trips }) ?? (socPct == null ? 'charge' : null);
   if (reason) return { rangeM: null, reason };
   const usableAh = (capacityAh * Math.max(0, socPct - RANGE_RESERVE_PCT)) / 100;
   return { rangeM: floorTo(usableAh / heavyUseAhPerM(trips), 0), reason: null };

@@ -27,12 +27,11 @@ export function followRide(state, t) {
   const { distanceM, speedMps } = viewTrack(state.track, t);
   if (!(speedMps >= MOVING_MPS) && distanceM <= state.usage.tally.way.distanceM) return state;
   const { usage } = stepUsage(state.usage, { type: 'moved', t, distanceM });
-  const newest = unsettledPoints(state.track).at(-1);
-  return {
-    ...state,
-    usage,
-    wayBack: newest ? followWayBack(state.wayBack, newest, distanceM) : state.wayBack,
-  };
+  const points = unsettledPoints(state.track);
+  if (points.length === 0) return { ...state, usage };
+  // The newest points have no height yet.
+  const altM = points.findLast((point) => point.altM !== null)?.altM ?? null;
+  return { ...state, usage, wayBack: followWayBack(state.wayBack, { ...points.at(-1), altM }, distanceM) };
 }
 
 /** The device whose monitor the open trip's readings came from. */

@@ -30,9 +30,10 @@ export function watchGps(signal, { t }, view) {
   return watchSignal(signal, seen, { lost: 'gpsLost', back: 'gpsBack' });
 }
 
-export function watchMonitor(signal, { t }, { phase, isScreenOn, monitor }) {
-  // No frames arrive with the screen off, so silence then says nothing about the monitor.
-  if (phase !== 'recording' || !isScreenOn || !(monitor in MONITOR_HOLD_MS)) return holdSignal(signal);
+export function watchMonitor(signal, { t }, { phase, isScreenOn, hearsMonitorWhileLocked, monitor }) {
+  // An iPhone hears no frames with the screen off, so silence then says nothing about the monitor.
+  const canHear = isScreenOn || hearsMonitorWhileLocked;
+  if (phase !== 'recording' || !canHear || !(monitor in MONITOR_HOLD_MS)) return holdSignal(signal);
   const seen = { t, isUp: monitor === 'receiving', holdMs: MONITOR_HOLD_MS[monitor] };
   return watchSignal(signal, seen, { lost: 'monitorLost', back: 'monitorBack' });
 }

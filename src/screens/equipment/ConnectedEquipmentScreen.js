@@ -3,7 +3,7 @@ import EmptyState from '../../components/layout/EmptyState';
 import Loaded from '../../components/layout/Loaded';
 import Page from '../../components/layout/Page';
 import { monitorSource } from '../../services/monitor/source';
-import { useEquipment } from '../../store/monitorEquipment';
+import { useEquipment } from '../../store/power';
 import LinkedMonitor from './LinkedMonitor';
 import MonitorSetup from './MonitorSetup';
 import { useNearbyMonitors } from './useMonitors';
@@ -12,7 +12,7 @@ export default function ConnectedEquipmentScreen({ navigation, route }) {
   const equipment = useEquipment(route.params.deviceId);
   const nearby = useNearbyMonitors();
   const [rekeyedLinkId, setRekeyedLinkId] = useState(null);
-  const { device, link } = equipment.data ?? {};
+  const { device, link, otherLinks } = equipment.data ?? {};
   const isLinked = Boolean(link) && link.id !== rekeyedLinkId;
 
   useEffect(() => {
@@ -24,7 +24,13 @@ export default function ConnectedEquipmentScreen({ navigation, route }) {
     return isLinked ? (
       <LinkedMonitor device={device} link={link} nearby={nearby} onNewKey={() => setRekeyedLinkId(link.id)} />
     ) : (
-      <MonitorSetup device={device} oldLink={link} nearby={nearby} onCancel={() => setRekeyedLinkId(null)} />
+      <MonitorSetup
+        device={device}
+        oldLink={link}
+        otherLinks={otherLinks}
+        nearby={nearby}
+        onCancel={() => setRekeyedLinkId(null)}
+      />
     );
   }
 

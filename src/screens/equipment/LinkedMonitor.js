@@ -51,7 +51,7 @@ export default function LinkedMonitor({ device, link, nearby, onNewKey }) {
           {reading && <Readings reading={reading} />}
           {message === 'nothingHeard' && (
             <AppText variant="note" tone="inkSoft">
-              Last heard {ageText(trial.ageSec ?? differenceInSeconds(trial.t, link.lastSeenAt))}
+              Last heard {ageText(differenceInSeconds(trial.t, trial.lastSeenAt))}
             </AppText>
           )}
         </Card>
@@ -62,7 +62,7 @@ export default function LinkedMonitor({ device, link, nearby, onNewKey }) {
         )}
       </Section>
       {monitorSource.standIn && <StandInPanel standIn={monitorSource.standIn} />}
-      <Notice icon="sunny-outline" text={SCREEN_OFF_NOTE} />
+      {!monitorSource.hearsInBackground && <Notice icon="sunny-outline" text={SCREEN_OFF_NOTE} />}
       <SetupGuide startsOpen={false} />
       <PillButton label="Unlink" icon="unlink-outline" kind="danger" onPress={unlink} />
     </>

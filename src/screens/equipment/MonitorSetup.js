@@ -5,9 +5,11 @@ import { useCheckedForm } from '../../components/forms/useCheckedForm';
 import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
 import Section from '../../components/layout/Section';
 import AppText from '../../components/text/AppText';
+import Notice from '../../components/text/Notice';
+import { useDialogs } from '../../context/DialogContext';
 import { keyFormSchema, keySchema } from '../../logic/monitor/key';
 import { monitorName } from '../../logic/monitor/nearby';
-import { linkMonitor } from '../../services/monitor/links';
+import { linkMonitor, moveMonitor } from '../../services/monitor/links';
 import { monitorSource } from '../../services/monitor/source';
 import KeyField from './KeyField';
 import NearbyMonitors from './NearbyMonitors';
@@ -17,7 +19,8 @@ import TestReadings from './TestReadings';
 import { useKeyTrial } from './useMonitors';
 
 /** `oldLink` is set when the rider is entering a linked monitor's key again. */
-export default function MonitorSetup({ device, oldLink, nearby, onCancel }) {
+export default function MonitorSetup({ device, oldLink, otherLinks, nearby, onCancel }) {
+  const dialogs = useDialogs();
   const form = useCheckedForm(keyFormSchema, { key: '' }, { mode: 'onChange' });
   const typedKey = useWatch({ control: form.control, name: 'key' });
   const keyHex = keySchema.safeParse(typedKey).data;
@@ -29,7 +32,19 @@ export default function MonitorSetup({ device, oldLink, nearby, onCancel }) {
   const monitor = nearby.monitors.find((candidate) => candidate.address === address);
   const trial = useKeyTrial(address, keyHex);
   const canLink = Boolean(monitor && trial?.canLink);
-  const link = () => linkMonitor(device.id, { ...monitor, name: monitorName(monitor) }, keyHex);
+  const owner = monitor && otherLinks.find(({ bleAddress }) => bleAddress === address);
+
+  async function link() {
+    const named = { ...monitor, name: monitorName(monitor) };
+    const question = owner && {
+      title: `Move it to ${device.name}?`,
+      text: `${owner.deviceName} will have no monitor. Its saved trips keep their figures.`,
+      action: 'Move monitor',
+      kind: 'gold',
+    };
+    if (question && !(await dialogs.confirm(question))) return;
+    await (canLink ? linkMonitor(device.id, named, keyHex) : moveMonitor(owner.deviceId, device.id, named));
+  }
 
   return (
     <>
@@ -38,6 +53,13 @@ export default function MonitorSetup({ device, oldLink, nearby, onCancel }) {
       </AppText>
       <Section title="Monitors in range">
         <NearbyMonitors nearby={nearby} address={address} onChoose={setAddress} />
+        {owner && (
+          <Notice
+            title={`This monitor is linked to ${owner.deviceName}`}
+            text="A monitor measures one battery. Moving it here keeps its key."
+            actions={[{ label: 'Move it here', icon: 'swap-horizontal', onPress: link }]}
+          />
+        )}
       </Section>
       <SetupGuide startsOpen={!oldLink && !monitorSource.standIn} />
       {monitorSource.standIn && <StandInPanel standIn={monitorSource.standIn} onUseKey={fillKey} />}

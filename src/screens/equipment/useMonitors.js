@@ -23,8 +23,11 @@ export function useKeyTrial(address, keyHex) {
   );
 }
 
-export function useLinkedMonitor({ deviceId, bleAddress }) {
+export function useLinkedMonitor({ id, deviceId, bleAddress }) {
   return useReport(
-    useCallback((onChange) => watchLinkedMonitor({ deviceId, bleAddress }, onChange), [deviceId, bleAddress]),
+    useCallback(
+      (onChange) => watchLinkedMonitor({ id, deviceId, bleAddress }, onChange),
+      [id, deviceId, bleAddress],
+    ),
   );
 }

@@ -2,7 +2,8 @@ import { NOTHING_HEARD_AFTER_MS, READING_INTERVAL_MS } from '../../config/monito
 import { decodeFrame, isFromMonitor } from '../../logic/monitor/frame';
 import { isInRange, noteMonitor } from '../../logic/monitor/nearby';
 import { createTrial, stepTrial, viewTrial } from '../../logic/monitor/trial';
-import { findMonitorKey } from './links';
+import { logError } from '../log';
+import { findMonitorKey, getMonitorLink, keepLastSeen } from './links';
 import { joinScan } from './scan';
 
 /** Joins the scan, and once a second reports `{ t, trouble, hasWaited }` with what `describe(t)` adds. */
@@ -50,17 +51,30 @@ export function watchKeyTrial(address, keyHex, onChange) {
   return watch({ onAdvert, describe: (t) => viewTrial(trial, t) }, onChange);
 }
 
-/** The same for a linked monitor, whose key stays in here. A lost key is reported as the trouble. */
-export function watchLinkedMonitor({ deviceId, bleAddress }, onChange) {
+/** The same for a linked monitor, with its `lastSeenAt`. Its key stays in here, and a lost one is the trouble. */
+export function watchLinkedMonitor({ id, deviceId, bleAddress }, onChange) {
+  const lastSeen = keepLastSeen(id);
   let stop = null;
   let isStopped = false;
-  findMonitorKey(deviceId).then((keyHex) => {
-    if (isStopped) return;
-    if (keyHex) stop = watchKeyTrial(bleAddress, keyHex, onChange);
-    else onChange({ ...viewTrial(createTrial(), Date.now()), trouble: 'keyLost', hasWaited: false });
-  });
+
+  // The link is read afresh, since hearing a monitor makes no screen reload.
+  async function start() {
+    const [keyHex, link] = [await findMonitorKey(deviceId), await getMonitorLink(deviceId)];
+    if (isStopped || !link) return;
+    let { lastSeenAt } = link;
+    function report(trial) {
+      if (trial.reading) lastSeenAt = trial.t - 1000 * trial.ageSec;
+      if (trial.reading && trial.ageSec <= 1) lastSeen.heard();
+      onChange({ ...trial, lastSeenAt });
+    }
+    if (keyHex) stop = watchKeyTrial(bleAddress, keyHex, report);
+    else report({ ...viewTrial(createTrial(), Date.now()), trouble: 'keyLost', hasWaited: false });
+  }
+
+  start().catch((error) => logError('watching a monitor', error));
   return () => {
     isStopped = true;
+    lastSeen.end();
     stop?.();
   };
 }
