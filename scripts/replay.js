@@ -1,10 +1,10 @@
-// Reads one ride script per line on standard input, and prints one result per line. See docs/accuracy.md.
+// Reads one ride script per line on standard input, and prints one result per line. See docs/dev/accuracy.md.
 import { createInterface } from 'node:readline';
 import { replayRide } from '../src/logic/recorder/replay.js';
 
 function resultOf(script) {
   const { figures, samples, sounds, looks } = replayRide(script);
-  const unlinked = script.monitorKey ? null : { monitor: 'unlinked' };
+  const unlinked = script.monitorKey || samples.length > 0 ? null : { monitor: 'unlinked' };
   return {
     ...figures,
     powerSamples: samples.length,

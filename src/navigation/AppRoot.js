@@ -2,8 +2,11 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import AppShell from '../components/layout/AppShell';
+import Page from '../components/layout/Page';
+import Progress from '../components/layout/Progress';
 import StartFailureScreen from '../screens/StartFailureScreen';
 import { logError } from '../services/log';
+import { onReplayProgress } from '../services/recorder/restore';
 import { usePrefs } from '../store/prefs';
 import { fillStore, store } from '../store/store';
 
@@ -19,12 +22,33 @@ function Themed({ children }) {
   );
 }
 
+/** Shown only while an open trip's whole journal is replayed, as after an update. */
+function Replaying() {
+  const [share, setShare] = useState(null);
+  useEffect(
+    () =>
+      onReplayProgress((next) => {
+        hide();
+        setShare(next);
+      }),
+    [],
+  );
+  return (
+    share !== null && (
+      <Page title="Opening your trip">
+        <Progress label="Reading the ride so far" share={share} />
+      </Page>
+    )
+  );
+}
+
 async function tryToStart(start) {
   try {
     await fillStore();
     await start?.();
     return { error: null };
   } catch (error) {
+    logError('start-up', error);
     return { error };
   } finally {
     hide();
@@ -41,7 +65,8 @@ export default function AppRoot({ start, children }) {
   return (
     <Provider store={store}>
       <Themed>
-        {outcome?.error ? <StartFailureScreen error={outcome.error} onRetry={retry} /> : outcome && children}
+        {!outcome && <Replaying />}
+        {outcome && (outcome.error ? <StartFailureScreen error={outcome.error} onRetry={retry} /> : children)}
       </Themed>
     </Provider>
   );

@@ -14,11 +14,14 @@ import NewReportScreen from '../screens/reports/NewReportScreen';
 import ReportScreen from '../screens/reports/ReportScreen';
 import DeviceSettingsScreen from '../screens/settings/DeviceSettingsScreen';
 import DisclaimerScreen from '../screens/settings/DisclaimerScreen';
+import TroubleshootingScreen from '../screens/settings/TroubleshootingScreen';
 import SoundsScreen from '../screens/sounds/SoundsScreen';
 import TransferScreen from '../screens/transfer/TransferScreen';
 import ActivityMapScreen from '../screens/trips/ActivityMapScreen';
+import TripCorrectionScreen from '../screens/trips/TripCorrectionScreen';
 import TripDetailScreen from '../screens/trips/TripDetailScreen';
 import TripEditScreen from '../screens/trips/TripEditScreen';
+import TripObservationScreen from '../screens/trips/TripObservationScreen';
 import { usePrefs } from '../store/prefs';
 import Tabs from './Tabs';
 
@@ -30,6 +33,8 @@ const Stack = createStackNavigator();
 const PUSHED_SCREENS = {
   TripDetail: TripDetailScreen,
   TripEdit: TripEditScreen,
+  TripCorrection: TripCorrectionScreen,
+  TripObservation: TripObservationScreen,
   ActivityMap: ActivityMapScreen,
   DeviceDetail: DeviceDetailScreen,
   DeviceForm: DeviceFormScreen,
@@ -42,6 +47,7 @@ const PUSHED_SCREENS = {
   Music: MusicScreen,
   HandsFree: HandsFreeScreen,
   Transfer: TransferScreen,
+  Troubleshooting: TroubleshootingScreen,
   Disclaimer: DisclaimerScreen,
   DeviceSettings: DeviceSettingsScreen,
 };

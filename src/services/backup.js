@@ -1,2 +1,2 @@
 /** Only iOS has work to do here: Android's manifest turns backup off, and a browser has none. */
-export async function keepOutOfCloudBackup() {}
+export const keepOutOfCloudBackup = async () => true;

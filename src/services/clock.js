@@ -1,38 +1,44 @@
-import { CLOCK_SLACK_MS } from '../config/recording';
-import { createSkew, learnSkew } from '../logic/recorder/skew';
+import { createClock, followPhone, followStamps } from '../logic/recorder/clock';
+import { createListeners } from '../utils/listeners';
+
+const retimes = createListeners();
 
 // The recorder's time. A demo ride swaps in its own, faster clock.
 let scriptedNow = null;
 
-// While a trip is open, time carries on when the phone's clock is set back. Otherwise every later fix would
-// look out of order, and be dropped.
+// `{ clock, lastT }` while a trip is open.
 let held = null;
 
-function heldNow() {
-  const phoneT = Date.now();
-  if (phoneT + held.lagMs < held.latestT - CLOCK_SLACK_MS) held.lagMs = held.latestT - phoneT;
-  held.latestT = phoneT + held.lagMs;
-  return held.latestT;
+function adopt({ clock, retime }, t) {
+  held = { clock, lastT: t };
+  if (retime) retimes.tell({ type: 'amend', kind: 'retime', t, ...retime });
+  return t;
 }
 
 export function now() {
   if (scriptedNow) return scriptedNow();
-  return held ? heldNow() : Date.now();
+  const phoneT = Date.now();
+  if (!held) return phoneT;
+  const followed = followPhone(held.clock, held.lastT, phoneT);
+  return adopt(followed, phoneT + followed.clock.lagMs);
 }
 
-/** What to add to the stamps of fixes that have just come, the newest being `stampT`, to put them on this clock. */
-export function shiftOfFixes(stampT) {
+/** What to add to the stamps of fixes that have just come, to put them on this clock. */
+export function shiftOfFixes(stamps, newestFixT) {
   if (!held || scriptedNow) return 0;
-  const nowT = heldNow();
-  held.skew = learnSkew(held.skew, stampT + held.lagMs, nowT);
-  return held.lagMs + held.skew.shiftMs;
+  const nowT = now();
+  adopt(followStamps(held.clock, stamps, { nowT, newestFixT }), nowT);
+  return held.clock.shiftMs;
 }
+
+/** Tells of each event that corrects times which are already recorded. */
+export const onRetime = retimes.listen;
 
 /** What `holdClock` needs to carry on after a restart. */
-export const heldClock = () => held && { lagMs: held.lagMs, skew: held.skew };
+export const heldClock = () => held?.clock ?? null;
 
-export function holdClock(latestT, stored) {
-  held ??= { latestT, lagMs: 0, skew: createSkew(), ...stored };
+export function holdClock(lastT, clock) {
+  held ??= { lastT, clock: clock ?? createClock() };
 }
 
 export function releaseClock() {

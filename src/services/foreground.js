@@ -1,19 +1,21 @@
-import { AppState } from 'react-native';
 import { viewGps } from '../logic/recorder/gps';
+import { isAppInFront, onAppFrontChange } from './appFront';
 import { keepOutOfCloudBackup } from './backup';
 import { now } from './clock';
 import { setScreenKeptOn } from './keepAwake';
+import { logError } from './log';
 import { startMonitorFeed } from './monitor/feed';
 import { getPrefs } from './prefs';
-import { checkSources, reopenTrip } from './recorder/controls';
-import { getRecorder, record } from './recorder/recorder';
-import { getLocationTrouble } from './recorder/sources';
+import { getRecorder, record, reopenTrip } from './recorder/recorder';
+import { checkSources, getLocationTrouble } from './recorder/sources';
 import { clearUnfinishedImport } from './transfer/importFiles';
 
 const TICK_MS = 1000;
 
 let ticker = null;
 let isKeptOn = false;
+
+const logging = (where, job) => () => job().catch((error) => logError(where, error));
 
 function keepScreenOn(isWanted) {
   if (isWanted !== isKeptOn) setScreenKeptOn(isWanted);
@@ -23,32 +25,32 @@ function keepScreenOn(isWanted) {
 async function tick() {
   await record([{ type: 'tick', t: now() }]);
   const { trip, gps } = (await getRecorder()).state;
-  keepScreenOn(Boolean(trip) && (await getPrefs()).keepScreenOn);
+  const wantsScreen = (await getPrefs()).keepScreenOn;
+  keepScreenOn(Boolean(trip) && wantsScreen && isAppInFront());
   // Location can be switched off and on from the notification shade, without the app ever leaving the front.
-  if (trip && (getLocationTrouble() || viewGps(gps, now()).gps !== 'good')) await checkSources();
+  if (trip && isAppInFront() && (getLocationTrouble() || viewGps(gps, now()).gps !== 'good'))
+    await checkSources();
 }
 
-async function followAppState(appState) {
-  const isOn = appState !== 'background';
+async function followFront() {
   clearInterval(ticker);
-  if (isOn) ticker = setInterval(tick, TICK_MS);
+  if (isAppInFront()) ticker = setInterval(logging('a tick', tick), TICK_MS);
   else keepScreenOn(false);
-  await record([{ type: 'screen', t: now(), isOn }]);
-  if (isOn) await checkSources();
+  await record([]);
+  if (isAppInFront()) await checkSources();
 }
 
-let started = false;
+let hasStarted = false;
 
-/** Starts all that runs while the app has a screen. */
+/** Starts all that runs while the app has a screen. On Android it runs again after a swipe-away. */
 export async function startForeground() {
   await reopenTrip();
-  if (started) return;
-  started = true;
-  AppState.addEventListener('change', followAppState);
-  await followAppState(AppState.currentState);
+  if (hasStarted) return;
+  hasStarted = true;
+  onAppFrontChange(logging('a change of screen', followFront));
+  await followFront();
   startMonitorFeed();
-  // A refusal must not shut the rider out of an open trip, and the next start asks again.
-  keepOutOfCloudBackup().catch(() => {});
+  keepOutOfCloudBackup();
   // What it would free is in no list, and the next import clears it too.
-  clearUnfinishedImport().catch(() => {});
+  logging('clearing an unfinished import', clearUnfinishedImport)();
 }

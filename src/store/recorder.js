@@ -1,4 +1,4 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, lruMemoize } from '@reduxjs/toolkit';
 import { useSyncExternalStore } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { createRecorder } from '../logic/recorder/state';
@@ -7,17 +7,21 @@ import { runsOf } from '../logic/sketch/route';
 import { unsettledPoints } from '../logic/track/track';
 import { getLocationTrouble, onLocationTroubleChange } from '../services/recorder/sources';
 
+const pinsOf = lruMemoize((observations) => observations?.filter(({ lat }) => lat !== null) ?? null);
+
 // SQLite holds the recording. This is what Record draws of it.
 export function mirrorOf({ state, writeError }, t) {
-  const { trip, sketch, unsketched, pins, gps, track } = state;
+  const { trip, sketch, pointsSinceSketch, observations, draft, gps, track } = state;
   return {
     view: viewRecorder(state, t),
     writeError,
     trip,
     sketch,
-    unsketched,
+    pointsSinceSketch,
     unsettled: track && unsettledPoints(track),
-    pins,
+    pins: pinsOf(observations),
+    lastObservation: observations?.at(-1) ?? null,
+    draft,
     position: gps.position,
     headingDeg: gps.headingDeg,
   };
@@ -39,8 +43,9 @@ export const useRecorderView = (...fields) =>
   );
 
 export const selectNewestRuns = createSelector(
-  [({ sketch }) => sketch?.last, ({ unsketched }) => unsketched, ({ unsettled }) => unsettled],
-  (last, unsketched, unsettled) => (unsketched ? runsOf([...unsketched, ...unsettled], last) : undefined),
+  [({ sketch }) => sketch?.last, ({ pointsSinceSketch }) => pointsSinceSketch, ({ unsettled }) => unsettled],
+  (last, pointsSinceSketch, unsettled) =>
+    pointsSinceSketch ? runsOf([...pointsSinceSketch, ...unsettled], last) : undefined,
 );
 
 export const selectRider = createSelector(

@@ -2,12 +2,18 @@
 // The disk is a global, so it outlives the `jest.resetModules()` that stands for killing the app.
 import initSqlJs from 'sql.js/dist/sql-wasm.js';
 
-export const disk = (globalThis.sqliteDisk ??= { files: new Map(), isFull: false, isCorrupt: false });
+// A commit takes `commitMs` on whichever timers are in use.
+const SOUND_DISK = { isFull: false, isCorrupt: false, commitMs: 0, startsWith: null };
+
+export const disk = (globalThis.sqliteDisk ??= { files: new Map(), ...SOUND_DISK });
+
+/** The database file as it lies on the disk. This ends the connection, so kill the app next. */
+export const databaseBytes = () => Buffer.from([...disk.files.values()][0].export());
 
 export function wipeDisk() {
   disk.files.forEach((db) => db.close());
   disk.files.clear();
-  Object.assign(disk, { isFull: false, isCorrupt: false });
+  Object.assign(disk, SOUND_DISK);
 }
 
 function isInTransaction(db) {
@@ -58,7 +64,8 @@ class NativeDatabase {
 
   async initAsync() {
     const { Database } = await (globalThis.sqlJs ??= initSqlJs());
-    if (!disk.files.has(this.path)) disk.files.set(this.path, new Database());
+    if (!disk.files.has(this.path))
+      disk.files.set(this.path, new Database(disk.startsWith && new Uint8Array(disk.startsWith)));
     this.db = disk.files.get(this.path);
     // A new connection starts as after a kill: nothing half written, and foreign keys off.
     rollBack(this.db);
@@ -67,6 +74,8 @@ class NativeDatabase {
 
   async execAsync(source) {
     if (disk.isCorrupt) throw new Error('file is not a database');
+    if (disk.commitMs > 0 && source === 'COMMIT')
+      await new Promise((done) => setTimeout(done, disk.commitMs));
     if (disk.isFull && source === 'COMMIT') {
       rollBack(this.db);
       throw new Error('database or disk is full');

@@ -41,7 +41,7 @@ test('a database that cannot be opened is reported, kept, and opened on a later 
   await load().write(addFolder('a'));
   killApp();
   disk.isCorrupt = true;
-  await expect(folderIds()).rejects.toThrow('not a database');
+  await expect(folderIds()).rejects.toThrow('is damaged');
   disk.isCorrupt = false;
   expect(await folderIds()).toEqual(['a']);
 });

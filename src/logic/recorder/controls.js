@@ -3,7 +3,8 @@ import { createUsage } from '../monitor/usage.js';
 import { createWayBack } from '../monitor/wayBack.js';
 import { createPowerSeries, createSketch } from '../sketch/sketch.js';
 import { createTrack } from '../track/track.js';
-import { clearPauseWatch, recentPosition, restartGps } from './gps.js';
+import { clearPauseWatch, listenAfresh, restartGps } from './gps.js';
+import { createPausedRide } from './pausedRide.js';
 import { feedUsage } from './power.js';
 import { createRecorder } from './state.js';
 import { openTimeline, pauseTimeline, resumeTimeline, stopTimeline } from './timeline.js';
@@ -22,9 +23,10 @@ export function onStart(state, { t, id, deviceId = null, device = null, utcOffse
       usage: createUsage(t),
       wayBack: createWayBack(),
       sketch: createSketch(),
-      unsketched: [],
+      pointsSinceSketch: [],
       powerSeries: createPowerSeries(),
-      pins: [],
+      trail: [],
+      observations: [],
     },
   };
 }
@@ -32,7 +34,11 @@ export function onStart(state, { t, id, deviceId = null, device = null, utcOffse
 const movingTimeline = (move) => (state, event) => {
   const timeline = state.trip && move(state.timeline, event.t);
   if (timeline === state.timeline) return { state };
-  return feedUsage({ ...state, timeline, gps: clearPauseWatch(state.gps) }, event);
+  const hasPaused = state.timeline.phase === 'recording';
+  const pausedRide = hasPaused ? createPausedRide(state.trip.device, timeline.sinceT) : state.pausedRide;
+  // The rider who moves off with the save sheet open is still moving once it is closed.
+  const gps = hasPaused || timeline.phase === 'recording' ? clearPauseWatch(state.gps) : state.gps;
+  return feedUsage({ ...state, timeline, pausedRide, gps }, event);
 };
 
 export const onPause = movingTimeline(pauseTimeline);
@@ -40,17 +46,19 @@ export const onResume = movingTimeline(resumeTimeline);
 export const onStop = movingTimeline(stopTimeline);
 
 /** The app was opened with a trip still open. Unless fixes kept arriving, it paused when the app last ran. */
-export function onRestart(state, { t, lastRanT, isSourceRunning }) {
-  const keptRecording = isSourceRunning && t - lastRanT <= STILL_RECORDING_MS;
-  const wasCutOff = state.timeline?.phase === 'recording' && !keptRecording;
-  return wasCutOff ? onPause(state, { type: 'pause', t: lastRanT }) : { state };
+export function onRestart(before, { t, isSourceRunning }) {
+  if (!before.trip) return { state: before };
+  const { phase, heardT } = before.timeline;
+  const state = { ...before, gps: listenAfresh(before.gps, t) };
+  const keptRecording = isSourceRunning && t - heardT <= STILL_RECORDING_MS;
+  return phase === 'recording' && !keptRecording ? onPause(state, { type: 'pause', t: heardT }) : { state };
 }
 
-export function onObservation(state, { t, id, category, text, position = recentPosition(state.gps, t) }) {
-  if (!state.trip) return { state };
-  const observation = { id, t, lat: position?.lat ?? null, lon: position?.lon ?? null, category, text };
-  const pins = position ? [...state.pins, { id, ...position }] : state.pins;
-  return { state: { ...state, pins }, observations: [observation] };
-}
+export const onScreen = (state, { isOn, hearsMonitorWhileLocked = false }) => ({
+  state: { ...state, isScreenOn: isOn, hearsMonitorWhileLocked },
+});
 
-export const onScreen = (state, { isOn }) => ({ state: { ...state, isScreenOn: isOn } });
+/** What the rider has filled in on the save sheet. */
+export const onDraft = (state, { draft }) => ({ state: state.trip ? { ...state, draft } : state });
+
+export const onClock = (state, { clock }) => ({ state: state.trip ? { ...state, clock } : state });

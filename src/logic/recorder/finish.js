@@ -3,14 +3,11 @@ import { createPowerSeries, extendSketch, finishSketch } from '../sketch/sketch.
 import { finishTrack } from '../track/track.js';
 import { heardDeviceIdOf } from './power.js';
 import { createRecorder } from './state.js';
-
-/** The monitor heard was that of the trip's device at Start, and says nothing about another one's battery. */
-export const isOtherDevice = (trip, deviceId) =>
-  Boolean(trip.deviceId && deviceId) && deviceId !== trip.deviceId;
+import { uncountedSpans } from './timeline.js';
 
 /** What to store for a stopped trip that is saved to `deviceId`: its figures, its last points and its sketch. */
 export function finishRecording(state, deviceId) {
-  const { trip, timeline, track, sketch, unsketched } = state;
+  const { trip, timeline, track, sketch, pointsSinceSketch } = state;
   const heardDeviceId = heardDeviceIdOf(state);
   const keepsReadings = !isAnotherDevice(heardDeviceId, deviceId);
   const usage = keepsReadings ? state.usage : createUsage(trip.startedAt);
@@ -28,12 +25,20 @@ export function finishRecording(state, deviceId) {
       movingSec: Math.min(elapsedSec, Math.round(totals.movingSec)),
     },
     points,
+    pauses: uncountedSpans(timeline),
     keepsReadings,
-    sketch: finishSketch(extendSketch(sketch, [...unsketched, ...points]), powerSeries),
+    sketch: finishSketch(extendSketch(sketch, [...pointsSinceSketch, ...points]), powerSeries),
   };
 }
 
 /** The state once the trip is saved or discarded. What a demo saw and heard goes with it. */
-export function closeRecording({ trip, isScreenOn, gps, link, cues }) {
-  return { ...createRecorder(), isScreenOn, ...(!trip.isDemo && { gps, link, cues }) };
+export function closeRecording({ trip, isScreenOn, hearsMonitorWhileLocked, gps, link, cues }) {
+  return {
+    ...createRecorder(),
+    isScreenOn,
+    hearsMonitorWhileLocked,
+    ...(!trip.isDemo && { gps, link, cues }),
+  };
 }
+
+export const isOtherDevice = (trip, deviceId) => isAnotherDevice(trip.deviceId, deviceId);

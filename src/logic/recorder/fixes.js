@@ -1,4 +1,4 @@
-import { CLOCK_SLACK_MS } from '../../config/recording.js';
+import { CLOCK } from '../../config/recording.js';
 
 /** A phone's or a browser's location as a recorder event. Unknown values stay as they came. */
 export function fixOf({ timestamp, coords }, nowT, shiftMs = 0) {
@@ -7,7 +7,7 @@ export function fixOf({ timestamp, coords }, nowT, shiftMs = 0) {
   return {
     type: 'fix',
     // A stamp from the future would make every later fix look out of order.
-    t: t - nowT > CLOCK_SLACK_MS ? nowT : t,
+    t: t - nowT > CLOCK.slackMs ? nowT : t,
     lat: coords.latitude,
     lon: coords.longitude,
     altM: coords.altitude ?? null,

@@ -1,9 +1,4 @@
-import {
-  GPS_LOST_AFTER_MS,
-  MAX_POSITION_AGE_MS,
-  MOVED_OFF_FIXES,
-  MOVED_OFF_M,
-} from '../../config/recording.js';
+import { GPS_LOST_AFTER_MS, MOVED_OFF_FIXES, MOVED_OFF_M } from '../../config/recording.js';
 import { bearingDeg, haversineM } from '../../utils/geo.js';
 import { isAccurate } from '../track/fix.js';
 
@@ -11,6 +6,7 @@ import { isAccurate } from '../track/fix.js';
 const HEADING_STEP_M = 4;
 
 export const createGps = () => ({
+  isWaiting: true,
   newestT: null,
   lastGoodT: null,
   position: null,
@@ -36,10 +32,11 @@ export const clearPauseWatch = (gps) => ({ ...gps, pausedAt: null, fixesAway: 0 
 
 /** Follows where the rider is and how good the signal is, whether or not the fix counts towards a trip. */
 export function stepGps(gps, fix, isPaused) {
-  if (!isAccurate(fix)) return { ...gps, newestT: fix.t };
+  if (!isAccurate(fix)) return { ...gps, isWaiting: false, newestT: fix.t };
   const position = { lat: fix.lat, lon: fix.lon };
   return {
     ...gps,
+    isWaiting: false,
     newestT: fix.t,
     lastGoodT: fix.t,
     position,
@@ -49,13 +46,13 @@ export function stepGps(gps, fix, isPaused) {
 }
 
 /** A new trip waits for its own first fix, but the map keeps the rider where they were last seen. */
-export const restartGps = ({ position, lastGoodT }) => ({ ...createGps(), position, lastGoodT });
+export const restartGps = ({ position }) => ({ ...createGps(), position });
 
-export const recentPosition = ({ position, lastGoodT }, t) =>
-  t - lastGoodT <= MAX_POSITION_AGE_MS ? position : null;
+/** Silence while the app was closed says nothing about the signal, so it waits afresh. */
+export const listenAfresh = (gps, t) => ({ ...gps, isWaiting: t - gps.newestT > GPS_LOST_AFTER_MS });
 
-function signalAt({ newestT, lastGoodT }, t) {
-  if (newestT === null) return 'waiting';
+function signalAt({ isWaiting, newestT, lastGoodT }, t) {
+  if (isWaiting) return 'waiting';
   if (t - newestT > GPS_LOST_AFTER_MS) return 'lost';
   // One poor fix among good ones is not worth telling the rider.
   return lastGoodT !== null && newestT - lastGoodT < GPS_LOST_AFTER_MS / 3 ? 'good' : 'weak';

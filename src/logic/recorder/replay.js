@@ -9,7 +9,7 @@ import { viewRecorder } from './view.js';
 export function replayRide(script, settings = DEFAULT_PREFS) {
   let state = createRecorder();
   let lastT = -Infinity;
-  const ride = { points: [], samples: [], observations: [], sounds: [], looks: [] };
+  const ride = { points: [], samples: [], sounds: [], looks: [] };
   function take(event) {
     const { state: next, ...output } = stepRecorder(state, fromScript(event, script), settings);
     state = next;
@@ -21,5 +21,5 @@ export function replayRide(script, settings = DEFAULT_PREFS) {
   if (!state.trip) throw new Error('The script has no start event.');
   take({ type: 'stop', t: lastT });
   const { figures, points, sketch } = finishRecording(state);
-  return { ...ride, points: [...ride.points, ...points], figures, sketch };
+  return { ...ride, points: [...ride.points, ...points], observations: state.observations, figures, sketch };
 }

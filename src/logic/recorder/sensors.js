@@ -3,13 +3,14 @@ import { isPosition } from '../../utils/geo.js';
 import { extendSketch } from '../sketch/sketch.js';
 import { stepTrack } from '../track/track.js';
 import { stepGps } from './gps.js';
-import { forgetPausesBefore, locate } from './timeline.js';
+import { closePausedRide, stepPausedRide } from './pausedRide.js';
+import { locate, passPausesBefore } from './timeline.js';
 
-function sketchPoints({ sketch, unsketched }, points) {
+export function sketchPoints({ sketch, pointsSinceSketch }, points) {
   if (points.length === 0) return null;
-  const waiting = [...unsketched, ...points];
-  if (waiting.length < SKETCH_BATCH) return { unsketched: waiting };
-  return { sketch: extendSketch(sketch, waiting), unsketched: [] };
+  const waiting = [...pointsSinceSketch, ...points];
+  if (waiting.length < SKETCH_BATCH) return { pointsSinceSketch: waiting };
+  return { sketch: extendSketch(sketch, waiting), pointsSinceSketch: [] };
 }
 
 function feedTrack(state, events, settings) {
@@ -36,13 +37,21 @@ export function onPreview(state, fix) {
 
 export function onFix(state, fix, settings) {
   if (!state.trip || !isNew(state, fix) || fix.t < state.trip.startedAt) return { state };
-  const { hasCrossedPause, isPaused } = locate(state.timeline, fix.t);
-  const next = { ...state, gps: stepGps(state.gps, fix, isPaused && state.timeline.phase === 'paused') };
+  const { timeline } = state;
+  const { hasCrossedPause, isPaused } = locate(timeline, fix.t);
+  const next = { ...state, gps: stepGps(state.gps, fix, isPaused && timeline.phase !== 'recording') };
   if (!hasCrossedPause) return feedTrack(next, [fix], settings);
   const segmentEnd = { type: 'break', t: fix.t };
-  if (isPaused) return feedTrack(next, [segmentEnd], settings);
+  if (isPaused) {
+    return feedTrack(
+      { ...next, pausedRide: stepPausedRide(state.pausedRide, fix, settings) },
+      [segmentEnd],
+      settings,
+    );
+  }
+  const pausedRide = timeline.phase === 'recording' ? closePausedRide(state.pausedRide) : state.pausedRide;
   return feedTrack(
-    { ...next, timeline: forgetPausesBefore(state.timeline, fix.t) },
+    { ...next, pausedRide, timeline: passPausesBefore(timeline, fix.t) },
     [segmentEnd, fix],
     settings,
   );

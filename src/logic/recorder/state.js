@@ -3,9 +3,10 @@ import { createCues } from '../sounds/cues.js';
 import { createGps } from './gps.js';
 
 // The state is a flat set of plain-data parts. A step replaces only the parts that it changes,
-// so that only those are stored and redrawn.
+// so that only those are redrawn.
 export const createRecorder = () => ({
   isScreenOn: true,
+  hearsMonitorWhileLocked: false,
   gps: createGps(),
   link: createLink(),
   cues: createCues(),
@@ -15,7 +16,12 @@ export const createRecorder = () => ({
   usage: null,
   wayBack: null,
   sketch: null,
-  unsketched: null,
+  pointsSinceSketch: null,
   powerSeries: null,
-  pins: null,
+  trail: null,
+  observations: null,
+  pausedRide: null,
+  rest: null,
+  draft: null,
+  clock: null,
 });

@@ -1,13 +1,13 @@
 import { stepCues } from '../sounds/cues.js';
-import { onObservation, onPause, onRestart, onResume, onScreen, onStart, onStop } from './controls.js';
+import { onCarryOver } from './carryOver.js';
+import { onClock, onDraft, onPause, onRestart, onResume, onScreen, onStart, onStop } from './controls.js';
+import { onObservation, onObservationDelete, onObservationEdit, placeObservations } from './observations.js';
+import { onDismissPausedRide } from './pausedRide.js';
 import { followRide, onReadout, onRelink } from './power.js';
+import { stepRest } from './rest.js';
 import { onFix, onPreview, onTrackReading } from './sensors.js';
+import { noteTime } from './timeline.js';
 import { viewRecorder } from './view.js';
-
-function onRiddenFix(before, fix, settings) {
-  const result = onFix(before, fix, settings);
-  return { ...result, state: followRide(result.state, fix.t) };
-}
 
 const HANDLERS = {
   start: onStart,
@@ -15,10 +15,16 @@ const HANDLERS = {
   resume: onResume,
   stop: onStop,
   restart: onRestart,
+  carryOver: onCarryOver,
   observation: onObservation,
+  editObservation: onObservationEdit,
+  deleteObservation: onObservationDelete,
+  dismissPausedRide: onDismissPausedRide,
+  draft: onDraft,
+  clock: onClock,
   relink: onRelink,
   screen: onScreen,
-  fix: onRiddenFix,
+  fix: onFix,
   preview: onPreview,
   pressure: onTrackReading,
   tilt: onTrackReading,
@@ -26,23 +32,29 @@ const HANDLERS = {
   tick: (state) => ({ state }),
 };
 
+const NOTHING = { points: [], samples: [], sounds: [] };
+
+// A restart asks how long the trip lay dead, and a change of the clock comes beside the event that showed it.
+const UNTIMED = ['restart', 'clock'];
+
+const timed = (state, { type, t }) =>
+  state.trip && !UNTIMED.includes(type) ? { ...state, timeline: noteTime(state.timeline, t) } : state;
+
 /** The one way in: an event gives the next state, the rows to add to the open trip, and the sounds to play. */
 export function stepRecorder(before, event, settings) {
   const handle = Number.isFinite(event.t) && HANDLERS[event.type];
-  if (!handle) return { state: before, points: [], samples: [], observations: [], sounds: [] };
-  const {
-    state,
-    points = [],
-    samples = [],
-    observations = [],
-    sounds = [],
-  } = handle(before, event, settings);
-  const cued = stepCues(state.cues, event, viewRecorder(state, event.t), settings);
+  if (!handle) return { ...NOTHING, state: before };
+  // Tilt comes five times a second, and shows only with the next fix.
+  if (event.type === 'tilt') return { ...NOTHING, ...handle(before, event, settings) };
+  const result = { ...NOTHING, ...handle(timed(before, event), event, settings) };
+  const view = viewRecorder(result.state, event.t);
+  const isNewFix = event.type === 'fix' && result.state.gps !== before.gps;
+  const state = isNewFix ? placeObservations(followRide(result.state, event.t), event, view) : result.state;
+  const rested = stepRest(state.rest, event, view);
+  const cued = stepCues(state.cues, event, view, settings);
   return {
-    state: cued.cues === state.cues ? state : { ...state, cues: cued.cues },
-    points,
-    samples,
-    observations,
-    sounds: [...sounds, ...cued.sounds],
+    ...result,
+    state: { ...state, rest: rested.rest, cues: cued.cues },
+    sounds: [...result.sounds, ...rested.sounds, ...cued.sounds],
   };
 }

@@ -1,15 +1,60 @@
-// When the open trip ran. `pauses` holds only those that the fixes, which can come late, have not passed yet.
+// When the open trip ran.
+import { MAX_SILENCE_MS } from '../../config/recording.js';
 
-export const openTimeline = (t) => ({ phase: 'recording', sinceT: t, earlierMs: 0, pauses: [] });
+export const openTimeline = (t) => ({
+  phase: 'recording',
+  sinceT: t,
+  earlierMs: 0,
+  // The time of the newest event.
+  heardT: t,
+  pauses: [],
+  // Fixes can come late, so this counts the pauses that they have passed.
+  passedPauses: 0,
+  // Long stretches in which the phone reported nothing: the app lay dead, or the clock was set forward.
+  silences: [],
+});
 
 export const elapsedMs = ({ phase, sinceT, earlierMs }, t) =>
-  earlierMs + (phase === 'recording' ? Math.max(0, t - sinceT) : 0);
+  Math.max(0, earlierMs + (phase === 'recording' ? Math.max(0, t - sinceT) : 0));
+
+const lengthMs = ({ fromT, toT }) => toT - fromT;
+const totalMs = (spans) => spans.reduce((sum, span) => sum + lengthMs(span), 0);
+
+function withSilences(timeline, spans) {
+  const silences = spans.filter((span) => lengthMs(span) > MAX_SILENCE_MS);
+  return {
+    ...timeline,
+    silences,
+    earlierMs: timeline.earlierMs + totalMs(timeline.silences) - totalMs(silences),
+  };
+}
+
+/** Notes that an event happened at `t`. A silence is no part of the trip's time, unless late fixes fill it. */
+export function noteTime(timeline, t) {
+  const { phase, heardT, silences } = timeline;
+  if (t > heardT) {
+    const heard = { ...timeline, heardT: t };
+    const wasSilent = phase === 'recording' && t - heardT > MAX_SILENCE_MS;
+    return wasSilent ? withSilences(heard, [...silences, { fromT: heardT, toT: t }]) : heard;
+  }
+  const isInside = ({ fromT, toT }) => fromT < t && t < toT;
+  if (!silences.some(isInside)) return timeline;
+  const split = (span) =>
+    isInside(span)
+      ? [
+          { ...span, toT: t },
+          { ...span, fromT: t },
+        ]
+      : [span];
+  return withSilences(timeline, silences.flatMap(split));
+}
 
 export function pauseTimeline(timeline, t) {
   if (timeline.phase === 'paused') return timeline;
   if (timeline.phase === 'stopped') return { ...timeline, phase: 'paused' };
   const fromT = Math.max(t, timeline.sinceT);
   return {
+    ...timeline,
     phase: 'paused',
     sinceT: fromT,
     earlierMs: elapsedMs(timeline, fromT),
@@ -29,12 +74,16 @@ export function resumeTimeline(timeline, t) {
 }
 
 /** Where an instant falls. A fix at the very moment of a pause or a resume belongs to the ride. */
-export function locate(timeline, t) {
-  const begun = timeline.pauses.filter((pause) => pause.fromT < t);
+export function locate({ pauses, passedPauses }, t) {
+  const begun = pauses.slice(passedPauses).filter((pause) => pause.fromT < t);
   return { hasCrossedPause: begun.length > 0, isPaused: begun.some(({ toT }) => toT === null || t < toT) };
 }
 
-export const forgetPausesBefore = (timeline, t) => ({
+export const passPausesBefore = (timeline, t) => ({
   ...timeline,
-  pauses: timeline.pauses.filter(({ fromT, toT }) => fromT >= t || toT === null || toT > t),
+  passedPauses: timeline.pauses.filter(({ fromT, toT }) => fromT < t && toT !== null && toT <= t).length,
 });
+
+/** Every stretch between a stopped trip's start and end that is not in its elapsed time, in order. */
+export const uncountedSpans = ({ pauses, silences }) =>
+  [...pauses.filter(({ fromT, toT }) => toT > fromT), ...silences].sort((a, b) => a.fromT - b.fromT);

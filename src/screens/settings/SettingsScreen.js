@@ -6,8 +6,11 @@ import { hasStreetMap } from '../../components/map/StreetMap';
 import AppText from '../../components/text/AppText';
 import Notice from '../../components/text/Notice';
 import { LAYOUT_CHOICES, MAP_STYLE_CHOICES, THEME_CHOICES, UNIT_CHOICES } from '../../config/prefs';
+import { keepOutOfCloudBackup } from '../../services/backup';
+import { startDemoTrip } from '../../services/recorder/controls';
 import { useDevices } from '../../store/devices';
 import { usePrefs } from '../../store/prefs';
+import { defineQuery } from '../../store/queries';
 import { BROWSER_LIMITS } from '../browserLimits';
 import PrefChoice from './PrefChoice';
 import PrefSwitch from './PrefSwitch';
@@ -19,10 +22,35 @@ function devicesDetail(devices) {
   return linked.length === 0 ? 'Link a battery monitor' : `Battery monitor linked to ${linked.join(', ')}`;
 }
 
+const useIsOutOfCloud = defineQuery('isOutOfCloud', keepOutOfCloudBackup);
+
+const CLOUD_REFUSED =
+  'Your iPhone did not agree to leave your records out of iCloud backup, so they may be copied there. To stop that, turn this app off under iCloud Backup in the iPhone’s Settings.';
+
+function PrivacyNote() {
+  const { data: isOutOfCloud = true } = useIsOutOfCloud();
+  return (
+    <>
+      {!isOutOfCloud && <Notice tone="warn" icon="cloud-outline" text={CLOUD_REFUSED} />}
+      <AppText variant="note" tone="inkSoft">
+        {isOutOfCloud
+          ? 'There is no account, and cloud backup is off. Your records stay on this device, so an export file is your only backup.'
+          : 'There is no account. An export file is your backup.'}{' '}
+        On a phone, map tiles come from Apple or Google, who can see which area is shown.
+      </AppText>
+    </>
+  );
+}
+
 export default function SettingsScreen({ navigation }) {
   const { soundsOn, handsFreeOn } = usePrefs();
   const { data: devices = [] } = useDevices();
   const open = (screen) => () => navigation.navigate(screen);
+  async function showDemo() {
+    // With a trip open this starts nothing, and Record shows why.
+    await startDemoTrip();
+    navigation.navigate('Record');
+  }
   return (
     <Page title="Settings">
       <Section title="Riding">
@@ -50,6 +78,12 @@ export default function SettingsScreen({ navigation }) {
             title="Hands-free"
             detail={handsFreeOn ? 'On' : 'Off'}
             onPress={open('HandsFree')}
+          />
+          <ListRow
+            icon="sparkles-outline"
+            title="Demo ride"
+            detail="A made-up ride that shows the figures and sounds"
+            onPress={showDemo}
           />
           <PrefSwitch
             name="keepScreenOn"
@@ -81,12 +115,10 @@ export default function SettingsScreen({ navigation }) {
             detail="Back up, or move to a new phone"
             onPress={open('Transfer')}
           />
+          <ListRow icon="help-buoy-outline" title="Report a problem" onPress={open('Troubleshooting')} />
           <ListRow icon="information-circle-outline" title="Disclaimer" onPress={open('Disclaimer')} />
         </Card>
-        <AppText variant="note" tone="inkSoft">
-          There is no account, and cloud backup is off. Your records stay on this device, so an export file is
-          your only backup. On a phone, map tiles come from Apple or Google, who can see which area is shown.
-        </AppText>
+        <PrivacyNote />
       </Section>
     </Page>
   );

@@ -15,9 +15,8 @@ const takeLock = () =>
     navigator.locks
       .request('database', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, holdForever)
       .catch(() => {
-        reject(
-          new Error('The app is already open in another tab or window. Close that one, then try again.'),
-        );
+        const message = 'The app is already open in another tab or window. Close that one, then try again.';
+        reject(Object.assign(new Error(message), { isOpenElsewhere: true }));
       });
   });
 
@@ -29,4 +28,17 @@ export async function openConnection() {
   // The browser has no shared memory for a write-ahead log, which SQLite then allows only under this mode.
   await db.execAsync('PRAGMA locking_mode = EXCLUSIVE');
   return db;
+}
+
+// expo-sqlite keeps each file under a made-up name, behind a header that begins with its real path.
+const HEADER_BYTES = 4096;
+
+export async function findDatabaseFile() {
+  const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+  for await (const handle of pool.values()) {
+    const file = await handle.getFile();
+    const [path] = (await file.slice(0, HEADER_BYTES).text()).split('\0');
+    if (path.endsWith(`/${NAME}`)) return file.slice(HEADER_BYTES);
+  }
+  throw new Error('The browser has no file of your records.');
 }

@@ -1,8 +1,10 @@
 import { causeOf } from '../../utils/failure';
 import { createListeners } from '../../utils/listeners';
 import { createQueue } from '../../utils/queue';
+import { logError } from '../log';
 import { openConnection } from './connection';
 import { MIGRATIONS } from './migrations';
+import { eraseOnDelete, reclaimSpace, SHRINK_ON_DELETE } from './space';
 
 // Overlapping transactions on one connection roll each other back, so all access takes turns.
 const enqueue = createQueue();
@@ -35,7 +37,10 @@ async function migrate(db) {
 async function connect() {
   const db = await openConnection();
   try {
-    await db.execAsync('PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+    await db.execAsync(
+      `PRAGMA busy_timeout = 5000; ${SHRINK_ON_DELETE}; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON`,
+    );
+    await eraseOnDelete(db);
     await migrate(db);
     return db;
   } catch (error) {
@@ -44,21 +49,32 @@ async function connect() {
   }
 }
 
-/** Runs `work(db)` in its turn. It must not call `read` or `write` itself, which would wait for ever. */
+/**
+ * Runs `work(db)` in its turn. It must not call `read` or `write` itself, which would wait for ever.
+ * A failure has a message that is ready to show.
+ */
 export function read(work) {
   return enqueue(async () => {
-    connection ??= await connect();
-    return work(connection);
+    try {
+      connection ??= await connect();
+      return await work(connection);
+    } catch (error) {
+      logError('storage', error);
+      const message = causeOf(error);
+      throw message === error.message ? error : new Error(message, { cause: error });
+    }
   });
 }
 
 /** A transaction that makes no screen reload, for what is written every second. */
 export const writeQuietly = (work) => read((db) => inTransaction(db, work));
 
-/** A transaction that the rider asked for. Its failure has a message that is ready to show. */
+/** A transaction that the rider asked for. */
 export async function write(work) {
-  const result = await writeQuietly(work).catch((error) => {
-    throw new Error(causeOf(error), { cause: error });
+  const result = await read(async (db) => {
+    const outcome = await inTransaction(db, work);
+    await reclaimSpace(db).catch((error) => logError('reclaiming space', error));
+    return outcome;
   });
   changes.tell();
   return result;

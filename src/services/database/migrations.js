@@ -155,6 +155,32 @@ export const MIGRATIONS = [
   );
   `,
   `
+  CREATE TABLE journal (
+    ordinal INTEGER PRIMARY KEY,
+    eventCount INTEGER NOT NULL,
+    t INTEGER NOT NULL,
+    events TEXT NOT NULL
+  );
+
+  CREATE TABLE checkpoints (
+    ordinal INTEGER PRIMARY KEY, -- Of the first event that it does not hold.
+    t INTEGER NOT NULL,
+    version TEXT NOT NULL,
+    checksum INTEGER NOT NULL,
+    json TEXT NOT NULL
+  );
+  -- An open trip is carried over from its rows and from this.
+  INSERT INTO checkpoints SELECT 0, 0, '1', 0, json_group_object(name, json) FROM recorderParts HAVING count(*) > 0;
+  DROP TABLE recorderParts;
+
+  CREATE TABLE keptReadings (
+    ordinal INTEGER PRIMARY KEY,
+    tripId TEXT NOT NULL REFERENCES trips (id) ON DELETE CASCADE,
+    t INTEGER NOT NULL,
+    events TEXT NOT NULL
+  );
+  CREATE INDEX keptReadingsByTrip ON keptReadings (tripId);
+
   ALTER TABLE devices ADD COLUMN topSpeedMps REAL;
   ALTER TABLE devices ADD COLUMN isPhoneMounted INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE devices ADD COLUMN make TEXT;

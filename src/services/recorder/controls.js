@@ -1,42 +1,41 @@
-import { recentPosition } from '../../logic/recorder/gps';
+// What the rider can do to the open trip.
+import { demoRideScript } from '../../logic/demo/demoRide';
+import { countingAmendment, uncountedM } from '../../logic/recorder/pausedRide';
 import { utcOffsetMinAt } from '../../utils/dates';
-import { createQueue } from '../../utils/queue';
 import { now } from '../clock';
 import { listDevices } from '../devices';
 import { newId } from '../ids';
 import { askLocationAccess } from '../location/access';
-import { areUpdatesRunning } from '../location/updates';
 import { discardRecording, getRecorder, record, saveRecording } from './recorder';
-import { ensureUpdates, syncSources } from './sources';
+import { checkSources, openWithUpdates } from './sources';
 
-// Opening or closing a trip, and starting or stopping its sources, must not interleave.
-const inTurn = createQueue();
+export { reopenTrip } from './recorder';
 
-const openTrip = async () => (await getRecorder()).state.trip;
-
-const act = (type, fields) => record([{ type, t: now(), ...fields }]);
-
-async function begin(fields) {
-  await reopenTrip();
-  await act('start', { id: newId(), utcOffsetMin: utcOffsetMinAt(now()), ...fields });
-  await syncSources();
+async function act(type, fields) {
+  // The clock comes back with the stored trip.
+  await getRecorder();
+  await record([{ type, t: now(), ...fields }]);
 }
+
+const begin = (fields) => act('start', { id: newId(), utcOffsetMin: utcOffsetMinAt(now()), ...fields });
+
+const asRidden = ({ type, topSpeedMps, isPhoneMounted, capacityAh }) => ({
+  type,
+  topSpeedMps,
+  isPhoneMounted,
+  capacityAh,
+});
 
 /** Gives what is wrong with location access, in which case no trip was started, or else null. */
 export async function startTrip() {
   const trouble = await askLocationAccess();
   if (trouble) return trouble;
-  await inTurn(async () => {
-    if (await openTrip()) return;
-    const device = (await listDevices()).find(({ isActive }) => isActive);
-    // First, so that a failure leaves no empty trip.
-    await ensureUpdates();
-    await begin({ deviceId: device?.id });
-  });
+  const device = (await listDevices()).find(({ isActive }) => isActive);
+  await openWithUpdates(() => begin(device && { deviceId: device.id, device: asRidden(device) }));
   return null;
 }
 
-export const startDemoTrip = () => inTurn(() => begin({ isDemo: true }));
+export const startDemoTrip = () => begin({ isDemo: true, device: demoRideScript().device });
 
 export const pauseTrip = () => act('pause');
 
@@ -44,47 +43,43 @@ export const resumeTrip = () => act('resume');
 
 export const stopTrip = () => act('stop');
 
-/** The time and the rider's position, which is null without a recent fix. */
-export async function currentSpot() {
-  const { gps } = (await getRecorder()).state;
-  const t = now();
-  return { t, position: recentPosition(gps, t) };
+/** Counts what was ridden in the pause that Resume last ended. */
+export async function countPausedStretch() {
+  const { state } = await getRecorder();
+  if (state.trip && uncountedM(state) !== null) await record([countingAmendment(state, now())]);
 }
 
-export const addObservation = (fields) => act('observation', { id: newId(), ...fields });
+export const dismissPausedStretch = () => act('dismissPausedRide');
 
-const closing = (close) => (details) =>
-  inTurn(async () => {
-    const tripId = await close(details);
-    await syncSources();
-    return tripId;
-  });
+/** When the rider reached for an observation. They may have moved on by the time it is filled in. */
+export const currentSpot = async () => ({ t: now() });
+
+/** It is placed where the rider was at `t`, which is now unless given. Gives its id. */
+export async function addObservation({ t, category, text }) {
+  const id = newId();
+  await act('observation', { id, category, text, ...(t && { t }) });
+  return id;
+}
+
+export const editObservation = (id, { category, text }) => act('editObservation', { id, category, text });
+
+export const deleteObservation = (id) => act('deleteObservation', { id });
+
+/** Keeps what is filled in on the save sheet, for as long as the trip is open. */
+export const keepSaveDraft = (draft) => act('draft', { draft });
+
+const closing = (close) => async (details) => {
+  const tripId = await close(details);
+  await checkSources();
+  return tripId;
+};
 
 export const saveTrip = closing(saveRecording);
 
 export const discardTrip = closing(discardRecording);
 
-export const checkSources = () => inTurn(syncSources);
-
 /** Asks again for location access for the open trip. */
 export async function restoreLocationAccess() {
   await askLocationAccess();
   await checkSources();
-}
-
-let reopened = null;
-
-async function reopen() {
-  const { state, lastRanT } = await getRecorder();
-  if (state.trip) await act('restart', { lastRanT, isSourceRunning: await areUpdatesRunning() });
-  return state.trip?.id ?? null;
-}
-
-/** Settles, once, a trip that was open when the app came up. Gives its id, or null. */
-export function reopenTrip() {
-  reopened ??= reopen().catch((error) => {
-    reopened = null;
-    throw error;
-  });
-  return reopened;
 }

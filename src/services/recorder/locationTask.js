@@ -1,23 +1,21 @@
-import { AppState } from 'react-native';
 import { fixesOf } from '../../logic/recorder/fixes';
 import { now, shiftOfFixes } from '../clock';
 import { withElevation } from '../elevationSource';
 import { receiveLocations } from '../location/updates';
-import { checkSources, reopenTrip } from './controls';
+import { logError } from '../log';
 import { getRecorder, record } from './recorder';
+import { wakeSources } from './sources';
+
+async function recordLocations(locations) {
+  // The clock comes back with the stored trip.
+  const { gps } = (await getRecorder()).state;
+  const stamps = locations.map(({ timestamp }) => Math.round(timestamp));
+  const shiftMs = shiftOfFixes(stamps, gps.newestT);
+  await record(await withElevation(fixesOf(locations, now(), shiftMs)));
+  await wakeSources();
+}
 
 // This can run with no React tree, in a runtime that ends soon after it returns: every write is awaited.
 receiveLocations(async (locations) => {
-  if (locations.length === 0) return;
-  const isInFront = AppState.currentState !== 'background';
-  // As the app opens, a fix can come before the screen does, and would hide how long the trip lay dead.
-  if (isInFront) await reopenTrip();
-  // The clock comes back with the stored trip.
-  await getRecorder();
-  const shiftMs = shiftOfFixes(locations.reduce((newest, { timestamp }) => Math.max(newest, timestamp), 0));
-  const t = now();
-  const fixes = await withElevation(fixesOf(locations, t, shiftMs));
-  await record(isInFront ? fixes : [{ type: 'screen', t, isOn: false }, ...fixes]);
-  // The task's registration outlives a kill that came just after Save.
-  if (!(await getRecorder()).state.trip) await checkSources();
+  if (locations.length > 0) await recordLocations(locations).catch((error) => logError('a fix', error));
 });

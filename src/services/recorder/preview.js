@@ -1,6 +1,7 @@
 import { fixOf } from '../../logic/recorder/fixes';
 import { checkLocationAccess } from '../location/access';
 import { watchLocation } from '../location/updates';
+import { logError } from '../log';
 import { record } from './recorder';
 
 async function watchIfAllowed() {
@@ -11,7 +12,7 @@ async function watchIfAllowed() {
 /** Shows the rider on the map before a trip, which also warms the receiver up. It never prompts. Gives a stop function. */
 export function startPreview() {
   // Start explains whatever is wrong with location.
-  const started = watchIfAllowed().catch(() => null);
+  const started = watchIfAllowed().catch((error) => void logError('showing the position', error));
   return () => {
     started.then((stop) => stop?.());
   };

@@ -1,130 +1,137 @@
-import { DEFAULT_PREFS } from '../../config/prefs';
-import { HEARTBEAT_MS, NEXT_FIX_WITHIN_MS } from '../../config/recording';
-import { closeRecording, finishRecording } from '../../logic/recorder/finish';
-import { stepRecorder } from '../../logic/recorder/step';
+// The running recorder. Every event comes through `record`, one batch at a time.
+import { isAmendment } from '../../logic/recorder/amendments';
+import { closeRecording } from '../../logic/recorder/finish';
 import { createListeners } from '../../utils/listeners';
 import { createQueue } from '../../utils/queue';
+import { isAppInFront } from '../appFront';
 import { playSounds } from '../audio/sounds';
-import { heldClock, holdClock, now, releaseClock } from '../clock';
-import { read, write, writeQuietly } from '../database/database';
+import { heldClock, holdClock, now, onRetime, releaseClock } from '../clock';
+import { write } from '../database/database';
+import { areUpdatesRunning } from '../location/updates';
+import { logError } from '../log';
+import { monitorSource } from '../monitor/source';
 import { getPrefs } from '../prefs';
-import { readRecorder, storeDiscarded, storeFinished, storeProgress } from './storage';
+import { progressAt } from './progress';
+import { saveSession } from './saving';
+import { commitIfDue, loadSession, replaySession, sessionOf, takeEvent } from './session';
+import { storeDiscarded } from './storage';
 
-const SENSOR_EVENTS = new Set(['fix', 'pressure', 'readout', 'relink']);
-const PATIENT_EVENTS = new Set(['pressure', 'readout', 'tick']);
+const SENSOR_EVENTS = new Set(['fix', 'pressure', 'tilt', 'readout', 'relink']);
+
+// Readings that wait for the next batch start one of their own when there are this many.
+const MAX_WAITING_READINGS = 10;
 
 const enqueue = createQueue();
 const changes = createListeners();
 
-// `state` runs ahead of `stored` while writes fail, or readings wait for a fix. `rows` holds what is yet to be added.
 let session = null;
+// The trip that was open when the app came up, and whether it has been settled for the screen.
+let reopened = null;
 
-const noRows = () => ({ points: [], samples: [], observations: [] });
-const sessionAt = (state, lastRanT) => ({ state, stored: state, rows: noRows(), lastRanT, writeError: null });
-const snapshot = ({ state, lastRanT, writeError }) => ({ state, lastRanT, writeError });
+const snapshot = () => ({ state: session.progress.state, writeError: session.writeError });
 
-function inTurn(job) {
+function withSession(job) {
   return enqueue(async () => {
     if (!session) {
-      const { state, lastRanT, clock } = await read(readRecorder);
-      if (state.trip) holdClock(lastRanT, clock);
-      session = sessionAt(state, lastRanT);
+      session = await loadSession();
+      const { trip, timeline, clock } = session.progress.state;
+      if (trip) holdClock(timeline.heardT, clock);
+      reopened = trip && { id: trip.id, isSettled: false };
     }
     return job();
   });
 }
 
-function hasNews({ state, stored, rows, lastRanT }, t) {
-  // With no fixes, the time itself is worth keeping: a restart pauses the trip at the last commit.
-  const isOverdue = state.timeline.phase === 'recording' && t - lastRanT >= HEARTBEAT_MS;
-  const hasRows = Object.values(rows).some((list) => list.length > 0);
-  return isOverdue || hasRows || Object.keys(state).some((name) => state[name] !== stored[name]);
-}
-
-const storeSession = (db, t) => storeProgress(db, session, { lastRanT: t, clock: heldClock() });
-
-async function commit() {
-  const { state } = session;
-  const t = now();
-  if (!state.trip || !hasNews(session, t)) return;
-  try {
-    await writeQuietly((db) => storeSession(db, t));
-    session = sessionAt(state, t);
-  } catch (error) {
-    session.writeError = error.message;
-  }
-}
-
-function apply(event, settings) {
-  const { state, sounds, ...rows } = stepRecorder(session.state, event, settings);
-  session.state = state;
-  for (const kind in rows) session.rows[kind].push(...rows[kind]);
-  return sounds;
+// A fix can come before the screen does, and must not hide how long the trip lay dead.
+async function restartEvents() {
+  if (!reopened || reopened.isSettled || !isAppInFront()) return [];
+  reopened.isSettled = true;
+  const isSourceRunning = await areUpdatesRunning().catch(() => false);
+  return [{ type: 'restart', t: now(), isSourceRunning }];
 }
 
 // Real sensors do not reach a demo trip, nor a demo's anything else.
 const belongs = ({ event, isDemo }) =>
-  !SENSOR_EVENTS.has(event.type) || isDemo === (session.state.trip?.isDemo ?? false);
+  !SENSOR_EVENTS.has(event.type) || isDemo === (session.progress.state.trip?.isDemo ?? false);
 
-// Pressure and power come as often as fixes do, and a commit for each would treble the writes to the phone's storage.
-function canWaitForFix(entries) {
-  const { newestT } = session.state.gps;
-  const isFixDue = newestT !== null && Math.abs(now() - newestT) < NEXT_FIX_WITHIN_MS;
-  return isFixDue && entries.every(({ event }) => PATIENT_EVENTS.has(event.type));
+// Asked at the moment of use, so that no answer can go stale while it waits in the queue.
+function followScreen(settings) {
+  const isOn = isAppInFront();
+  if (isOn === session.progress.state.isScreenOn) return [];
+  const hearsMonitorWhileLocked = Boolean(monitorSource.hearsInBackground);
+  return takeEvent(session, { type: 'screen', t: now(), isOn, hearsMonitorWhileLocked }, settings);
+}
+
+function followClock(settings) {
+  const { trip, clock } = session.progress.state;
+  if (!trip) return;
+  holdClock(now());
+  if (heldClock() !== clock) takeEvent(session, { type: 'clock', t: now(), clock: heldClock() }, settings);
 }
 
 async function takeBatch(entries) {
-  // Preferences that cannot be read must not cost a fix.
-  const settings = await getPrefs().catch(() => DEFAULT_PREFS);
-  const sounds = entries.flatMap((entry) => (belongs(entry) ? apply(entry.event, settings) : []));
-  if (session.state.trip) holdClock(now());
-  if (sounds.length > 0 || !canWaitForFix(entries)) await commit();
-  changes.tell(snapshot(session));
+  const settings = await getPrefs();
+  const sounds = [];
+  for (const entry of [...(await restartEvents()).map((event) => ({ event })), ...entries]) {
+    if (belongs(entry)) sounds.push(...takeEvent(session, entry.event, settings));
+    if (isAmendment(entry.event)) await replaySession(session).catch((error) => logError('a replay', error));
+  }
+  sounds.push(...followScreen(settings));
+  followClock(settings);
+  await commitIfDue(session, now());
+  changes.tell(snapshot());
   return sounds;
 }
 
 // Events that come during a commit share the next one, so a slow disk never builds a backlog in front of a tap.
+let waiting = [];
 let nextBatch = null;
 
 function openBatch() {
-  const entries = [];
-  enqueue(() => (nextBatch = null));
-  const done = inTurn(() => takeBatch(entries)).then((sounds) => sounds.length > 0 && playSounds(sounds));
-  return { entries, done };
+  let entries;
+  enqueue(() => ([entries, waiting, nextBatch] = [waiting, [], null]));
+  return withSession(() => takeBatch(entries)).then((sounds) => sounds.length > 0 && playSounds(sounds));
 }
 
-/**
- * Takes events through the recorder and commits the result, then plays its sounds.
- * A failed write is kept, and tried again with the next event.
- */
+/** Takes events through the recorder and commits them, then plays their sounds. A failed write does not reject. */
 export async function record(events, { isDemo = false } = {}) {
-  nextBatch ??= openBatch();
-  for (const event of events) nextBatch.entries.push({ event, isDemo });
-  await nextBatch.done;
+  for (const event of events) waiting.push({ event, isDemo });
+  await (nextBatch ??= openBatch());
 }
+
+/** For a reading that changes nothing until the next fix. It joins whichever batch comes next. */
+export function recordReading(event) {
+  waiting.push({ event, isDemo: false });
+  if (waiting.length >= MAX_WAITING_READINGS) record([]).catch((error) => logError('a reading', error));
+}
+
+onRetime((amendment) => record([amendment]).catch((error) => logError('a change of the clock', error)));
 
 function close(store) {
-  return inTurn(async () => {
-    const { trip, timeline } = session.state;
-    if (timeline?.phase !== 'stopped') return null;
-    await write((db) => store(db, trip.id));
-    session = sessionAt(closeRecording(session.state), null);
+  return withSession(async () => {
+    const { state } = session.progress;
+    if (state.timeline?.phase !== 'stopped') return null;
+    await store(state.trip.id);
+    session = sessionOf(progressAt(closeRecording(state)));
+    reopened = null;
     releaseClock();
-    changes.tell(snapshot(session));
-    return trip.id;
+    changes.tell(snapshot());
+    return state.trip.id;
   });
 }
 
 /** Saves the stopped trip and gives its id, or null if there is none. If this fails the trip stays open. */
-export const saveRecording = (details) =>
-  close(async (db, tripId) => {
-    await storeSession(db, now());
-    await storeFinished(db, tripId, finishRecording(session.state, details.deviceId), details);
-  });
+export const saveRecording = (details) => close(() => saveSession(session, details));
 
-export const discardRecording = () => close(storeDiscarded);
+export const discardRecording = () => close((tripId) => write((db) => storeDiscarded(db, tripId)));
 
-/** `{ state, lastRanT, writeError }`, which is also what listeners are told after every event. */
-export const getRecorder = () => inTurn(() => snapshot(session));
+/** Settles a trip that was open when the app came up, and gives its id, or null. */
+export async function reopenTrip() {
+  await record([]);
+  return reopened?.id ?? null;
+}
+
+/** `{ state, writeError }`, which is also what listeners are told after every batch. */
+export const getRecorder = () => withSession(snapshot);
 
 export const onRecorderChange = changes.listen;

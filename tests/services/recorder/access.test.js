@@ -39,6 +39,7 @@ test('Start asks for a fix each second, with no pausing or deferral by the syste
       accuracy: 6,
       timeInterval: 1000,
       distanceInterval: 0,
+      deferredUpdatesInterval: Number.MIN_SAFE_INTEGER,
       activityType: 4,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,

@@ -1,18 +1,16 @@
 import { decodeFrame, encodeFrame } from '../../../src/logic/monitor/frame';
-import { freshInstall } from '../../support/phone';
-import { START_T, go, simulateRide } from '../../support/rides';
-import { freezeClock, launchApp } from '../../support/runningApp';
+import { disk } from '../../doubles/expoSqlite';
+import { START_T, go, rest, simulateRide } from '../../support/rides';
+import { launchApp, startRiding } from '../../support/runningApp';
 import { SHUNT_KEY } from '../../support/shunt';
 import { storedRows } from '../../support/storedTrips';
 
 const fixes = simulateRide([go(60, 2)]).events;
 
-async function startedApp() {
-  freshInstall();
-  freezeClock(START_T);
-  const app = launchApp();
-  await app.startTrip();
-  return app;
+async function countingCommits() {
+  const { read } = require('../../../src/services/database/database');
+  const exec = await read((db) => jest.spyOn(db, 'execAsync'));
+  return () => exec.mock.calls.filter(([sql]) => sql === 'COMMIT').length;
 }
 
 async function sendReadings(sec) {
@@ -26,24 +24,64 @@ async function sendReadings(sec) {
 }
 
 test('pressure, power and a fix share one commit a second, and no sample is lost', async () => {
-  const app = await startedApp();
-  const { read } = require('../../../src/services/database/database');
-  const exec = await read((db) => jest.spyOn(db, 'execAsync'));
+  const app = await startRiding(START_T);
+  const commits = await countingCommits();
   for (const [sec, fix] of fixes.entries()) {
     await app.deliver([fix]);
     await sendReadings(sec);
   }
-  expect(exec.mock.calls.filter(([sql]) => sql === 'COMMIT')).toHaveLength(fixes.length);
+  expect(commits()).toBe(fixes.length);
   await app.stopTrip();
   launchApp();
   expect(await storedRows('samples')).toHaveLength(fixes.length);
 });
 
-test('with no fixes every reading is stored at once, and when fixes end a reading waits two seconds at most', async () => {
-  const app = await startedApp();
-  await sendReadings(0);
-  expect(await storedRows('samples')).toHaveLength(1);
-  await app.deliver([fixes[1]]);
-  for (const sec of [1, 2, 3]) await sendReadings(sec);
-  expect(await storedRows('samples')).toHaveLength(4);
+test('with no fixes, a reading waits two seconds at most', async () => {
+  await startRiding(START_T);
+  for (const sec of [0, 1, 2]) await sendReadings(sec);
+  await launchApp().stopTrip();
+  expect((await storedRows('samples')).map(({ t }) => t - START_T)).toEqual([300, 1300]);
+});
+
+test('a parked chair commits once in five seconds, and at once when it moves off', async () => {
+  const app = await startRiding(START_T);
+  const { events } = simulateRide([rest(260), go(20, 2)]);
+  await app.deliver(events.slice(0, 200));
+  const commits = await countingCommits();
+  for (const fix of events.slice(200, 260)) await app.deliver([fix]);
+  expect(commits()).toBe(10);
+  for (const fix of events.slice(-5)) await app.deliver([fix]);
+  expect(commits()).toBe(15);
+});
+
+test('on a full disk no retry is larger than one row of the journal', async () => {
+  const app = await startRiding(START_T);
+  const run = await require('../../../src/services/database/database').read((db) =>
+    jest.spyOn(db, 'runAsync'),
+  );
+  const { events } = simulateRide([go(3000, 2)]);
+  disk.isFull = true;
+  const retries = [];
+  for (let i = 0; i < events.length; i += 250) {
+    run.mockClear();
+    await app.deliver(events.slice(i, i + 250));
+    retries.push(JSON.stringify(run.mock.calls).length);
+  }
+  expect(new Set(retries.slice(2)).size).toBe(1);
+  disk.isFull = false;
+  await app.pauseTrip();
+  expect((await launchApp().view()).distanceM).toBeCloseTo(3000, -1);
+});
+
+test('a rider who unlocks during a slow commit is left with the screen on', async () => {
+  await startRiding(START_T);
+  const app = launchApp({ isInFront: false });
+  await app.deliver(fixes.slice(0, 5));
+  disk.commitMs = 20;
+  const deliveries = [app.deliver([fixes[5]]), app.deliver([fixes[6]])];
+  await new Promise((resolve) => setTimeout(resolve, 5));
+  deliveries.push(app.deliver([fixes[7]]));
+  require('react-native').AppState.currentState = 'active';
+  await Promise.all([...deliveries, app.pauseTrip()]);
+  expect(await app.view()).toMatchObject({ isScreenOn: true, phase: 'paused' });
 });

@@ -2,19 +2,12 @@ import { disk } from '../../doubles/expoSqlite';
 import { locator } from '../../doubles/packages/expo-location';
 import { freshInstall } from '../../support/phone';
 import { START_T, go, simulateRide } from '../../support/rides';
-import { freezeClock, launchApp } from '../../support/runningApp';
+import { freezeClock, launchApp, saveRide } from '../../support/runningApp';
 import { storedRows } from '../../support/storedTrips';
 
 // 600 m, one fix a second: fix N is 2N metres along.
 const { events: fixes } = simulateRide([go(600, 2)]);
 const secondsIn = (sec) => jest.setSystemTime(START_T + sec * 1000);
-
-async function finish(app) {
-  await app.stopTrip();
-  await app.saveTrip({ title: 'Ride', deviceId: null });
-  const [trip] = await app.rows('SELECT * FROM trips');
-  return trip;
-}
 
 async function startedApp() {
   const app = launchApp();
@@ -38,14 +31,14 @@ test('updates run through a pause, and stop with Save, which leaves no recorder 
   secondsIn(150);
   await app.resumeTrip();
   await app.deliver(fixes.slice(150, 201));
-  expect(await finish(app)).toMatchObject({
+  expect(await saveRide(app)).toMatchObject({
     state: 'saved',
     segments: 2,
     elapsedSec: 150,
     distanceM: expect.closeTo(300, 0),
   });
   expect(locator.tasks.size).toBe(0);
-  expect(await app.rows('SELECT name FROM recorderParts')).toEqual([]);
+  expect(await app.rows('SELECT ordinal FROM journal UNION SELECT ordinal FROM checkpoints')).toEqual([]);
 });
 
 test('with the screen locked, every batch may come to a cold start', async () => {
@@ -55,7 +48,7 @@ test('with the screen locked, every batch may come to a cold start', async () =>
   const app = launchApp();
   await app.reopenTrip();
   expect((await app.view()).phase).toBe('recording');
-  expect(await finish(app)).toMatchObject({
+  expect(await saveRide(app)).toMatchObject({
     segments: 1,
     elapsedSec: 300,
     distanceM: expect.closeTo(600, 0),
@@ -70,7 +63,7 @@ test('overlapping calls, a reversed batch, fractional times and an iOS error cha
     app.runTasks({ error: { code: 0, message: 'kCLErrorLocationUnknown' } }),
     app.deliver(fractional.slice(100)),
   ]);
-  expect(await finish(app)).toMatchObject({ segments: 1, distanceM: expect.closeTo(600, 0) });
+  expect(await saveRide(app)).toMatchObject({ segments: 1, distanceM: expect.closeTo(600, 0) });
   expect((await storedRows('points')).filter(({ t }) => !Number.isInteger(t))).toEqual([]);
 });
 
@@ -82,7 +75,7 @@ test('a trip that lay dead comes back paused where it ended, even if a fix beats
   expect(await app.view()).toMatchObject({ phase: 'paused', elapsedSec: 100 });
   await app.resumeTrip();
   await app.deliver(fixes.slice(201));
-  expect(await finish(app)).toMatchObject({
+  expect(await saveRide(app)).toMatchObject({
     segments: 2,
     elapsedSec: 200,
     distanceM: expect.closeTo(398, 0),
@@ -101,9 +94,8 @@ test.each(['pause', 'stop'])('a kill after %s changes nothing', async (control) 
 });
 
 test('time with no fixes survives a kill', async () => {
-  await startedApp();
-  secondsIn(90);
-  await require('../../../src/services/recorder/recorder').record([{ type: 'tick', t: Date.now() }]);
+  const before = await startedApp();
+  for (const sec of [85, 90]) await before.tick(START_T + 1000 * sec);
   secondsIn(900);
   const app = launchApp();
   await app.reopenTrip();
@@ -112,20 +104,19 @@ test('time with no fixes survives a kill', async () => {
 
 test('an observation made before the first fix survives a kill', async () => {
   const app = await startedApp();
-  await app.addObservation({ ...(await app.currentSpot()), category: 'kerb', text: '' });
+  await app.addObservation({ category: 'kerb', text: '' });
   expect(await launchApp().rows('SELECT category, lat FROM observations')).toEqual([
     { category: 'kerb', lat: null },
   ]);
 });
 
-test('an observation is not pinned where the rider was long ago', async () => {
+test('an observation is not pinned where an earlier trip ended', async () => {
   const app = await startedApp();
   await app.deliver(fixes.slice(0, 51));
-  await finish(app);
+  await saveRide(app);
   await app.startTrip();
-  expect((await app.currentSpot()).position).toEqual({ lat: fixes[50].lat, lon: fixes[50].lon });
-  secondsIn(3600);
-  expect((await app.currentSpot()).position).toBeNull();
+  await app.addObservation({ category: 'kerb', text: '' });
+  expect(await app.rows('SELECT lat FROM observations')).toEqual([{ lat: null }]);
 });
 
 test.each([
@@ -141,7 +132,7 @@ test.each([
     await app.deliver(batch);
   }
   // The second in which the clock changed cannot be timed.
-  expect(await finish(app)).toMatchObject({ elapsedSec: 299, distanceM: expect.closeTo(600, -1) });
+  expect(await saveRide(app)).toMatchObject({ elapsedSec: 299, distanceM: expect.closeTo(600, -1) });
 
   locator.isAppInFront = true;
   await app.startTrip();
@@ -164,7 +155,7 @@ test.each([
       if (sec === 200) await app.resumeTrip();
     }
     expect((await app.view()).gps).toBe('good');
-    const { distanceM, ...trip } = await finish(app);
+    const { distanceM, ...trip } = await saveRide(app);
     expect(trip).toMatchObject({ segments: 2, elapsedSec: 200 });
     expect(Math.abs(distanceM - 400)).toBeLessThanOrEqual(10);
   },
@@ -173,7 +164,11 @@ test.each([
 test('a backlog that drains one fix at a time keeps its own times', async () => {
   const app = await startedApp();
   for (const [i, fix] of fixes.entries()) await app.deliver([fix], START_T + 300_000 + 50 * i);
-  expect(await finish(app)).toMatchObject({ segments: 1, movingSec: 300, distanceM: expect.closeTo(600, 0) });
+  expect(await saveRide(app)).toMatchObject({
+    segments: 1,
+    movingSec: 300,
+    distanceM: expect.closeTo(600, 0),
+  });
 });
 
 test('a full disk is reported, Save keeps the trip open, and nothing is lost once there is room', async () => {
@@ -181,12 +176,12 @@ test('a full disk is reported, Save keeps the trip open, and nothing is lost onc
   disk.isFull = true;
   await app.deliver(fixes);
   await app.addObservation({ category: 'ramp', text: 'Steep' });
-  expect((await app.getRecorder()).writeError).toMatch('full');
-  await expect(finish(app)).rejects.toThrow('not enough free storage');
+  expect((await app.getRecorder()).writeError).toMatch('not enough free storage');
+  await expect(saveRide(app)).rejects.toThrow('not enough free storage');
   expect((await app.view()).phase).toBe('stopped');
 
   disk.isFull = false;
-  expect((await finish(app)).distanceM).toBeCloseTo(600, 0);
+  expect((await saveRide(app)).distanceM).toBeCloseTo(600, 0);
   expect(await app.rows('SELECT text FROM observations')).toEqual([{ text: 'Steep' }]);
   const times = (await storedRows('points')).map(({ t }) => t);
   expect(times[0]).toBe(START_T);
@@ -208,7 +203,7 @@ test('Discard leaves no row', async () => {
   await app.addObservation({ category: 'other', text: 'Gone' });
   await app.stopTrip();
   await app.discardTrip();
-  for (const table of ['trips', 'trackPoints', 'observations', 'recorderParts']) {
+  for (const table of ['trips', 'trackPoints', 'observations', 'journal', 'checkpoints']) {
     expect(await app.rows(`SELECT * FROM ${table}`)).toEqual([]);
   }
 });

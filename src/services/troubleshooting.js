@@ -1,0 +1,16 @@
+// What a rider can send to whoever helps them.
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { FILE_TYPES } from '../config/files';
+import { logText } from '../logic/errorLog';
+import { findDatabaseFile } from './database/connection';
+import { shareCopy, shareText } from './files/share';
+import { readLog } from './log';
+
+export async function shareErrorLog() {
+  const heading = `Wheelchair Trip Tracker ${Constants.expoConfig?.version} on ${Platform.OS} ${Platform.Version}`;
+  await shareText('Error log', FILE_TYPES.text, [logText(heading, await readLog())]);
+}
+
+export const shareDatabaseFile = async () =>
+  shareCopy('Records', FILE_TYPES.database, await findDatabaseFile());
