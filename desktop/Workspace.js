@@ -6,6 +6,7 @@ import { useFolderIndex } from '../src/store/folders';
 import DropTarget from './import/DropTarget';
 import { useImport } from './import/useImport';
 import LibraryScreen from './screens/LibraryScreen';
+import { openForm } from './sheets/FormSheet';
 import { shelvesOf } from './shelves';
 import Sidebar from './sidebar/Sidebar';
 
@@ -19,7 +20,7 @@ export default function Workspace() {
   const [visit, setVisit] = useState({ shelfKey: 'all', number: 0 });
   const [sort, setSort] = useState('newest');
   const openShelf = (shelfKey) => setVisit(({ number }) => ({ shelfKey, number: number + 1 }));
-  const { pickAndImport, importAll, sheets } = useImport(() => openShelf('all'));
+  const { pickAndImport, importAll, sheets } = useImport(() => !openForm.current && openShelf('all'));
 
   function panesOf(index) {
     const shelves = shelvesOf(index);

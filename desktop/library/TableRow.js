@@ -4,6 +4,7 @@ import { useSize } from '../../src/components/layout/useSize';
 import AppText from '../../src/components/text/AppText';
 import { useLook } from '../../src/context/LookContext';
 import { cellStyle, TITLE_COLUMN } from './columns';
+import FolderLabel from './FolderLabel';
 import { rowButtonId } from './rowFocus';
 import TickBox from './TickBox';
 
@@ -38,6 +39,9 @@ export default function TableRow({ trip, columns, context, isSelected, onToggle,
             </AppText>
           </View>
         </Tappable>
+        {!columns.some(({ isFolder }) => isFolder) && (
+          <FolderLabel trip={trip} folders={context.folders} style={styles.folder} />
+        )}
       </View>
       {columns.map((column) => (
         <View key={column.label} role="cell" style={cellStyle(column)}>
@@ -59,5 +63,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingVertical: 2, paddingLeft: 4, borderTopWidth: 1 },
   centred: { justifyContent: 'center' },
   title: { justifyContent: 'center', marginHorizontal: -8, paddingHorizontal: 8, outlineOffset: -2 },
+  folder: { paddingBottom: 6 },
   number: { fontVariant: ['tabular-nums'] },
 });

@@ -4,6 +4,8 @@ import { DASH, distanceFigure, durationFigure, figureText } from '../../src/util
 
 const TITLE_WIDTH = 180;
 
+export const folderNameOf = (trip, folders) => folders.find(({ id }) => id === trip.folderId)?.name;
+
 // `sorts` maps the trips service's orders to their direction, and a first press gives the first of them.
 export const TITLE_COLUMN = {
   label: 'Title',
@@ -31,7 +33,8 @@ const OTHER_COLUMNS = [
   {
     label: 'Folder',
     width: 160,
-    textOf: (trip, { folders }) => folders.find(({ id }) => id === trip.folderId)?.name ?? DASH,
+    isFolder: true,
+    textOf: (trip, { folders }) => folderNameOf(trip, folders) ?? DASH,
   },
 ];
 

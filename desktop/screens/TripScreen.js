@@ -11,7 +11,9 @@ import { usePrefs } from '../../src/store/prefs';
 import { useTrip } from '../../src/store/trips';
 import { PAGE_GUTTER } from '../../src/styles/tokens';
 import TripActions from '../library/TripActions';
-import FormSheet from '../sheets/FormSheet';
+import FolderLabel from '../library/FolderLabel';
+import FormSheet, { openForm } from '../sheets/FormSheet';
+import { useWindowEvent } from '../useWindowEvent';
 
 function EditSheet({ trip: { id, title, notes }, onClose }) {
   return (
@@ -35,6 +37,7 @@ function TripPane({ trip, folders, onBack, onChanged }) {
     <>
       <TitleBar title={tripTitle(trip)} onBack={onBack} actions={[edit]} />
       <Scroller contentContainerStyle={styles.body}>
+        <FolderLabel trip={trip} folders={folders} />
         <TripActions tripIds={[trip.id]} folders={folders} onChanged={onChanged} />
         <TripOverview trip={trip} units={units} mapStyle={mapStyle} />
       </Scroller>
@@ -43,8 +46,26 @@ function TripPane({ trip, folders, onBack, onChanged }) {
   );
 }
 
+const addHistoryEntry = () => history.pushState({ isTripOpen: true }, '');
+
+/** An open trip has an entry in the browser's history, so that Back closes the trip and not the app. */
+function useBrowserBack(onBack) {
+  useEffect(() => {
+    addHistoryEntry();
+    return () => {
+      if (history.state?.isTripOpen) history.back();
+    };
+  }, []);
+  useWindowEvent('popstate', () => {
+    if (!openForm.current) return onBack();
+    addHistoryEntry();
+    openForm.current.cancel();
+  });
+}
+
 export default function TripScreen({ tripId, onBack, ...pane }) {
   const query = useTrip(tripId);
+  useBrowserBack(onBack);
   const screen = useRef(null);
   useEffect(() => {
     screen.current.focus();

@@ -1,10 +1,13 @@
-import { useEffect } from 'react';
+import { useEffect, useImperativeHandle } from 'react';
 import ButtonRow from '../../src/components/controls/ButtonRow';
 import PillButton from '../../src/components/controls/PillButton';
 import { useCheckedForm } from '../../src/components/forms/useCheckedForm';
 import Sheet from '../../src/components/layout/Sheet';
 import Notice from '../../src/components/text/Notice';
 import { useDialogs } from '../../src/context/DialogContext';
+
+/** Holds `{ cancel }` while a form is open, so that nothing takes the screen away from under typed text. */
+export const openForm = { current: null };
 
 // A sheet gives the focus to its title as it opens, so the first field takes it a frame later.
 function FocusAfterOpening({ setFocus, name }) {
@@ -35,6 +38,8 @@ export default function FormSheet({ title, schema, values, onSave, onClose, chil
     const question = { title: 'Leave without saving?', action: 'Discard changes', cancel: 'Keep editing' };
     if (!isDirty || (await dialogs.confirm(question))) onClose();
   }
+
+  useImperativeHandle(openForm, () => ({ cancel }));
 
   const save = handleSubmit(saveAndClose);
   const buttons = (

@@ -34,6 +34,8 @@ export async function serveFolder(folder, port) {
   const sendFile = sirv(folder, { dev: true, etag: true });
   const server = createServer((request, response) => {
     if (!isPlainRange(request.headers.range)) delete request.headers.range;
+    // sirv only pipes a file, which leaves it open if the download is broken off.
+    response.once('pipe', (file) => response.once('close', () => file.destroy()));
     sendFile(request, response);
   });
   try {

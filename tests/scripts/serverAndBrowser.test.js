@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { get } from 'node:http';
 import { tmpdir } from 'node:os';
@@ -75,6 +76,18 @@ describe('the server', () => {
   ])('answers the range %s with %i', async (range, status, body) => {
     expect(await ask('/chime.wav', { range })).toMatchObject({ status, body });
   });
+
+  test('closes a file whose download is broken off', async () => {
+    addFile('build/large.bin', Buffer.alloc(30_000_000));
+    const piped = new Promise((resolve) => {
+      server.prependOnceListener('request', (_, response) => response.once('pipe', resolve));
+    });
+    const options = { host: '127.0.0.1', port: server.address().port, path: '/large.bin', agent: false };
+    get(options, (response) => response.destroy());
+    const file = await piped;
+    await once(file, 'close');
+    expect(file).toMatchObject({ closed: true, readableEnded: false });
+  }, 20_000);
 
   test('says what to do when its port is taken', async () => {
     await expect(serveFolder(folder, server.address().port)).rejects.toThrow(/is in use.*set PORT/s);
