@@ -47,7 +47,7 @@ test('each bad file is named with its cause, and the good one still imports', as
     { name: 'empty.jsonl', content: '' },
     { name: 'half.jsonl', content: good.slice(0, good.length / 2) },
     { name: 'shopping.txt', content: 'Milk, eggs' },
-    { name: 'future.jsonl', content: good.replace('"version":1', '"version":2') },
+    { name: 'future.jsonl', content: good.replace('"version":2', '"version":3') },
     { name: 'windows.jsonl', content: `\uFEFF${good.replaceAll('\n', '\r\n')}` },
   );
   await expect(resultOf(page, 'empty.jsonl')).toContainText('It is empty');

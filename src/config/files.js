@@ -23,6 +23,10 @@ export const MAX_GPX_WAYPOINTS = 20_000;
 
 // Trips, devices and the like, of which an import keeps a little in memory until it ends.
 export const MAX_RECORDS = 200_000;
+export const MAX_HELD_CHARACTERS = 30_000_000;
+
+// Each one's name is held against all the others.
+export const MAX_DEVICES_AND_FOLDERS = 2000;
 
 // The app's own lines stay under a fifth of this.
 export const MAX_LINE_LENGTH = MEGABYTE;

@@ -5,6 +5,7 @@ import { positionAt } from '../../src/utils/geo.js';
 
 const MADE_AT = Date.UTC(2026, 0, 1);
 const HOME = { lat: 53.8, lon: -1.55 };
+const DAY_MS = 24 * 3_600_000;
 const VOLTS = 24;
 
 const DEVICE = { type: 'power_chair', batteryChemistry: 'gel', nominalVoltage: VOLTS, capacityAh: 50 };
@@ -110,7 +111,8 @@ function* tripEntries(description, index) {
   yield* batches('samples', samples);
 }
 
-function* libraryEntries({ devices = [], trips = [] }) {
+function* libraryEntries({ devices = [], folders = [], trips = [] }) {
+  for (const record of folders) yield { type: 'folder', record };
   for (const [index, device] of devices.entries()) yield* deviceEntries(device, index);
   for (const [index, trip] of trips.entries()) yield* tripEntries(trip, index);
 }
@@ -121,10 +123,18 @@ export async function joinText(pieces) {
   return text;
 }
 
+// Like a real file, it is made after the last of its trips.
+const exportedAtOf = ({ trips = [] }) =>
+  trips.reduce(
+    (latest, { startedAt = RIDE.startedAt }) => Math.max(latest, Date.parse(startedAt) + DAY_MS),
+    MADE_AT,
+  );
+
 /**
  * The text of an export file. The first device is the active one, and any stored field may be given too.
  * devices: `{ name, serviceRecords, batteryEvents }`
+ * folders: `{ id, name }`
  * trips: `{ title, device (its name), startedAt (ISO 8601 with its offset), distanceM, gradePct, consumedAh, observations }`
  */
 export const buildExportFile = (description) =>
-  joinText(writeExportFile(libraryEntries(description), MADE_AT));
+  joinText(writeExportFile(libraryEntries(description), exportedAtOf(description)));

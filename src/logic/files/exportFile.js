@@ -1,15 +1,16 @@
-import { MAX_RECORDS } from '../../config/files.js';
+import { MAX_DEVICES_AND_FOLDERS, MAX_HELD_CHARACTERS, MAX_RECORDS } from '../../config/files.js';
 import { packRecord, RECORD_SCHEMAS, unpackRecord } from './recordSchemas.js';
 import { packRows, ROW_COLUMNS, unpackRows } from './rowColumns.js';
 import { LINE_END, peekText, readText, splitLines } from './text.js';
-import { numberText } from './wording.js';
+import { entriesFromVersion1, lineFromVersion1 } from './version1.js';
+import { checkCount } from './wording.js';
 
 // Every reader gives, and every writer takes, a stream of entries: `{ type, record }` for a single record and
 // `{ type, rows }` for a batch of points or samples. Observations and batches belong to the trip before them.
-// The format is described in docs/files.md.
+// The format is described in docs/dev/formats.md.
 
 const FORMAT = 'wheelchair-trip-tracker';
-const VERSION = 1;
+const VERSION = 2;
 
 // Room for the closing line and any blank lines that an editor left after it.
 const TAIL_BYTES = 4096;
@@ -58,11 +59,13 @@ function checkOpeningLine(fields, isOnlyLine) {
 }
 
 // Looking at both ends first spares the rider a long import that could only fail.
-async function checkEnds(source, opening) {
+async function checkedOpeningLine(source, opening) {
   const openingLines = opening.split(LINE_END);
-  checkOpeningLine(parseLine(openingLines[0]), openingLines.length === 1);
+  const fields = parseLine(openingLines[0]);
+  checkOpeningLine(fields, openingLines.length === 1);
   const tail = await peekText(source, Math.max(0, source.size - TAIL_BYTES), TAIL_BYTES);
   if (parseLine(tail.trimEnd().split(LINE_END).at(-1))?.line !== 'end') throw new Error(CUT_OFF);
+  return fields;
 }
 
 function entryOf(fields, trip) {
@@ -84,10 +87,22 @@ function entryAt(lineNumber, fields, trip) {
   }
 }
 
-/** The file's entries. It is known to be whole only once they have all been taken without an error. */
-export async function* readExportFile(source, opening, onRead) {
-  await checkEnds(source, opening);
-  let [lineNumber, count, records] = [0, 0, 0];
+// An import holds a trip's ids in memory until it ends, and the whole of each smaller record.
+function createLimitCheck() {
+  let [records, named, characters] = [0, 0, 0];
+  return ({ type, record }, line) => {
+    if (!record || type === 'observation') return;
+    checkCount(++records, MAX_RECORDS, 'records');
+    if (type === 'device' || type === 'folder')
+      checkCount(++named, MAX_DEVICES_AND_FOLDERS, 'devices and folders');
+    characters += type === 'trip' ? `${record.id}${record.deviceId}${record.folderId}`.length : line.length;
+    checkCount(characters, MAX_HELD_CHARACTERS, 'characters in its records');
+  };
+}
+
+async function* readLines(source, onRead, upgrade = (fields) => fields) {
+  const checkLimits = createLimitCheck();
+  let [lineNumber, count] = [0, 0];
   let [hasOpened, hasClosed] = [false, false];
   let trip = null;
   for await (const text of splitLines(readText(source, onRead))) {
@@ -103,13 +118,24 @@ export async function* readExportFile(source, opening, onRead) {
         throw new Error('Lines were lost from it, or added, after it was exported.');
       hasClosed = true;
     } else {
-      const entry = entryAt(lineNumber, fields, trip);
+      const entry = entryAt(lineNumber, upgrade(fields), trip);
       if (entry.type === 'trip') trip = entry.record;
       count += 1;
-      if (entry.record && entry.type !== 'observation') records += 1;
-      if (records > MAX_RECORDS) throw new Error(`It holds more than ${numberText(MAX_RECORDS)} records.`);
+      checkLimits(entry, text);
       yield entry;
     }
   }
   if (!hasClosed) throw new Error(CUT_OFF);
+}
+
+/**
+ * The file's entries, after one `{ type: 'file', exportedAt }`. It is known to be whole only once they have all
+ * been taken without an error.
+ */
+export async function* readExportFile(source, opening, onRead) {
+  const { version, exportedAt } = await checkedOpeningLine(source, opening);
+  yield { type: 'file', exportedAt: Date.parse(exportedAt) || null };
+  yield* version === 1
+    ? entriesFromVersion1(readLines(source, onRead, lineFromVersion1))
+    : readLines(source, onRead);
 }

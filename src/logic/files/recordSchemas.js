@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH, OBSERVATION_CATEGORIES } from '../../config/recording.js';
+import { correctionField, pausesField } from '../corrections/stored.js';
 import { batteryEventSchema } from '../records/batteryEvent.js';
 import { deviceSchema } from '../records/device.js';
 import { folderSchema } from '../records/folder.js';
@@ -19,18 +20,32 @@ const instant = z
   .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   .pipe(z.iso.datetime({ offset: true }))
   .transform((text) => Date.parse(text));
+const optionalInstant = instant.nullable();
 const flag = z.boolean().transform(Number);
 const measure = z.number().nullable();
 const amount = z.number().nonnegative();
+const lat = z.number().min(-90).max(90);
+const lon = z.number().min(-180).max(180);
+const category = z.enum(Object.keys(OBSERVATION_CATEGORIES));
 
 const ofDevice = { id, deviceId: id, createdAt: instant };
 
 export const RECORD_SCHEMAS = {
-  device: deviceSchema.extend({ id, isActive: flag, createdAt: instant }),
+  device: deviceSchema.extend({ id, isActive: flag, isPhoneMounted: flag, createdAt: instant }),
   batteryEvent: batteryEventSchema.extend(ofDevice),
-  serviceRecord: serviceRecordSchema.extend(ofDevice),
+  serviceRecord: serviceRecordSchema.extend({ ...ofDevice, isDueSettled: flag }),
   folder: folderSchema([]).extend({ id }),
-  report: reportSchema.safeExtend({ id, createdAt: instant }),
+  report: reportSchema.safeExtend({ id, hasRideTables: flag, createdAt: instant }),
+  placeMark: z.object({
+    id,
+    status: z.enum(['silenced', 'gone']),
+    category: category.nullable(),
+    lat,
+    lon,
+    topLat: lat.nullable(),
+    topLon: lon.nullable(),
+    markedAt: instant,
+  }),
   trip: z.object({
     id,
     deviceId: id.nullable(),
@@ -38,8 +53,8 @@ export const RECORD_SCHEMAS = {
     isDemo: flag,
     title: z.string().max(MAX_TITLE_LENGTH),
     notes: z.string().max(MAX_NOTE_LENGTH),
-    startedAt: instant.nullable(),
-    endedAt: instant.nullable(),
+    startedAt: optionalInstant,
+    endedAt: optionalInstant,
     utcOffsetMin: z.number().min(-MAX_UTC_OFFSET_MIN).max(MAX_UTC_OFFSET_MIN),
     segments: z.int().nonnegative(),
     distanceM: amount,
@@ -55,29 +70,38 @@ export const RECORD_SCHEMAS = {
     peakWatts: measure,
     minVolts: measure,
     maxMidpointDevPct: measure,
+    startSocPct: measure,
+    endSocPct: measure,
+    heardShare: measure,
+    loadMidpointDevPct: measure,
+    sagMohm: measure,
+    monitorDeviceId: id.nullable(),
+    pauses: pausesField,
+    correction: correctionField,
   }),
   observation: z.object({
     id,
-    t: instant.nullable(),
-    lat: z.number().min(-90).max(90).nullable(),
-    lon: z.number().min(-180).max(180).nullable(),
-    category: z.enum(Object.keys(OBSERVATION_CATEGORIES)),
+    t: optionalInstant,
+    lat: lat.nullable(),
+    lon: lon.nullable(),
+    category,
     text: z.string().max(MAX_NOTE_LENGTH),
+    isApproximate: flag,
+    isLeftOut: flag,
   }),
 };
 
-const INSTANT_FIELDS = new Set(['createdAt', 'startedAt', 'endedAt', 't']);
-const FLAG_FIELDS = new Set(['isActive', 'isDemo', 'consumptionPartial']);
-
-function packValue(field, value) {
-  if (FLAG_FIELDS.has(field)) return Boolean(value);
-  return INSTANT_FIELDS.has(field) && value !== null ? new Date(value).toISOString() : value;
+function packValue(schema, value) {
+  if (schema === flag) return Boolean(value);
+  const isInstant = schema === instant || schema === optionalInstant;
+  return isInstant && value !== null ? new Date(value).toISOString() : value;
 }
 
 /** Only the fields that the format names are written, so a new column cannot leak into a file. */
 export function packRecord(type, record) {
-  const fields = ['id', ...Object.keys(RECORD_SCHEMAS[type].shape)];
-  return Object.fromEntries(fields.map((field) => [field, packValue(field, record[field])]));
+  const { shape } = RECORD_SCHEMAS[type];
+  const fields = ['id', ...Object.keys(shape)];
+  return Object.fromEntries(fields.map((field) => [field, packValue(shape[field], record[field] ?? null)]));
 }
 
 const FORMAT_EXAMPLES = { date: '2026-06-30', datetime: '2026-06-30T14:05:00Z' };

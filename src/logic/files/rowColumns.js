@@ -6,7 +6,12 @@ import { refusalText } from './wording.js';
 // About 300 years.
 const MAX_OFFSET_MS = 1e13;
 
-const column = (name, limit, isRequired = false) => ({ name, limit, isRequired });
+const HEIGHT_SOURCES = ['gps', 'barometer', 'tilt'];
+
+const column = (name, limit, isRequired = false) => ({
+  name,
+  holds: (value) => (value === null ? !isRequired : typeof value === 'number' && Math.abs(value) <= limit),
+});
 
 // `t` is written as milliseconds since the trip's start.
 export const ROW_COLUMNS = {
@@ -19,6 +24,9 @@ export const ROW_COLUMNS = {
     column('speedMps', Number.MAX_SAFE_INTEGER),
     column('gradePct', Number.MAX_SAFE_INTEGER),
     column('segment', Number.MAX_SAFE_INTEGER, true),
+    column('levelM', Number.MAX_SAFE_INTEGER),
+    { name: 'heightSource', holds: (value) => value === null || HEIGHT_SOURCES.includes(value) },
+    column('heightErrorM', Number.MAX_SAFE_INTEGER),
   ],
   samples: [
     column('t', MAX_OFFSET_MS, true),
@@ -27,6 +35,7 @@ export const ROW_COLUMNS = {
     column('watts', Number.MAX_SAFE_INTEGER),
     column('consumedAh', Number.MAX_SAFE_INTEGER),
     column('midpointDevPct', Number.MAX_SAFE_INTEGER),
+    column('socPct', Number.MAX_SAFE_INTEGER),
   ],
 };
 
@@ -36,7 +45,9 @@ const originOf = ({ startedAt }) => Math.trunc(startedAt ?? 0);
 export function packRows(type, rows, trip) {
   const originT = originOf(trip);
   return rows.map((row) =>
-    ROW_COLUMNS[type].map(({ name }) => (name === 't' && row.t !== null ? row.t - originT : row[name])),
+    ROW_COLUMNS[type].map(({ name }) =>
+      name === 't' && row.t !== null ? row.t - originT : (row[name] ?? null),
+    ),
   );
 }
 
@@ -45,11 +56,9 @@ function unpackRow(columns, values, originT) {
     throw new Error(`a row must be a list of ${columns.length} values`);
   }
   const row = {};
-  columns.forEach(({ name, limit, isRequired }, i) => {
-    const value = values[i];
-    const isValid = value === null ? !isRequired : typeof value === 'number' && Math.abs(value) <= limit;
-    if (!isValid) throw new Error(refusalText(name, value));
-    row[name] = value;
+  columns.forEach(({ name, holds }, i) => {
+    if (!holds(values[i])) throw new Error(refusalText(name, values[i]));
+    row[name] = values[i];
   });
   if (row.t !== null) row.t += originT;
   return row;

@@ -23,22 +23,9 @@ export function fileNameOf(...parts) {
   return shortened(words.join('-'), MAX_FILE_NAME_LENGTH);
 }
 
-const RECORD_NOUNS = {
-  trip: 'trip',
-  device: 'device',
-  batteryEvent: 'battery event',
-  serviceRecord: 'service record',
-  folder: 'folder',
-  report: 'report',
-};
-
 export const listText = (items) =>
   [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
 
-/** `added` counts records by their type. */
-export function importSummary(added, skippedTrips) {
-  const types = Object.keys(RECORD_NOUNS).filter((type) => added[type] > 0);
-  if (types.length === 0) return 'Nothing new: everything in it is already here.';
-  const summary = `Added ${listText(types.map((type) => countText(added[type], RECORD_NOUNS[type])))}.`;
-  return skippedTrips > 0 ? `${summary} Skipped ${countText(skippedTrips, 'trip')} already here.` : summary;
+export function checkCount(count, maxCount, nouns) {
+  if (count > maxCount) throw new Error(`It holds more than ${numberText(maxCount)} ${nouns}.`);
 }

@@ -1,10 +1,18 @@
 import ButtonRow from '../../components/controls/ButtonRow';
 import PillButton from '../../components/controls/PillButton';
+import { useDialogs } from '../../context/DialogContext';
 import { useFileTask } from './useFileTask';
 
 /** A button for each of `formats`, `{ format, label, kind }`, which runs `onExport(format, task)` with progress. */
 export default function ExportButtons({ formats, onExport, disabled }) {
   const { run, sheet } = useFileTask();
+  const dialogs = useDialogs();
+
+  async function exportAs(format) {
+    const outcome = await run('Exporting', (task) => onExport(format, task));
+    if (outcome?.remark) await dialogs.tell({ title: 'Exported', text: outcome.remark });
+  }
+
   return (
     <>
       <ButtonRow>
@@ -13,7 +21,7 @@ export default function ExportButtons({ formats, onExport, disabled }) {
             key={format}
             icon="share-outline"
             disabled={disabled}
-            onPress={() => run('Exporting', (task) => onExport(format, task))}
+            onPress={() => exportAs(format)}
             {...button}
           />
         ))}

@@ -7,10 +7,12 @@ import { exportTrips } from '../../services/transfer/exportTrips';
 import ExportButtons from './ExportButtons';
 import ImportCard from './ImportCard';
 import TripChooser from './TripChooser';
+import { useBackupState } from './useBackupState';
 
 const BACKUP = [{ format: 'export', label: 'Export everything', kind: 'gold' }];
 
 export default function TransferScreen({ navigation, route }) {
+  const { lastBackupText } = useBackupState();
   const goBack = () => navigation.goBack();
   if (route.params?.isChoosing) return <TripChooser onBack={goBack} />;
   return (
@@ -21,6 +23,7 @@ export default function TransferScreen({ navigation, route }) {
             One file with your trips, devices, records and reports. It is your backup, and the way to a new
             phone or the desktop app.
           </AppText>
+          <AppText variant="strong">{lastBackupText}</AppText>
           <ExportButtons formats={BACKUP} onExport={(format, task) => exportTrips(format, null, task)} />
           <PillButton
             icon="checkbox-outline"

@@ -22,7 +22,7 @@ function ProgressSheet({ title, name, fraction, onCancel }) {
 }
 
 /**
- * `run(title, job)` calls `job({ onProgress, signal })` and gives its result, while `sheet`, which the screen
+ * `run(title, job)` calls `job({ onProgress, signal, cancel })` and gives its result, while `sheet`, which the screen
  * renders, shows the progress and Cancel. A cancelled job is not a failure.
  */
 export function useFileTask() {
@@ -32,9 +32,10 @@ export function useFileTask() {
   async function run(title, job) {
     const controller = new AbortController();
     setProgress({ fraction: 0 });
-    const timer = setTimeout(() => setShown({ title, onCancel: () => controller.abort() }), SHOW_AFTER_MS);
+    const cancel = () => controller.abort();
+    const timer = setTimeout(() => setShown({ title, onCancel: cancel }), SHOW_AFTER_MS);
     try {
-      return await job({ onProgress: setProgress, signal: controller.signal });
+      return await job({ onProgress: setProgress, signal: controller.signal, cancel });
     } catch (error) {
       if (!controller.signal.aborted) throw error;
     } finally {

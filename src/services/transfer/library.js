@@ -1,7 +1,16 @@
 import { reportFromRow } from '../../logic/reports/definition';
 import { read } from '../database/database';
-import { readRows } from '../database/tripRows';
-import { RECORD_TABLES } from './tables';
+import { readCountedRows, readRows } from '../database/tripRows';
+
+/** Where the export file's small records are stored, with each before those that refer to it. */
+export const RECORD_TABLES = {
+  device: 'devices',
+  batteryEvent: 'batteryEvents',
+  serviceRecord: 'serviceRecords',
+  folder: 'folders',
+  report: 'reports',
+  placeMark: 'placeMarks',
+};
 
 /** Every saved trip, newest first, with just enough to choose it by. */
 export const listTripChoices = () =>
@@ -14,15 +23,18 @@ export const listTripChoices = () =>
 
 function selectTrips(db, tripIds) {
   return db.getAllAsync(
-    `SELECT trips.*, devices.name AS deviceName, folders.name AS folderName
+    `SELECT trips.*, devices.name AS deviceName, folders.name AS folderName,
+       iif(correction IS NULL, EXISTS (SELECT 1 FROM trackPoints WHERE tripSerial = trips.serial),
+         json_array_length(correction, '$.keptPoints') > 0) AS hasRoute
      FROM trips LEFT JOIN devices ON devices.id = deviceId LEFT JOIN folders ON folders.id = folderId
      WHERE state = 'saved' ${tripIds ? 'AND trips.id IN (SELECT value FROM json_each(?))' : ''}
-     ORDER BY startedAt, serial`,
+     ORDER BY startedAt, trips.serial`,
     tripIds ? [JSON.stringify(tripIds)] : [],
   );
 }
 
-async function selectRecords(db) {
+/** The entries of all small records. */
+export async function selectRecords(db) {
   const lists = [];
   for (const [type, table] of Object.entries(RECORD_TABLES)) {
     const rows = await db.getAllAsync(`SELECT * FROM ${table} ORDER BY rowid`);
@@ -48,26 +60,32 @@ export function readLibrary(tripIds) {
 }
 
 // An export takes many turns at the database, and a trip with some rows gone must not pass for a whole one.
-async function* batchesOf(trip, type) {
+async function* batchesOf(trip, type, keepsLeftOut) {
   for (let [skipped, hasMore] = [0, true]; hasMore;) {
-    const found = await read((db) => readRows(db, trip.id, type, skipped));
+    const found = await read((db) => (keepsLeftOut ? readRows : readCountedRows)(db, trip.id, type, skipped));
     if (!found) throw new Error('A trip was deleted while it was being exported. Try again.');
     if (found.rows.length > 0) yield { type, rows: found.rows };
-    skipped += found.rows.length;
+    skipped = found.next ?? skipped + found.rows.length;
     hasMore = found.hasMore;
   }
 }
 
 // A deleted trip shows when its points are read, which is always after this.
-async function* observationsOf({ id }) {
-  const sql = 'SELECT * FROM observations WHERE tripId = ? ORDER BY rowid';
+async function* observationsOf({ id }, keepsLeftOut) {
+  const sql = `SELECT * FROM observations WHERE tripId = ? ${keepsLeftOut ? '' : 'AND NOT isLeftOut'} ORDER BY rowid`;
   for (const record of await read((db) => db.getAllAsync(sql, [id]))) yield { type: 'observation', record };
 }
 
-/** Each trip's entry, then its entries of the given types, read a batch at a time. */
-export async function* tripEntries(trips, types) {
+/**
+ * Each trip's entry, then its entries of the given types, read a batch at a time. What a correction left out is
+ * only for an export file, from which it can be put back.
+ */
+export async function* tripEntries(trips, types, { keepsLeftOut = false } = {}) {
   for (const trip of trips) {
     yield { type: 'trip', record: trip };
-    for (const type of types) yield* type === 'observation' ? observationsOf(trip) : batchesOf(trip, type);
+    for (const type of types)
+      yield* type === 'observation'
+        ? observationsOf(trip, keepsLeftOut)
+        : batchesOf(trip, type, keepsLeftOut);
   }
 }

@@ -1,24 +1,11 @@
 import { reportAsRow } from '../../logic/reports/definition';
-import { insertValues } from '../database/rows';
+import { insertValues, updateRow } from '../database/rows';
 import { ensureActiveDevice } from '../devices';
-import { RECORD_TABLES } from './tables';
+import { replaceGpxCopy } from './gpxCopies';
+import { RECORD_TABLES } from './library';
+import { takeFileVersion } from './tripVersions';
 
-export async function idsIn(db, table) {
-  const rows = await db.getAllAsync(`SELECT id FROM ${table}`);
-  return new Set(rows.map(({ id }) => id));
-}
-
-function checkOwner(knownIds, id, kind) {
-  if (id != null && !knownIds.has(id)) throw new Error(`It refers to a ${kind} that it does not hold.`);
-}
-
-function withoutKnown(records, knownIds) {
-  return records.filter(({ id }) => {
-    const isNew = !knownIds.has(id);
-    knownIds.add(id);
-    return isNew;
-  });
-}
+const asRow = (type, record) => (type === 'report' ? reportAsRow(record) : record);
 
 // The device that is active here stays so.
 async function withOneActive(db, devices) {
@@ -27,41 +14,42 @@ async function withOneActive(db, devices) {
   return devices.map((device) => ({ ...device, isActive: Number(device === active) }));
 }
 
-async function insertRecords(db, type, records) {
-  if (records.length === 0) return;
-  let rows = records;
-  if (type === 'device') rows = await withOneActive(db, records);
-  if (type === 'report') rows = records.map(reportAsRow);
-  const columns = Object.keys(rows[0]);
-  await insertValues(
-    db,
-    RECORD_TABLES[type],
-    columns,
-    rows.map((row) => columns.map((column) => row[column])),
-  );
-}
-
-/** Inside one transaction: adds the records that are new and reveals the staged trips. Gives the counts added. */
-export async function publishImport(db, entries, placements) {
-  const knownIds = {};
-  const added = { trip: placements.length };
+async function addRecords(db, entries) {
   for (const [type, table] of Object.entries(RECORD_TABLES)) {
-    knownIds[type] = await idsIn(db, table);
-    const records = entries.filter((entry) => entry.type === type).map(({ record }) => record);
-    const fresh = withoutKnown(records, knownIds[type]);
-    for (const { deviceId } of fresh) checkOwner(knownIds.device, deviceId, 'device');
-    await insertRecords(db, type, fresh);
-    added[type] = fresh.length;
+    const given = entries.filter((entry) => entry.type === type).map(({ record }) => asRow(type, record));
+    if (given.length === 0) continue;
+    const rows = type === 'device' ? await withOneActive(db, given) : given;
+    const columns = Object.keys(rows[0]);
+    const valueLists = rows.map((row) => columns.map((column) => row[column]));
+    await insertValues(db, table, columns, valueLists);
   }
   await ensureActiveDevice(db);
-  for (const { deviceId, folderId } of placements) {
-    checkOwner(knownIds.device, deviceId, 'device');
-    checkOwner(knownIds.folder, folderId, 'folder');
-  }
-  await db.runAsync(
+}
+
+function replaceRecord(db, { type, record, fields }) {
+  const row = asRow(type, record);
+  const changed = Object.fromEntries(fields.map((field) => [field, row[field]]));
+  return updateRow(db, RECORD_TABLES[type], record.id, changed);
+}
+
+const revealTrips = (db, placements) =>
+  db.runAsync(
     `UPDATE trips SET state = 'saved', deviceId = placed.value ->> 'deviceId', folderId = placed.value ->> 'folderId'
      FROM json_each(?) AS placed WHERE trips.id = placed.value ->> 'id'`,
     [JSON.stringify(placements)],
   );
-  return added;
+
+/** Carries out an import's plan, inside one transaction. */
+export async function publishImport(db, { records, knownTrips, newTrips, copies, joinedIds, takesFile }) {
+  await addRecords(db, records.added);
+  for (const [idInFile, idHere] of joinedIds) {
+    await db.runAsync('UPDATE trips SET monitorDeviceId = ? WHERE monitorDeviceId = ?', [idHere, idInFile]);
+  }
+  await revealTrips(db, newTrips);
+  for (const copy of copies) await replaceGpxCopy(db, copy, takesFile);
+  for (const difference of takesFile ? records.differing : []) await replaceRecord(db, difference);
+  for (const trip of knownTrips) {
+    if (takesFile && trip.fields.length > 0) await takeFileVersion(db, trip);
+    else if (trip.returned) await updateRow(db, 'trips', trip.here.id, trip.returned);
+  }
 }

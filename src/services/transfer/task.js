@@ -2,6 +2,8 @@ import { causeOf } from '../../utils/failure';
 
 // Long jobs take `{ onProgress, signal }`. `onProgress` gets `{ fraction }`, and an aborted signal stops the job.
 
+const WORK_BETWEEN_DRAWS_MS = 30;
+
 export function checkNotCancelled(signal) {
   if (signal?.aborted) throw new Error('It was cancelled.');
 }
@@ -10,6 +12,16 @@ export function checkNotCancelled(signal) {
 export async function letScreenDraw(signal) {
   await new Promise((resolve) => setTimeout(resolve));
   checkNotCancelled(signal);
+}
+
+/** Gives a function to await often in long work, which lets the screen draw whenever it is time to. */
+export function createPause(signal) {
+  let drawnAt = performance.now();
+  return async () => {
+    if (performance.now() - drawnAt < WORK_BETWEEN_DRAWS_MS) return checkNotCancelled(signal);
+    await letScreenDraw(signal);
+    drawnAt = performance.now();
+  };
 }
 
 /** Passes on only changes of a whole percent, so that a screen redraws at most a hundred times. */

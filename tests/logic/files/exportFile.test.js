@@ -25,6 +25,9 @@ test('format version 1 reads as it always has', async () => {
     speedMps: 1.11,
     gradePct: 2.7,
     segment: 0,
+    levelM: null,
+    heightSource: null,
+    heightErrorM: null,
   });
 });
 
@@ -74,7 +77,7 @@ test.each([
   ['is some other JSON', '{"type":"FeatureCollection"}', 'not a trip export file'],
   ['is not text', Buffer.from([0x89, 0x50, 0x4e, 0x47, 0, 0xff]), 'not a trip export file'],
   ['is not UTF-8', Buffer.from(FILE, 'latin1'), 'not saved as UTF-8'],
-  ['is newer', FILE.replace('"version":1', '"version":2'), 'newer version of the app (format 2)'],
+  ['is newer', FILE.replace('"version":1', '"version":3'), 'newer version of the app (format 3)'],
   ['has lost a line', withLines(LINES.toSpliced(8, 1)), 'Lines were lost'],
   ['is two files in one', FILE + FILE, 'Line 12 comes after the closing line'],
   ['has a broken line', FILE.replace('"Passed"', 'Passed'), 'Line 3 is damaged: it cannot be read'],

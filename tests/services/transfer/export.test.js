@@ -7,6 +7,7 @@ import { freshInstall } from '../../support/phone';
 import { exportFile, importText, query } from '../../support/transfer';
 
 const VERSION_1 = readFileSync('tests/fixtures/export-version-1.jsonl', 'utf8');
+const VERSION_2 = readFileSync('tests/fixtures/export-version-2.jsonl', 'utf8');
 const linesOf = ({ text }) =>
   text
     .trimEnd()
@@ -21,17 +22,20 @@ beforeEach(async () => {
   await importText(VERSION_1);
 });
 
-test('a backup is written in format version 1, with nothing of the monitor link or an open trip', async () => {
+test('a backup is written in format version 2, with nothing of the monitor link or an open trip', async () => {
+  freshInstall();
+  await importText(VERSION_2);
   await query(
     "INSERT INTO monitorLinks (id, deviceId, bleAddress, name) VALUES ('link', 'chair', 'AA:BB', 'Shunt')",
   );
   await query("INSERT INTO trips (id, state) VALUES ('live', 'recording')");
   const file = await exportFile('export', null);
-  expect(linesOf(file).slice(1)).toEqual(linesOf({ text: VERSION_1 }).slice(1));
+  expect(linesOf(file).slice(1)).toEqual(linesOf({ text: VERSION_2 }).slice(1));
   expect(file.name).toMatch(/^trips-backup-.*\.jsonl$/);
 });
 
 test('a chosen trip brings its device and folder, but no other records', async () => {
+  await importText(VERSION_2);
   const kinds = linesOf(await exportFile('export', ['late-ride']))
     .slice(1)
     .map(({ line }) => line);

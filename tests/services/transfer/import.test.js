@@ -38,12 +38,14 @@ test('a version 1 file gives a trip that opens, on its local day, with its route
   expect(storage).toMatchObject({ files: new Map(), openHandles: 0 });
 });
 
-test('nothing that is already here is overwritten, and the active device stays active', async () => {
+test('nothing that is already here is overwritten unasked, and the active device stays active', async () => {
   const ownId = await devices().addDevice(CHAIR);
   await importText(VERSION_1);
   await trips().editTrip('late-ride', { title: 'Renamed', deviceId: null });
   await devices().editDevice('chair', { name: 'Spare' });
-  expect((await importText(VERSION_1)).message).toMatch(/^Nothing new/);
+  expect((await importText(VERSION_1)).message).toBe(
+    'Kept your version of 2 records that the file has differently: Trip “Renamed” and Device “Spare”.',
+  );
   expect(await trips().getTrip('late-ride')).toMatchObject({ title: 'Renamed', deviceId: null });
   expect(await devices().listDevices()).toMatchObject([
     { name: 'Spare', isActive: false },

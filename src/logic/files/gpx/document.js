@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { FIRST_RECORD_DAY, LAST_RECORD_DAY } from '../../../config/devices.js';
 import { MAX_GPX_POINTS, MAX_GPX_TRACKS, MAX_GPX_WAYPOINTS } from '../../../config/files.js';
 import { isPosition } from '../../../utils/geo.js';
-import { numberText, shortened } from '../wording.js';
+import { checkCount, shortened } from '../wording.js';
 import { readXml, TEXT, textOf } from './xml.js';
 
 // Turns GPX text into plain tracks and waypoints, as the many apps and receivers that write it spell them.
@@ -33,6 +33,12 @@ const NO_TIME = { t: null, utcOffsetMin: 0 };
 
 // A receiver that does not know the time writes the year 1, 1901 or 1970.
 const isRealTime = (t) => t > Date.parse(FIRST_RECORD_DAY) && t <= Date.parse(LAST_RECORD_DAY);
+
+// Text that is kept is copied, because a slice would hold its whole piece of the file in memory.
+const keptTextOf = (...path) =>
+  textOf(...path)
+    .split('')
+    .join('');
 
 function numberOf(text) {
   if (text.length > MAX_NUMBER_LENGTH || !DECIMAL.test(text)) return null;
@@ -79,10 +85,6 @@ function placeOf(element, tally) {
   return { lat, lon, ...(time && isRealTime(time.t) ? time : NO_TIME) };
 }
 
-function checkCount(count, maxCount, nouns) {
-  if (count > maxCount) throw new Error(`It holds more than ${numberText(maxCount)} ${nouns}.`);
-}
-
 /** Gathers the points of one track or route after another. */
 function createTrackTaker(tally) {
   let [points, segment, isJoined, writtenOffsetMin] = [[], -1, false, 0];
@@ -111,9 +113,9 @@ function createTrackTaker(tally) {
     },
     endTrack(element) {
       const track = {
-        name: textOf(element, 'name'),
-        description: textOf(element, 'desc'),
-        originalId: textOf(element, 'extensions', 'tripid') || null,
+        name: keptTextOf(element, 'name'),
+        description: keptTextOf(element, 'desc'),
+        originalId: keptTextOf(element, 'extensions', 'tripid') || null,
         isDemo: textOf(element, 'extensions', 'isdemo') === 'true',
         utcOffsetMin: numberOf(textOf(element, 'extensions', 'utcoffsetmin')) ?? (writtenOffsetMin || null),
         points,
@@ -127,7 +129,7 @@ function createTrackTaker(tally) {
 function waypointOf(element, tally) {
   const place = placeOf(element, tally);
   const [name, description, comment, type] = ['name', 'desc', 'cmt', 'type'].map((tag) =>
-    textOf(element, tag),
+    keptTextOf(element, tag),
   );
   return place && { ...place, name, description, comment, type };
 }

@@ -106,7 +106,7 @@ export async function* readGpx(source, onRead) {
   const observations = await runWithPauses(shareOutWaypoints(waypoints, routes), pause);
   for (const [index, route] of routes.entries()) {
     const trip = tripOf(route, name || source.name.replace(/\.gpx$/i, ''));
-    yield { type: 'trip', record: trip, originalId: route.originalId };
+    yield { type: 'trip', record: trip, originalId: route.originalId, isFromGpx: true };
     for (const [i, observation] of observations[index].entries()) {
       yield { type: 'observation', record: { id: `${trip.id}-${i}`, ...observation } };
     }
