@@ -24,7 +24,9 @@ export const shareCopy = async (name, type, content) => download(name, type, [co
 /** Opens the browser's print dialog, which can save a PDF. */
 export async function sharePdf(name, html) {
   printFrame?.remove();
-  const frame = Object.assign(document.createElement('iframe'), { title: name, srcdoc: html, inert: true });
+  // Laying out years of rows for a frame that nobody sees would freeze the page.
+  const srcdoc = html.replace('</head>', '<style media="screen">body { display: none }</style></head>');
+  const frame = Object.assign(document.createElement('iframe'), { title: name, srcdoc, inert: true });
   // Some browsers print a blank page for a frame that is not displayed.
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
   frame.sandbox.add('allow-same-origin', 'allow-modals');
