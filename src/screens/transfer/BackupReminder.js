@@ -1,20 +1,23 @@
+import { View } from 'react-native';
 import Notice from '../../components/text/Notice';
 import { putOffBackupReminder } from '../../services/transfer/lastBackup';
 import { useBackupState } from './useBackupState';
 
 /** Shows only once a trip has gone a month without a backup. It makes no sound and covers nothing. */
-export default function BackupReminder({ onBackUp }) {
+export default function BackupReminder({ onBackUp, style }) {
   const { unsavedText, isReminderDue } = useBackupState();
   if (!isReminderDue) return null;
   return (
-    <Notice
-      icon="archive-outline"
-      title={unsavedText}
-      text="Your trips are only on this phone. A backup file keeps them if it is lost or broken."
-      actions={[
-        { label: 'Back up', onPress: onBackUp },
-        { label: 'Not now', onPress: putOffBackupReminder },
-      ]}
-    />
+    <View style={style}>
+      <Notice
+        icon="archive-outline"
+        title={unsavedText}
+        text="Your trips are only on this phone. A backup file keeps them if it is lost or broken."
+        actions={[
+          { label: 'Back up', onPress: onBackUp },
+          { label: 'Not now', onPress: putOffBackupReminder },
+        ]}
+      />
+    </View>
   );
 }
