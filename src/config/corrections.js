@@ -18,6 +18,3 @@ export const MAX_OFFERED = 5;
 export const MIN_RIDDEN_M = 15;
 
 export const MAX_PREVIEW_POINTS = 800;
-
-// A long trip is worked through this many rows at a time, and the screen may draw in between.
-export const ROWS_PER_SLICE = 2000;

@@ -1,4 +1,4 @@
-import { button, openApp, openTab, press } from '../app.js';
+import { button, choose, openApp, openTab, press } from '../app.js';
 import { audioFile, importAudio } from '../audio.js';
 import { importFiles, openTransfer, seedLibrary } from '../library.js';
 import { whileDatabaseFails, whileFilesAreSlow } from './mishaps.js';
@@ -51,15 +51,38 @@ export async function withNoRecords({ page, stopAt, look }) {
   await stopAt('Choose trips, empty', 'No trips yet');
 }
 
+async function correcting({ page, stopAt }) {
+  await press(page, 'Correct this trip');
+  await choose(page, '10 min');
+  await press(page, 'Leave out a stretch');
+  await choose(page, LONG_NAMES.device);
+  await stopAt('Correct this trip', 'becomes');
+  await press(page, 'Erase what is left out');
+  await stopAt('Erase question', 'cannot be put back');
+  await press(page, 'Cancel');
+  await press(page, 'Back');
+  await press(page, 'Discard changes');
+}
+
 async function trips({ page, stopAt }) {
   await openTab(page, 'Trips');
   await stopAt('Trips', 'Shops');
+  await choose(page, 'This week');
+  await stopAt('Trips, with no match', 'No trips match');
+  await press(page, 'Clear filter');
   await press(page, startingWith(LONG_NAMES.trip));
   await stopAt('Trip detail', 'No dropped kerb');
   await press(page, 'Zoom in');
   await stopAt('Trip detail, zoomed', button(page, 'Fit route'));
   await press(page, 'Move map');
   await stopAt('Trip detail, moving the map', button(page, 'Move map west'));
+  await press(page, startingWith('Show 1 on the map'));
+  await stopAt('An observation on the map', button(page, 'Close'));
+  await press(page, 'Close');
+  await press(page, 'Edit observation 1');
+  await stopAt('Edit observation', button(page, 'Delete observation'));
+  await press(page, 'Back');
+  await correcting({ page, stopAt });
   await press(page, 'Delete trip');
   await stopAt('Delete trip question', 'Delete this trip?');
   await press(page, 'Cancel');

@@ -8,25 +8,35 @@ const PINS_MAP_FROM_HEIGHT = 660;
 const MAP_SHARE_OF_WINDOW = 0.26;
 const MIN_MAP_HEIGHT = 170;
 
-/** Where there is room the `map` stays in sight, above the buttons that change it. */
-export default function CorrectionLayout({ map, children, ...page }) {
-  const { textScale } = useLook();
+/** Where there is room the `map` stays in sight, above or beside the buttons that change it. */
+export default function CorrectionLayout({ map, footer, children, ...page }) {
+  const { textScale, isLow } = useLook();
   const { height } = useWindowDimensions();
   const isPinned = height >= PINS_MAP_FROM_HEIGHT * textScale;
-  const sizedMap = map && (
+  const mapAbove = map && !isLow && (
     <View style={{ height: Math.max(MIN_MAP_HEIGHT, MAP_SHARE_OF_WINDOW * height) }}>{map}</View>
   );
   return (
-    <Page {...page} scrolls={false}>
-      {isPinned && map && <View style={[pageBody, styles.pinned]}>{sizedMap}</View>}
-      <Scroller contentContainerStyle={pageBody}>
-        {!isPinned && sizedMap}
-        {children}
-      </Scroller>
+    <Page {...page} footer={isLow ? null : footer} scrolls={false}>
+      {isPinned && mapAbove && <View style={[pageBody, styles.pinned]}>{mapAbove}</View>}
+      <View style={styles.columns}>
+        <Scroller style={{ flex: 4 }} contentContainerStyle={pageBody}>
+          {!isPinned && mapAbove}
+          {children}
+        </Scroller>
+        {isLow && (
+          <View style={styles.beside}>
+            {map}
+            {footer}
+          </View>
+        )}
+      </View>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   pinned: { flexGrow: 0, paddingBottom: PAGE_GUTTER / 2 },
+  columns: { flex: 1, flexDirection: 'row' },
+  beside: { flex: 3, justifyContent: 'flex-end', gap: 8, paddingVertical: 8, paddingRight: PAGE_GUTTER },
 });

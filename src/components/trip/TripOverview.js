@@ -1,18 +1,24 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '../../context/LookContext';
 import { elevationChart, powerChart, speedChart } from '../../logic/charts/tripCharts';
+import { correctionOf } from '../../logic/corrections/stored';
+import { correctionText } from '../../logic/corrections/wording';
 import { hasBatteryFigures, tripStartText } from '../../logic/records/trip';
 import ChartSection from '../charts/ChartSection';
+import PillButton from '../controls/PillButton';
 import Card from '../layout/Card';
 import Section from '../layout/Section';
 import { useSize } from '../layout/useSize';
 import AppText from '../text/AppText';
+import Notice from '../text/Notice';
 import TripBattery from './TripBattery';
 import TripDevice from './TripDevice';
 import TripFigures from './TripFigures';
 import TripObservations from './TripObservations';
+import TripPlaceSheet from './TripPlaceSheet';
 import TripRoute from './TripRoute';
+import TripSteepStretches from './TripSteepStretches';
 
 const TWO_COLUMNS_FROM_PX = 660;
 
@@ -43,16 +49,19 @@ function Charts({ trip, units }) {
   );
 }
 
-/** All that is known of a saved trip, but for its title. `trip` comes from `getTrip`. */
-export default function TripOverview({ trip, units, mapStyle }) {
+/** All that is known of a saved trip, but for its title. `trip` comes from `getTrip`. The handlers are optional. */
+export default function TripOverview({ trip, units, mapStyle, onCorrect, onEditObservation }) {
   const { textScale } = useLook();
   const [size, onLayout] = useSize();
+  const [shownPlace, setShownPlace] = useState(null);
   const isWide = size !== null && size.width >= TWO_COLUMNS_FROM_PX * textScale;
   const column = [styles.stack, isWide && { flex: 1 }];
   const observations = useMemo(
     () => trip.observations.map((observation, i) => ({ ...observation, number: i + 1 })),
     [trip.observations],
   );
+  const route = { runs: trip.runs, observations, units, mapStyle };
+  const leftOutText = correctionText(correctionOf(trip));
   return (
     <View onLayout={onLayout} style={styles.stack}>
       <View style={{ gap: 12 }}>
@@ -60,12 +69,14 @@ export default function TripOverview({ trip, units, mapStyle }) {
           <AppText variant="strong">{tripStartText(trip)}</AppText>
           <TripDevice trip={trip} />
         </View>
-        <TripRoute runs={trip.runs} observations={observations} units={units} mapStyle={mapStyle} />
+        <TripRoute {...route} />
+        {leftOutText && <Notice icon="cut-outline" text={leftOutText} />}
       </View>
       <View style={[styles.stack, isWide && { flexDirection: 'row' }]}>
         <View style={column}>
           <Section title="Summary">
             <TripFigures trip={trip} units={units} />
+            {onCorrect && <PillButton icon="cut-outline" label="Correct this trip" onPress={onCorrect} />}
           </Section>
           {hasBatteryFigures(trip) && <TripBattery trip={trip} units={units} />}
           {trip.notes ? (
@@ -75,9 +86,13 @@ export default function TripOverview({ trip, units, mapStyle }) {
               </Card>
             </Section>
           ) : null}
-          {observations.length > 0 && (
-            <TripObservations observations={observations} utcOffsetMin={trip.utcOffsetMin} />
-          )}
+          <TripSteepStretches trip={trip} units={units} onShow={setShownPlace} />
+          <TripObservations
+            observations={observations}
+            utcOffsetMin={trip.utcOffsetMin}
+            onShow={setShownPlace}
+            onEdit={onEditObservation}
+          />
         </View>
         <View style={column}>
           <Charts trip={trip} units={units} />
@@ -87,6 +102,7 @@ export default function TripOverview({ trip, units, mapStyle }) {
         Charts show averages, so a brief peak looks lower. Speed, elevation and grade are estimates, and say
         nothing about whether a route suits you.
       </AppText>
+      {shownPlace && <TripPlaceSheet {...route} place={shownPlace} onClose={() => setShownPlace(null)} />}
     </View>
   );
 }

@@ -36,7 +36,7 @@ function countedTimesOf({ ruler, pauses }, counted, keptPoints) {
 }
 
 function* leaveOut(recording, leftOut) {
-  const { ruler, samples } = recording;
+  const { trip, ruler, samples, pauses } = recording;
   const counted = countedOf(ruler, leftOut);
   const keptPoints = pointRunsIn(ruler, counted);
   const points = keepPoints(keptPoints, ruler.points);
@@ -47,6 +47,7 @@ function* leaveOut(recording, leftOut) {
     samples: keepSamples(readingTimes, samples),
     points: ruler.points,
     ranges,
+    pauses: trip.pauses ? pauses : null,
   });
   return { figures: { ...route, ...battery }, keptPoints, points, readingTimes };
 }

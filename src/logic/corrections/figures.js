@@ -1,7 +1,7 @@
 // A corrected trip's figures. Some were first measured from readings that are not stored, so measuring the stored
 // points again comes out a little differently. Each total is therefore the saved one times the share that is kept.
-import { ROWS_PER_SLICE } from '../../config/corrections.js';
-import { measureRoute } from '../files/routeFigures.js';
+import { measureInSlices } from '../files/routeFigures.js';
+import { visitInSlices } from '../files/slices.js';
 import { createHeightFigures, finishHeightFigures, stepHeightFigures } from '../track/height/figures.js';
 import { fromTimes, lengthOf, without } from './ranges.js';
 
@@ -10,24 +10,14 @@ const PEAKS = ['maxSpeedMps', 'maxGradePct'];
 
 export const ROUTE_FIGURES = ['startedAt', 'endedAt', 'segments', ...TOTALS, ...PEAKS];
 
-// Only the recorder knows how accurate a point was.
-const isImported = (points) => points[0]?.accuracyM === null;
-
-const combine = (pick, a, b) => (a == null || b == null ? (a ?? b ?? null) : pick(a, b));
-
 function* measure(points) {
-  const figures = {};
-  let height = createHeightFigures();
-  for (let i = 0; i < points.length; i += ROWS_PER_SLICE) {
-    height = points.slice(i, i + ROWS_PER_SLICE).reduce(stepHeightFigures, height);
-    // One more point, for the step into the next slice.
-    const slice = measureRoute(points.slice(i, i + ROWS_PER_SLICE + 1)).figures;
-    for (const name of TOTALS) figures[name] = combine((a, b) => a + b, figures[name], slice[name]);
-    for (const name of [...PEAKS, 'endedAt']) figures[name] = combine(Math.max, figures[name], slice[name]);
-    figures.startedAt = combine(Math.min, figures.startedAt, slice.startedAt);
-    yield;
-  }
-  return isImported(points) ? figures : { ...figures, ...finishHeightFigures(height) };
+  if (points.length === 0) return {};
+  const { figures } = yield* measureInSlices(points);
+  // Only the recorder knows how accurate a point was, so this route was imported.
+  if (points[0].accuracyM === null) return figures;
+  let heights = createHeightFigures();
+  yield* visitInSlices(points, (point) => (heights = stepHeightFigures(heights, point)));
+  return { ...figures, ...finishHeightFigures(heights) };
 }
 
 function shareOf(saved, kept, all) {

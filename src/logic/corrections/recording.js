@@ -2,6 +2,7 @@
 import { MAX_PREVIEW_POINTS } from '../../config/corrections.js';
 import { GPX_WAYPOINT_SLACK_MS } from '../../config/files.js';
 import { offsetFrom } from '../../utils/geo.js';
+import { visitInSlices } from '../files/slices.js';
 import { batteryFiguresOf } from '../monitor/storedTrip.js';
 import { ROUTE_FIGURES } from './figures.js';
 import { pausesOf } from './pauses.js';
@@ -47,10 +48,9 @@ export function* openRecording({ trip, points, samples, observations, monitorDev
   const stretches = findStretches(ruler);
   const stride = Math.ceil(points.length / MAX_PREVIEW_POINTS);
   const placed = [];
-  for (const observation of observations) {
-    if (placed.length % OBSERVATIONS_PER_SLICE === 0) yield;
+  const place = (observation) =>
     placed.push({ ...observation, at: placeOnRuler(ruler, observation, stride) });
-  }
+  yield* visitInSlices(observations, place, OBSERVATIONS_PER_SLICE);
   return {
     trip,
     whole,

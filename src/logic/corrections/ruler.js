@@ -1,6 +1,6 @@
 // A ruler says how far through its trip each point is: by the clock, or in metres on a route with no usable times.
-import { ROWS_PER_SLICE } from '../../config/corrections.js';
 import { haversineM } from '../../utils/geo.js';
+import { visitInSlices } from '../files/slices.js';
 import { without } from './ranges.js';
 
 const runsByTheClock = (points) => points.every(({ t }, i) => t !== null && !(t < points[i - 1]?.t));
@@ -9,13 +9,12 @@ const runsByTheClock = (points) => points.every(({ t }, i) => t !== null && !(t 
 export function* makeRuler(whole, points) {
   const alongM = [];
   const segments = [];
-  for (let i = 0; i < points.length; i++) {
-    const continues = points[i - 1]?.segment === points[i].segment;
-    alongM.push((alongM[i - 1] ?? 0) + (continues ? haversineM(points[i - 1], points[i]) : 0));
+  yield* visitInSlices(points, (point, i) => {
+    const continues = points[i - 1]?.segment === point.segment;
+    alongM.push((alongM[i - 1] ?? 0) + (continues ? haversineM(points[i - 1], point) : 0));
     if (continues) segments.at(-1)[1] = i;
     else segments.push([i, i]);
-    if (i % ROWS_PER_SLICE === 0) yield;
-  }
+  });
   const route = { points, alongM, segments };
   if (whole.startedAt === null || !runsByTheClock(points)) {
     return { ...route, kind: 'distance', at: alongM, from: 0, to: alongM.at(-1) ?? 0 };

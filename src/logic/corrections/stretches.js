@@ -3,7 +3,7 @@ import { FAST_TIMES_PACE, LEG_MS, MAX_OFFERED, MIN_FAST_M, MIN_REST_MS } from '.
 import { MOVING_MPS } from '../../config/track.js';
 import { haversineM } from '../../utils/geo.js';
 import { between, joined, lengthOf } from './ranges.js';
-import { distanceIn } from './ruler.js';
+import { distanceIn, pointRunsIn } from './ruler.js';
 
 // A vehicle takes about this long to pull away from a stop.
 const PULLING_AWAY_MS = 2 * LEG_MS;
@@ -41,8 +41,8 @@ function fastRanges(ruler, moving, stops) {
   }));
 }
 
-function offeredByTheClock(ruler, legs) {
-  const moving = legs.filter(({ mps }) => mps >= MOVING_MPS);
+function offeredByTheClock(ruler) {
+  const moving = legsOf(ruler).filter(({ mps }) => mps >= MOVING_MPS);
   const ridden = joined(moving);
   const stops = joined([
     { from: ruler.from, to: ridden[0]?.from },
@@ -53,13 +53,17 @@ function offeredByTheClock(ruler, legs) {
   return [...rests, ...fastRanges(ruler, moving, stops)];
 }
 
+function topSpeedIn(ruler, range) {
+  const ridden = pointRunsIn(ruler, [range]).flatMap(([first, last]) => ruler.points.slice(first + 1, last));
+  return ridden.reduce((top, { speedMps }) => (speedMps > top ? speedMps : top), null);
+}
+
 /** The whole trip as stretches `{ from, to, distanceM, topMps }`. `topMps` is null where it is not known. */
 export function findStretches(ruler) {
   const { kind, at, segments } = ruler;
-  const legs = kind === 'time' ? legsOf(ruler) : [];
   const offered =
     kind === 'time'
-      ? offeredByTheClock(ruler, legs)
+      ? offeredByTheClock(ruler)
       : segments.slice(0, 2 * MAX_OFFERED).map(([first, last]) => ({ from: at[first], to: at[last] }));
   // A few seconds at either end are not worth a row of their own.
   const margin = kind === 'time' ? LEG_MS : 0;
@@ -68,9 +72,7 @@ export function findStretches(ruler) {
     .filter((cut) => cut > ruler.from + margin && cut < ruler.to - margin);
   const edges = [...new Set([ruler.from, ...cuts, ruler.to])].sort((a, b) => a - b);
   return edges.slice(1).map((to, i) => {
-    const from = edges[i];
-    const within = legs.filter((leg) => leg.from >= from && leg.to <= to);
-    const topMps = within.length > 0 ? within.reduce((top, { mps }) => Math.max(top, mps), 0) : null;
-    return { from, to, distanceM: distanceIn(ruler, [{ from, to }]), topMps };
+    const range = { from: edges[i], to };
+    return { ...range, distanceM: distanceIn(ruler, [range]), topMps: topSpeedIn(ruler, range) };
   });
 }

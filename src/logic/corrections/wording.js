@@ -7,6 +7,13 @@ const MINUTE_MS = 60_000;
 const distanceText = (metres, units) => figureText(distanceFigure(metres, units));
 const durationText = (seconds) => figureText(durationFigure(seconds));
 
+// Not 19:59, which beside a time of day would read as one.
+function spellText(ms) {
+  if (ms < MINUTE_MS) return `${Math.floor(ms / 1000)} s`;
+  const minutes = Math.round(ms / MINUTE_MS);
+  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
+
 /** A value on the trip's ruler: a time of day, with seconds if `step` is that fine, or a distance along the route. */
 export function rulerText({ ruler, trip }, value, units, step = MINUTE_MS) {
   if (ruler.kind !== 'time') return distanceText(value, units);
@@ -15,20 +22,18 @@ export function rulerText({ ruler, trip }, value, units, step = MINUTE_MS) {
 }
 
 export function stepChoices({ kind }, units) {
-  const labelOf = (step) => {
-    if (kind !== 'time') return figureText(heightFigure(step, units));
-    return step < MINUTE_MS ? `${step / 1000} s` : `${step / MINUTE_MS} min`;
-  };
+  const labelOf = (step) => (kind === 'time' ? spellText(step) : figureText(heightFigure(step, units)));
   return MOVE_STEPS[kind].map((value) => ({ value, label: labelOf(value) }));
 }
 
 export function stretchWords(recording, { from, to, distanceM, topMps }, units) {
   const start = rulerText(recording, from, units);
   if (recording.ruler.kind !== 'time') return { title: `${start} to ${rulerText(recording, to, units)}` };
-  const duration = durationText((to - from) / 1000);
-  if (distanceM < MIN_RIDDEN_M) return { title: `${start} · No riding`, detail: `For ${duration}` };
-  const speed = topMps === null ? '' : `, up to ${figureText(speedFigure(topMps, units))}`;
-  return { title: `${start} · ${distanceText(distanceM, units)}`, detail: `For ${duration}${speed}` };
+  const duration = spellText(to - from);
+  if (distanceM < MIN_RIDDEN_M) return { title: `${start} · No riding`, detail: duration };
+  const speed =
+    topMps === null ? '' : `, up to ${figureText(speedFigure(topMps, units)).replace(' ', '\u00a0')}`;
+  return { title: `${start} · ${distanceText(distanceM, units)}`, detail: duration + speed };
 }
 
 /** Such as "3.18 km becomes 1.60 km", for the distance and the duration. */
@@ -36,7 +41,8 @@ export function changeTexts(before, after, units) {
   const change = (from, to) => (from === to ? to : `${from} becomes ${to}`);
   return [
     change(distanceText(before.distanceM, units), distanceText(after.distanceM, units)),
-    after.elapsedSec !== null && change(durationText(before.elapsedSec), durationText(after.elapsedSec)),
+    after.elapsedSec !== null &&
+      `Duration ${change(durationText(before.elapsedSec), durationText(after.elapsedSec))}`,
   ].filter(Boolean);
 }
 

@@ -39,7 +39,7 @@ function Outcome({ recording, preview, units }) {
   const saved = useMemo(() => previewOf(recording, recording.saved.leftOut), [recording]);
   return (
     <AppText
-      variant="strong"
+      variant="status"
       tone={preview.isEmpty ? 'dangerInk' : 'ink'}
       aria-live="polite"
       style={{ textAlign: 'center' }}

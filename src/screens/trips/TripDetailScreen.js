@@ -49,6 +49,8 @@ export default function TripDetailScreen({ navigation, route }) {
     label: 'Edit title and notes',
     onPress: () => navigation.navigate('TripEdit', { tripId: trip.id, title: trip.title, notes: trip.notes }),
   };
+  const editObservation = ({ id, category, text }) =>
+    navigation.navigate('TripObservation', { id, category, text });
   return (
     <Page title={fitsBar ? title : 'Trip'} onBack={() => navigation.goBack()} actions={trip ? [edit] : []}>
       <Loaded query={query}>
@@ -60,7 +62,13 @@ export default function TripDetailScreen({ navigation, route }) {
                   {title}
                 </AppText>
               )}
-              <TripOverview trip={trip} units={units} mapStyle={mapStyle} />
+              <TripOverview
+                trip={trip}
+                units={units}
+                mapStyle={mapStyle}
+                onCorrect={() => navigation.navigate('TripCorrection', { tripId: trip.id })}
+                onEditObservation={editObservation}
+              />
               <TripActions trip={trip} navigation={navigation} />
             </>
           ) : (

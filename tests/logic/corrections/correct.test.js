@@ -11,20 +11,14 @@ import {
 import { previewOf } from '../../../src/logic/corrections/preview';
 import { openRecording } from '../../../src/logic/corrections/recording';
 import { measureRoute } from '../../../src/logic/files/routeFigures';
+import { runAtOnce } from '../../../src/logic/files/slices';
 import { positionAt } from '../../../src/utils/geo';
 import { BUS_TRIP_LEGS, FLAT, HILL, recordTrip } from '../../support/busTrip';
 import { go, ORIGIN, PHONES, rest, rideScript, START_T } from '../../support/rides';
 
-function finish(steps) {
-  for (;;) {
-    const { done, value } = steps.next();
-    if (done) return value;
-  }
-}
-
 const open = (rows) =>
-  finish(openRecording({ samples: [], observations: [], monitorDeviceId: null, ...rows }));
-const correct = (recording, leftOut) => finish(correctRecording(recording, { leftOut, deviceId: null }));
+  runAtOnce(openRecording({ samples: [], observations: [], monitorDeviceId: null, ...rows }));
+const correct = (recording, leftOut) => runAtOnce(correctRecording(recording, { leftOut, deviceId: null }));
 const seconds = (from, to) => ({ from: START_T + 1000 * from, to: START_T + 1000 * to });
 const expectNear = (value, truth, slack) => expect(Math.abs(value - truth)).toBeLessThanOrEqual(slack);
 
