@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createStackNavigator } from '@react-navigation/stack';
 import { enableScreens } from 'react-native-screens';
 import { useLook } from '../context/LookContext';
+import BatteryScreen from '../screens/battery/BatteryScreen';
 import BatteryEventScreen from '../screens/devices/BatteryEventScreen';
 import DeviceDetailScreen from '../screens/devices/DeviceDetailScreen';
 import DeviceFormScreen from '../screens/devices/DeviceFormScreen';
@@ -38,6 +39,7 @@ const PUSHED_SCREENS = {
   ActivityMap: ActivityMapScreen,
   DeviceDetail: DeviceDetailScreen,
   DeviceForm: DeviceFormScreen,
+  Battery: BatteryScreen,
   BatteryEvent: BatteryEventScreen,
   ServiceRecord: ServiceRecordScreen,
   ConnectedEquipment: ConnectedEquipmentScreen,

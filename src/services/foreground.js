@@ -5,6 +5,7 @@ import { now } from './clock';
 import { setScreenKeptOn } from './keepAwake';
 import { logError } from './log';
 import { startMonitorFeed } from './monitor/feed';
+import { keepBatteryFiguresComplete } from './monitor/olderTrips';
 import { getPrefs } from './prefs';
 import { getRecorder, record, reopenTrip } from './recorder/recorder';
 import { checkSources, getLocationTrouble } from './recorder/sources';
@@ -51,6 +52,7 @@ export async function startForeground() {
   await followFront();
   startMonitorFeed();
   keepOutOfCloudBackup();
+  keepBatteryFiguresComplete();
   // What it would free is in no list, and the next import clears it too.
   logging('clearing an unfinished import', clearUnfinishedImport)();
 }

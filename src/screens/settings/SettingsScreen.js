@@ -12,6 +12,7 @@ import { useDevices } from '../../store/devices';
 import { usePrefs } from '../../store/prefs';
 import { defineQuery } from '../../store/queries';
 import { BROWSER_LIMITS } from '../browserLimits';
+import BackupRow from '../transfer/BackupRow';
 import PrefChoice from './PrefChoice';
 import PrefSwitch from './PrefSwitch';
 
@@ -109,12 +110,7 @@ export default function SettingsScreen({ navigation }) {
       </Section>
       <Section title="Your records">
         <Card isDivided>
-          <ListRow
-            icon="swap-vertical-outline"
-            title="Export and import"
-            detail="Back up, or move to a new phone"
-            onPress={open('Transfer')}
-          />
+          <BackupRow onPress={open('Transfer')} />
           <ListRow icon="help-buoy-outline" title="Report a problem" onPress={open('Troubleshooting')} />
           <ListRow icon="information-circle-outline" title="Disclaimer" onPress={open('Disclaimer')} />
         </Card>
