@@ -28,8 +28,9 @@ export const SERVICE_CATEGORIES = {
   general: 'General',
 };
 
-// The speeds that devices are sold with, in each system's own round numbers: km/h and mph.
-export const USUAL_TOP_SPEEDS = { metric: [6, 10, 12, 15, 20, 25], imperial: [4, 5, 6, 8, 10, 15] };
+// The speeds that devices are sold with, in each system's own round numbers: km/h and mph. Each leaves room for
+// a slope under the 25 km/h that holds for any device.
+export const USUAL_TOP_SPEEDS = { metric: [6, 8, 10, 12, 15, 20], imperial: [4, 5, 6, 8, 10, 12] };
 
 // Stands for "no device" wherever a device id is chosen. No real id looks like it.
 export const UNASSIGNED = 'unassigned';

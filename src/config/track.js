@@ -3,6 +3,8 @@ export const MAX_RIDER_MPS = 25 / 3.6;
 export const MOVING_MPS = 0.3;
 // Beyond this, a reported speed is a fault and not a measurement.
 export const MAX_REPORTED_MPS = 400;
+// With no fix for this long, Record shows no speed.
+export const STALE_FIX_SEC = 6;
 
 // Each group below belongs to the stage of the same name in src/logic/track.
 
@@ -20,10 +22,36 @@ export const VEHICLE = {
   cruiseSec: 45,
   // Nobody leaves one vehicle, rides somewhere and leaves on another within this time.
   sameJourneySec: 100,
-  pullAwaySec: 60,
   // After a stop, Record says "in a vehicle" until the rider has ridden or waited this long.
   riddenSec: 15,
   waitedSec: 90,
+};
+
+export const LIMIT = {
+  // A device runs faster than its top speed downhill, and GPS adds its noise.
+  topSpeedRatio: 1.2,
+  noiseMps: 0.4,
+  // On top of that, where the way is seen to fall.
+  downhillRatio: 1.3,
+  // Someone who pushes a chair may hurry, but does not run.
+  pushedMps: 2.6,
+  // A parked device draws a trickle for its controller and lights. Motors never draw so evenly.
+  trickleAmps: 1.5,
+  steadyAmps: 0.35,
+  meanShare: 0.2,
+  motorAmps: 3,
+  // A longer silence could hide a ride.
+  maxGapSec: 15,
+  freshSec: 2,
+};
+
+export const CARRIED = {
+  // The metres over the limit that prove a vehicle, unless the way falls by this much. They must fit into the points
+  // that can still be taken back.
+  likely: { excessM: 120, downhillPct: 3 },
+  doubtful: { excessM: 200, downhillPct: 1 },
+  pullAwayM: 100,
+  pullAwaySec: 60,
 };
 
 export const JUMP = {
@@ -45,9 +73,6 @@ export const OUTAGE = {
   maxBridgeM: 1000,
 };
 
-// Steps that differ by less than `calmSwerveM` are left as they are.
-export const JITTER = { swerves: 21, minSwerves: 5, calmSwerveM: 0.5, slackPerSwerve: 4 };
-
 export const SPEED = {
   windowSec: 4,
   maxFixes: 9,
@@ -60,7 +85,6 @@ export const SPEED = {
   zeroDoubtMps: 0.5,
   // A step this much shorter than the pace would give had a rest in it.
   unbrokenShare: 0.5,
-  staleSec: 6,
 };
 
 export const SPEED_SCALE = {
@@ -70,6 +94,20 @@ export const SPEED_SCALE = {
   memoryM: 600,
   minRatio: 0.8,
   maxRatio: 1.6,
+};
+
+export const COURSE = {
+  // Satellites under open sky do better than this, and Wi-Fi guesses do not.
+  vagueAboveM: 8,
+  legs: 3,
+  // Over less time than this, the scatter of single fixes hides a slow rider's progress.
+  legSec: 4,
+  // The slowest leg against the fastest, and the straight line against the legs. A right angle gives 0.75.
+  evenShare: 0.5,
+  straightShare: 0.7,
+  // How far from a resting place a steady course must lead, and how far any course may.
+  clearAccuracies: 2.5,
+  farAccuracies: 4,
 };
 
 export const MOTION = {
@@ -120,8 +158,3 @@ export const STRAIGHTEN = {
   maxSec: 60,
   maxPoints: 12,
 };
-
-// Points stay open to correction until this many newer ones exist.
-export const UNSETTLED_POINTS = 28;
-// A point's grade is worked out again when this many follow it, since more of the slope is then known.
-export const REGRADE_AGES = [2, 6, 14];

@@ -115,7 +115,7 @@ export function topSpeedChoices(units, storedMps) {
   const usual = USUAL_TOP_SPEEDS[units].map((perHour) => (perHour * UNIT_SYSTEMS[units].longM) / 3600);
   const labelled = [...usual, storedMps].filter(Boolean).map((mps) => [topSpeedText(mps, units), mps]);
   const choices = [...new Map(labelled)].map(([label, value]) => ({ value, label }));
-  return [...choices.sort((a, b) => a.value - b.value), { value: null, label: 'Not sure' }];
+  return [...choices.sort((a, b) => a.value - b.value), { value: null, label: 'Faster, or not sure' }];
 }
 
 /** Such as "Gel, 24 V, 50 Ah". */

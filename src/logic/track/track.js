@@ -1,18 +1,22 @@
-// Turns fixes and pressure readings into a trip's points, figures and slope chimes. docs/accuracy.md
+// Turns fixes and sensor readings into a trip's points, figures and slope chimes. docs/dev/track-position.md
 // walks through the stages. The state is plain data of bounded size, and no step changes it in place.
-import { OUTAGE, SPEED } from '../../config/track.js';
+import { OUTAGE, STALE_FIX_SEC } from '../../config/track.js';
 import { cleanFix, isAccurate } from './fix.js';
 import { createHeightSources, heightAtFix, takeHeightReading } from './heightSources.js';
+import { countRidden, findCarried } from './position/carried.js';
 import { createJumps, stepJumps } from './position/jumps.js';
+import { createLimit, limitAt, stepLimit } from './position/limit.js';
 import { isStill, liveSpeedMps } from './position/motion.js';
+import { tipOf } from './position/strides.js';
+import { aboardAt, createVehicle, seemsAboard, stepVehicle } from './position/vehicle.js';
 import { createRoute, keepPoints } from './route.js';
 import { createSegment, cutSegment, endSegment, extendSegment } from './segment.js';
-import { tipOf } from './position/strides.js';
 import { figuresOf, totalsOfPoints } from './totals.js';
-import { countRidden, createVehicle, seemsAboard, stepVehicle } from './position/vehicle.js';
 
+/** `device` is `{ type, topSpeedMps, isPhoneMounted }`, or null. */
 export const createTrack = (device = null) => ({
   heightSources: createHeightSources(device),
+  limit: createLimit(device),
   vehicle: createVehicle(),
   jumps: createJumps(),
   ...createSegment(device),
@@ -21,13 +25,17 @@ export const createTrack = (device = null) => ({
   shownM: 0,
 });
 
-const resultOf = (track) => ({ track, points: [], sounds: [] });
-const pathOf = (track) => track.path ?? track;
-const mayBeAboard = (track, t) => seemsAboard(track.vehicle, t, tipOf(pathOf(track).strides)?.movingSec ?? 0);
+/** The track of a trip of which only the stored points are left. It goes on in a new segment. */
+export function trackAfter(points, device) {
+  const totals = totalsOfPoints(points);
+  return { ...createTrack(device), route: createRoute(totals), shownM: totals.distanceM };
+}
 
-function liveDistanceM(track) {
-  const { route } = track;
-  const { trail } = pathOf(track).strides;
+const resultOf = (track) => ({ track, points: [], sounds: [] });
+const mayBeAboard = ({ vehicle, path }, t) => seemsAboard(vehicle, t, tipOf(path.strides)?.movingSec ?? 0);
+
+function liveDistanceM({ route, path }) {
+  const { trail } = path.strides;
   const tailM = trail.length > 1 ? trail.at(-1).alongM - trail[0].alongM : 0;
   return route.totals.distanceM + route.unsettledM + tailM;
 }
@@ -35,14 +43,22 @@ function liveDistanceM(track) {
 const showing = (result, shownM) => ({ ...result, track: { ...result.track, shownM } });
 const showingTotal = (result) => showing(result, result.track.route.totals.distanceM);
 
-function board(track, vehicle, t) {
-  const { route } = track;
-  const ridden = keepPoints(route, countRidden(route, track.vehicle, t));
-  return showingTotal(cutSegment(resultOf({ ...track, vehicle, jumps: createJumps(), route: ridden })));
+/** Ends the segment after its first `riddenCount` unsettled points. The others were the vehicle's. */
+function board({ track, points }, vehicle, riddenCount) {
+  const aboard = { ...track, vehicle, jumps: createJumps(), route: keepPoints(track.route, riddenCount) };
+  return showingTotal(cutSegment({ track: aboard, points, sounds: [] }));
+}
+
+function boardIfCarried(result, t) {
+  const { route, vehicle, limit } = result.track;
+  const from = findCarried(route.points, limit);
+  if (from === null) return null;
+  const before = { ...route, points: route.points.slice(0, from) };
+  return board(result, aboardAt(vehicle, t), countRidden(before, result.track, route.points[from].t));
 }
 
 function ride(track, fix, steepPct) {
-  const paceMps = pathOf(track).motion.pace.mps;
+  const paceMps = track.path.motion.pace.mps;
   const riderTopMps = Math.max(paceMps, track.route.totals.maxSpeedMps);
   const { jumps, fixes, isNewPlace } = stepJumps(track.jumps, fix, { paceMps, riderTopMps });
   const before = resultOf({ ...track, jumps });
@@ -50,6 +66,8 @@ function ride(track, fix, steepPct) {
     (soFar, next) => extendSegment(soFar, next, steepPct),
     isNewPlace ? endSegment(before) : before,
   );
+  const boarded = boardIfCarried(result, fix.t);
+  if (boarded) return boarded;
   if (mayBeAboard(result.track, fix.t)) return { ...result, sounds: [] };
   // Straightening shortens the route a little, and the figure on screen should not tick backwards.
   return showing(result, Math.max(track.shownM, liveDistanceM(result.track)));
@@ -58,40 +76,42 @@ function ride(track, fix, steepPct) {
 function takeFix(before, raw, { steepPct }) {
   if (raw.t <= before.heard?.t) return resultOf(before);
   const { sources, height } = heightAtFix(before.heightSources, raw);
-  const fix = isAccurate(raw) ? cleanFix(raw, height) : null;
   const track = { ...before, heard: { t: raw.t }, heightSources: sources };
-  if (!fix) return resultOf(track);
-  const vehicle = stepVehicle(track.vehicle, fix, track.route.totals);
+  if (!isAccurate(raw)) return resultOf(track);
+  const fix = cleanFix(raw, height);
+  const vehicle = stepVehicle(track.vehicle, fix, track.route.totals, limitAt(track.limit, fix.t));
   if (!vehicle.isAboard) return ride({ ...track, vehicle }, fix, steepPct);
-  return track.vehicle.isAboard ? resultOf({ ...track, vehicle }) : board(track, vehicle, fix.t);
+  if (track.vehicle.isAboard) return resultOf({ ...track, vehicle });
+  return board(resultOf(track), vehicle, countRidden(track.route, track, fix.t));
 }
+
+// No slope is steep enough to chime once the riding is over.
+const endRiding = (track) => endSegment(extendSegment(resultOf(track), null, Infinity));
 
 function takeBreak(track) {
   if (track.heard === null) return resultOf(track);
-  return showingTotal(
-    endSegment(resultOf({ ...track, heard: null, vehicle: createVehicle(), jumps: createJumps() })),
-  );
+  return showingTotal(endRiding({ ...track, heard: null, vehicle: createVehicle(), jumps: createJumps() }));
 }
+
+const withPart = (track, name, part) => resultOf(part === track[name] ? track : { ...track, [name]: part });
 
 /** Takes a `fix`, a `break`, a `pressure`, a `tilt` or a monitor's `reading`. The points that it returns are final. */
 export function stepTrack(track, event, settings) {
   if (event.type === 'fix') return takeFix(track, event, settings);
   if (event.type === 'break') return takeBreak(track);
-  if (event.type === 'reading') return resultOf(track);
-  const heightSources = takeHeightReading(track.heightSources, event);
-  return resultOf(heightSources === track.heightSources ? track : { ...track, heightSources });
+  if (event.type === 'reading') return withPart(track, 'limit', stepLimit(track.limit, event));
+  return withPart(track, 'heightSources', takeHeightReading(track.heightSources, event));
 }
 
 /** The points that were not final yet, and the trip's figures. */
 export function finishTrack(track) {
-  const ended = endSegment(resultOf(track));
+  const ended = endRiding(track);
   return { points: ended.points, totals: figuresOf(ended.track.route.totals) };
 }
 
 /** What Record shows at `t`. `notCounting` is null, 'vehicle', 'weak', 'jump' or 'still'. */
 export function viewTrack(track, t) {
-  const { heard, jumps, vehicle } = track;
-  const { motion } = pathOf(track);
+  const { heard, jumps, path, terrain, vehicle } = track;
   const blank = {
     distanceM: track.shownM,
     speedMps: null,
@@ -101,28 +121,21 @@ export function viewTrack(track, t) {
   };
   if (heard === null) return blank;
   if (mayBeAboard(track, t)) return { ...blank, notCounting: 'vehicle' };
-  const staleMs = 1000 * Math.max(SPEED.staleSec, 2 * Math.min(jumps.intervalSec ?? 0, OUTAGE.minSec));
+  const staleMs = 1000 * Math.max(STALE_FIX_SEC, 2 * Math.min(jumps.intervalSec ?? 0, OUTAGE.minSec));
   if (t - heard.t > staleMs) return blank;
   if (!jumps.last || t - jumps.last.t > staleMs) {
     return { ...blank, notCounting: vehicle.previous?.t === heard.t ? 'jump' : 'weak' };
   }
   return {
-    distanceM: track.shownM,
-    speedMps: liveSpeedMps(motion),
-    gradePct: jumps.last.height ? track.terrain.gradePct : null,
-    gradeSource: (jumps.last.height && track.terrain.gradeSource) ?? null,
-    notCounting: isStill(motion, t) ? 'still' : null,
+    ...blank,
+    ...(jumps.last.height && { gradePct: terrain.gradePct, gradeSource: terrain.gradeSource ?? null }),
+    speedMps: liveSpeedMps(path.motion),
+    notCounting: isStill(path.motion, t) ? 'still' : null,
   };
 }
-
-/** The points that may still change, oldest first, for the live map. */
-export const unsettledPoints = (track) => track.route.points;
 
 /** The newest fix that was taken for true, or null after a break. */
 export const believedFix = (track) => track.jumps.last;
 
-/** The track of a trip of which only the stored points are left. It goes on in a new segment. */
-export function trackAfter(points, device) {
-  const totals = totalsOfPoints(points);
-  return { ...createTrack(device), route: createRoute(totals), shownM: totals.distanceM };
-}
+/** The points that may still change, oldest first, for the live map. */
+export const unsettledPoints = (track) => track.route.points;

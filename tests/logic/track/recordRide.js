@@ -3,8 +3,8 @@ import { positionAt } from '../../../src/utils/geo.js';
 import { simulateRide } from '../../support/rides.js';
 
 /** Runs events through the track. `views` is what Record showed at each fix; `carry` stands for storage. */
-export function recordEvents(events, { steepPct = 6, carry = (track) => track } = {}) {
-  let track = createTrack();
+export function recordEvents(events, { steepPct = 6, device = null, carry = (track) => track } = {}) {
+  let track = createTrack(device);
   const [points, sounds, views] = [[], [], []];
   for (const event of events) {
     const result = stepTrack(track, event, { steepPct });

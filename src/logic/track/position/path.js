@@ -1,12 +1,11 @@
 // Joins the stages that turn believable fixes into the way that was ridden: speed, motion, follower, strides.
 import { stepFollower } from './follower.js';
-import { createJitter, restartJitter, stepJitter } from './jitter.js';
-import { createMotion, stepMotion } from './motion.js';
+import { finishMotion, stepMotion } from './motion.js';
+import { createMotion } from './moves.js';
 import { createSpeed, restartSpeed, stepSpeed } from './speed.js';
 import { createStrides, stepStrides, tipOf } from './strides.js';
 
 export const createPath = () => ({
-  jitter: createJitter(),
   speed: createSpeed(),
   motion: createMotion(),
   follower: null,
@@ -14,17 +13,9 @@ export const createPath = () => ({
 });
 
 /** Forgets the positions, and keeps what was learned about the phone. */
-export const restartPath = ({ jitter, speed }) => ({
-  ...createPath(),
-  jitter: restartJitter(jitter),
-  speed: restartSpeed(speed),
-});
+export const restartPath = ({ speed }) => ({ ...createPath(), speed: restartSpeed(speed) });
 
-/** Each of the `steps` is a `move`, how far along the segment it ends, and the points `picked` for storing. */
-export function stepPath(path, fix) {
-  const { jitter, fix: steadied } = stepJitter(path.jitter, fix);
-  const { speed, sample } = stepSpeed(path.speed, steadied);
-  const { motion, moves } = stepMotion(path.motion, sample);
+function follow(path, { motion, moves }) {
   let { follower, strides } = path;
   const steps = moves.map((move) => {
     follower = stepFollower(follower, move);
@@ -32,7 +23,17 @@ export function stepPath(path, fix) {
     strides = stride.strides;
     return { move, alongM: tipOf(strides).alongM, picked: stride.picked };
   });
-  return { path: { jitter, speed, motion, follower, strides }, steps };
+  return { path: { ...path, motion, follower, strides }, steps };
+}
+
+/**
+ * Each of the `steps` is a `move`, how far along the segment it ends, and the points `picked` for storing.
+ * A `fix` of null says that no more will come, which settles what was waiting for one.
+ */
+export function stepPath(path, fix) {
+  if (fix === null) return follow(path, finishMotion(path.motion));
+  const { speed, sample } = stepSpeed(path.speed, fix);
+  return follow({ ...path, speed }, stepMotion(path.motion, sample));
 }
 
 /** Where the rider has got to, or null if that is the point picked last. */

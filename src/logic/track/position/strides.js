@@ -9,7 +9,7 @@ import { addThinning, secondsBetween, speedBetween } from '../maths.js';
 export const createStrides = () => ({ trail: [] });
 
 /** A rise in pace counts as far as the ground covered agrees, so that one bad reading sets no top speed. */
-function borneOutMps(anchor, move, position) {
+function confirmedMps(anchor, move, position) {
   if (move.t <= anchor.t) return move.paceMps;
   return Math.min(move.paceMps, Math.max(anchor.speedMps, speedBetween(anchor, { t: move.t, ...position })));
 }
@@ -20,7 +20,7 @@ function markAt(trail, move, position) {
     t: move.t,
     ...position,
     accuracyM: move.accuracyM,
-    speedMps: roundTo(anchor ? borneOutMps(anchor, move, position) : 0, 2),
+    speedMps: roundTo(anchor ? confirmedMps(anchor, move, position) : 0, 2),
     movingSec: roundTo((tip?.movingSec ?? 0) + move.movingSec, 2),
     alongM: anchor ? roundTo(anchor.alongM + haversineM(anchor, position), 2) : 0,
     hasHeight: move.height !== null,

@@ -1,4 +1,4 @@
-// Tells when the rider is aboard a bus, train or car, and how much of what was recorded belongs to it.
+// Tells from fix to fix whether the rider is aboard a bus, train or car.
 import { MAX_RIDER_MPS, SPEED, VEHICLE } from '../../../config/track.js';
 import { haversineM } from '../../../utils/geo.js';
 import { secondsBetween, speedBetween } from '../maths.js';
@@ -12,10 +12,10 @@ export const createVehicle = () => ({
   lastOverLimitT: null,
 });
 
-const secondsSince = (earlierT, t) => (earlierT === null ? Infinity : (t - earlierT) / 1000);
+export const secondsSince = (earlierT, t) => (earlierT === null ? Infinity : (t - earlierT) / 1000);
 
-/** The speed from which movement next to a known vehicle journey is taken to be the vehicle's. */
-function drivenMps({ distanceM, maxSpeedMps }) {
+/** The speed from which movement next to a known vehicle journey is taken to be the vehicle's, if no limit is known. */
+export function drivenMps({ distanceM, maxSpeedMps }) {
   if (distanceM < VEHICLE.knownPaceM) return VEHICLE.briskMps;
   return Math.min(MAX_RIDER_MPS, Math.max(VEHICLE.crawlMps, VEHICLE.paceRatio * maxSpeedMps));
 }
@@ -33,13 +33,16 @@ function isProven({ from, steps }, fix, limitMps) {
   return steps >= VEHICLE.proofSteps && isBeyondNoise && speedBetween(from, fix) > neededMps;
 }
 
-export function stepVehicle(vehicle, fix, totals) {
+export const aboardAt = (vehicle, t) => ({ ...vehicle, isAboard: true, lastAboardT: t, lastOverLimitT: t });
+
+/** `ownLimitMps` is the device's, or null. It holds here only in traffic, once a vehicle has shown itself. */
+export function stepVehicle(vehicle, fix, totals, ownLimitMps) {
   const previous = { t: fix.t, lat: fix.lat, lon: fix.lon };
   if (!vehicle.previous) return { ...vehicle, previous };
   const impliedMps = speedBetween(vehicle.previous, fix);
   const speedMps = fix.reportedMps > 0 ? fix.reportedMps : impliedMps;
   const calmSec = secondsSince(vehicle.lastOverLimitT, fix.t);
-  const limitMps = calmSec < VEHICLE.trafficSec ? drivenMps(totals) : MAX_RIDER_MPS;
+  const limitMps = calmSec < VEHICLE.trafficSec ? (ownLimitMps ?? drivenMps(totals)) : MAX_RIDER_MPS;
 
   // Speed and position must agree, and keep going one way: a spike or a reflection does neither.
   const spell = speedMps > limitMps && impliedMps > limitMps / 2 ? extendSpell(vehicle, fix) : null;
@@ -49,7 +52,7 @@ export function stepVehicle(vehicle, fix, totals) {
       speedMps < VEHICLE.stoppedMps || secondsSince(vehicle.lastAboardT, fix.t) > VEHICLE.cruiseSec;
     return { ...next, isAboard: vehicle.isAboard && !mayHaveLeft };
   }
-  if (speedMps > MAX_RIDER_MPS) return { ...next, isAboard: true, lastAboardT: fix.t, lastOverLimitT: fix.t };
+  if (speedMps > (ownLimitMps ?? MAX_RIDER_MPS)) return aboardAt(next, fix.t);
   // Traffic stops and starts. A long cruise under the limit is the rider, going faster than before.
   const isCruising = Math.min(calmSec, secondsBetween(spell.from, fix)) > VEHICLE.cruiseSec;
   if (isCruising) return { ...next, spell: null, isAboard: false, lastOverLimitT: null };
@@ -59,28 +62,3 @@ export function stepVehicle(vehicle, fix, totals) {
 /** Whether the rider is aboard, or may still be because the vehicle has only just stopped. */
 export const seemsAboard = ({ isAboard, lastAboardT }, t, riddenSec) =>
   isAboard || (secondsSince(lastAboardT, t) < VEHICLE.waitedSec && riddenSec < VEHICLE.riddenSec);
-
-/** Where the hop that holds the point before `end` began. A hop runs from a start to a stop. */
-const hopStart = (points, end) =>
-  Math.max(
-    0,
-    points.slice(0, end - 1).findLastIndex((point) => point.speedMps === 0),
-  );
-
-/**
- * A vehicle pulls away and crawls at a rider's pace, so it is known only afterwards. Gives how many of the
- * unsettled points were ridden, once a vehicle is recognised at `t`.
- */
-export function countRidden({ points, totals }, { lastAboardT }, t) {
-  if (secondsSince(lastAboardT, t) < VEHICLE.sameJourneySec)
-    return points.filter((point) => point.t <= lastAboardT).length;
-  const looksDriven = (point) => point.speedMps > drivenMps(totals);
-  const lastHalt = points.findLastIndex((point) => point.speedMps === 0);
-  const hasPulledAway = lastHalt >= 0 && secondsSince(points[lastHalt].t, t) <= VEHICLE.pullAwaySec;
-  if (!hasPulledAway) return points.findLastIndex((point) => !looksDriven(point)) + 1;
-
-  let count = points.slice(0, lastHalt + 1).findLastIndex((point) => point.speedMps > 0) + 2;
-  while (count > 1 && points.slice(hopStart(points, count), count).some(looksDriven))
-    count = hopStart(points, count);
-  return count;
-}

@@ -1,0 +1,44 @@
+// The speed beyond which the device cannot be moving by itself, from its top speed and from its battery monitor.
+import { LIMIT, MAX_RIDER_MPS } from '../../../config/track.js';
+import { roundTo } from '../../../utils/numbers.js';
+import { blend } from '../maths.js';
+
+export const createLimit = (device) => ({
+  deviceMps:
+    device?.topSpeedMps > 0
+      ? Math.min(MAX_RIDER_MPS, LIMIT.topSpeedRatio * device.topSpeedMps + LIMIT.noiseMps)
+      : null,
+  // Motors hold a chair or a scooter back on a slope. Anything else can run away.
+  rollsFreely: !['power_chair', 'scooter'].includes(device?.type),
+  // The latest spell in which the current hardly changed, and when the motors last drew.
+  steady: null,
+  drivenT: null,
+});
+
+/** Takes a monitor's reading. */
+export function stepLimit(limit, { t, reading: { amps } }) {
+  const { steady } = limit;
+  if (!Number.isFinite(amps) || t <= steady?.toT) return limit;
+  const follows = steady !== null && t - steady.toT <= LIMIT.maxGapSec * 1000;
+  if (follows && Math.abs(amps - steady.amps) <= LIMIT.steadyAmps) {
+    const meanAmps = roundTo(blend(steady.amps, amps, LIMIT.meanShare), 3);
+    return { ...limit, steady: { ...steady, toT: t, amps: meanAmps } };
+  }
+  const drivenT = follows && Math.abs(amps) >= LIMIT.motorAmps ? t : limit.drivenT;
+  return { ...limit, steady: { fromT: t, toT: t, amps }, drivenT };
+}
+
+const isParkedAt = ({ steady }, t) =>
+  steady !== null &&
+  Math.abs(steady.amps) <= LIMIT.trickleAmps &&
+  t >= steady.fromT &&
+  t <= steady.toT + LIMIT.freshSec * 1000;
+
+/** The limit at a recent instant, or null if neither the device nor its monitor sets one. */
+export function limitAt(limit, t) {
+  if (limit.drivenT !== null && t <= limit.drivenT + LIMIT.freshSec * 1000) return MAX_RIDER_MPS;
+  return isParkedAt(limit, t) ? Math.min(LIMIT.pushedMps, limit.deviceMps ?? Infinity) : limit.deviceMps;
+}
+
+export const downhillLimitMps = ({ deviceMps, rollsFreely }) =>
+  rollsFreely || deviceMps === null ? MAX_RIDER_MPS : LIMIT.downhillRatio * deviceMps;
