@@ -5,6 +5,7 @@ import TextField from '../../components/forms/TextField';
 import { BATTERY_EVENT_KINDS } from '../../config/devices';
 import { batteryEventFormSchema, batteryEventFormValues } from '../../logic/records/batteryEvent';
 import { batteryEvents } from '../../services/deviceHistory';
+import RestingVoltageButton from '../battery/RestingVoltageButton';
 import HistoryFormPage from './HistoryFormPage';
 
 export default function BatteryEventScreen({ route }) {
@@ -14,7 +15,7 @@ export default function BatteryEventScreen({ route }) {
       history={batteryEvents}
       {...route.params}
       schemaOn={batteryEventFormSchema}
-      valuesOf={batteryEventFormValues}
+      valuesOf={(entry) => batteryEventFormValues({ kind: route.params.kind, ...entry })}
     >
       {(control) => (
         <>
@@ -33,6 +34,7 @@ export default function BatteryEventScreen({ route }) {
             hint="Optional. Read it with the device off and the charger unplugged."
             inputMode="decimal"
           />
+          <RestingVoltageButton deviceId={route.params.deviceId} control={control} />
           <TextField control={control} name="note" label="Note" multiline />
         </>
       )}

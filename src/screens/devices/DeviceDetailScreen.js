@@ -28,6 +28,12 @@ function DeviceDetail({ device, navigation }) {
       {(hasBattery(device) || isLinked) && (
         <Card isDivided>
           <ListRow
+            icon="battery-half-outline"
+            title="Battery"
+            detail="Age, use and signs of wear"
+            onPress={() => navigation.navigate('Battery', { deviceId: device.id })}
+          />
+          <ListRow
             icon="bluetooth-outline"
             title="Connected equipment"
             detail={isLinked ? `Linked to ${device.monitorName}` : 'No battery monitor linked'}
