@@ -1,3 +1,4 @@
+import { locator } from '../doubles/packages/expo-location';
 import { keychain } from '../doubles/packages/expo-secure-store';
 import { resetRadio } from '../doubles/packages/react-native-ble-plx';
 import { freshInstall } from './phone';
@@ -18,6 +19,7 @@ export async function freshPhone() {
 export async function setAppState(state) {
   const { AppState } = require('react-native');
   AppState.currentState = state;
+  locator.isAppInFront = state !== 'background';
   AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
   await wait(0);
 }

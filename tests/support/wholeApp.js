@@ -1,8 +1,12 @@
 // The phone's own App on the system of the Jest project, as a rider meets it. Any console warning fails the test.
+import { locator } from '../doubles/packages/expo-location';
+import { isAndroid } from '../doubles/system';
 import { killApp } from './phone';
 import { freshPhone, setAppState, wait } from './phoneSystem';
 import { START_T } from './rides';
 import { asLocation } from './runningApp';
+import { senseRide } from './sensedRide';
+import { listenAfresh } from './sounds';
 
 const VIEW_SIZE = { x: 0, y: 0, width: 390, height: 600 };
 
@@ -17,8 +21,11 @@ const testing = () => require('@testing-library/react-native/pure');
 
 let screen = null;
 let complaints = [];
+let rootTag = 1;
+const linkListeners = new Set();
 
 function installPhone({ hasGoogleMapsKey = false, appState = 'active' }) {
+  locator.isAppInFront = appState !== 'background';
   require('react-native-gesture-handler/jestSetup');
   jest.doMock(
     'react-native-safe-area-context',
@@ -50,13 +57,28 @@ function layOut(laidOut) {
   }
 }
 
-async function launch(t, options) {
+function startRuntime(t, options) {
   installPhone(options);
-  const { act, fireEvent, renderAsync } = testing();
   jest.setSystemTime(t);
   require('../../index');
+}
+
+/** On Android, this is one activity. */
+async function showApp({ launchUrl = null } = {}) {
+  const { act, fireEvent, renderAsync } = testing();
+  const { Linking, RootTagContext } = require('react-native');
   const App = require('../../App').default;
-  screen = await renderAsync(<App />);
+  Linking.getInitialURL.mockResolvedValue(launchUrl);
+  Linking.addEventListener.mockImplementation((type, listener) => {
+    linkListeners.add(listener);
+    return { remove: () => linkListeners.delete(listener) };
+  });
+  rootTag += 10;
+  screen = await renderAsync(
+    <RootTagContext value={rootTag}>
+      <App />
+    </RootTagContext>,
+  );
   const laidOut = new WeakSet();
 
   async function settle() {
@@ -81,6 +103,7 @@ async function launch(t, options) {
       perform(() => fireEvent.press(screen.getByRole(roleHere(role), { name }))),
     type: (label, text) => perform(() => fireEvent.changeText(screen.getByLabelText(label), text)),
     setAppState: (state) => perform(() => setAppState(state)),
+    openLink: (url) => perform(() => linkListeners.forEach((listener) => listener({ url }))),
     /** Gives each fix to the location task at its own time, taking the first as now. */
     async ride(fixes) {
       const { runTasks } = require('expo-task-manager');
@@ -103,24 +126,52 @@ const roleHere = (role) =>
 
 export async function openApp(options = {}) {
   await freshPhone();
+  listenAfresh();
   complaints = [];
   for (const level of ['error', 'warn']) {
     jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(' ')));
   }
-  return launch(START_T, options);
+  startRuntime(START_T, options);
+  return showApp(options);
+}
+
+async function hideApp() {
+  await screen?.unmountAsync();
+  screen = null;
 }
 
 async function quit() {
-  await screen?.unmountAsync();
+  await hideApp();
   jest.clearAllTimers();
 }
 
-/** Kills the app and starts it again. */
-export async function reopenApp({ afterSec, ...options }) {
+/** Ends the app, and starts its code again with no screen, as the location task does. */
+export async function restartWithNoScreen({ afterSec = 0, ...options } = {}) {
   const t = Date.now() + afterSec * 1000;
   await quit();
   killApp();
-  return launch(t, options);
+  startRuntime(t, { appState: 'background', ...options });
+}
+
+/** Kills the app and starts it again. */
+export async function reopenApp(options) {
+  await restartWithNoScreen({ appState: 'active', ...options });
+  return showApp(options);
+}
+
+/** Plays sensor events, each at its own `t`, with or without a screen. */
+export const sense = (events) => testing().act(() => senseRide(events));
+
+/** Android destroys the activity and lets the JavaScript live on. iOS ends the app. */
+export async function swipeAway() {
+  await testing().act(() => setAppState('background'));
+  await (isAndroid() ? hideApp() : restartWithNoScreen());
+}
+
+/** Opens the app again after `swipeAway` or `restartWithNoScreen`. */
+export async function returnToApp(options) {
+  await setAppState('active');
+  return showApp(options);
 }
 
 /** Opens the app on Record, with one device. */
