@@ -1,5 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
-import { motion, resetMotion } from '../doubles/packages/expo-sensors';
+import { motion } from '../doubles/packages/expo-sensors';
 import { freshPhone, wait } from '../support/phoneSystem';
 
 jest.mock(
@@ -11,10 +11,7 @@ jest.mock(
 const testing = () => require('@testing-library/react-native/pure');
 const settle = () => testing().act(() => wait(1));
 
-beforeEach(async () => {
-  await freshPhone();
-  resetMotion();
-});
+beforeEach(freshPhone);
 
 test.each([
   ['granted', 'Barometer in use'],

@@ -15,7 +15,7 @@ export const chargeText = (socPct) => figureText(chargeFigure(socPct));
 // A cue comes before its figures are known closely, so they are rounded.
 const aboutGrade = (gradePct) => `about ${Math.round(Math.abs(gradePct))}%`;
 
-function roughLength(metres, units, isSpoken) {
+export function roughLength(metres, units, isSpoken) {
   const { shortM, short } = UNIT_SYSTEMS[units];
   const length = metres / shortM;
   const step = length < 50 ? 5 : 10;

@@ -9,6 +9,7 @@ import Badge from '../../components/text/Badge';
 import Icon from '../../components/text/Icon';
 import { useAnnouncement } from '../../components/text/useAnnouncement';
 import { OBSERVATION_CATEGORIES } from '../../config/recording';
+import { useLook } from '../../context/LookContext';
 import { linkTo } from '../../logic/handsFree';
 import { copyLink } from '../../services/handsFree';
 import PrefSwitch from '../settings/PrefSwitch';
@@ -32,9 +33,9 @@ const HOW_TO_USE = Platform.select({
     'Paste the link into a voice shortcut, a tag or a switch. Links work on a phone, and not in a browser.',
 });
 
-const breakable = (link) => link.replace(/\/+/g, '$&\u200B');
-
 export default function HandsFreeScreen({ navigation }) {
+  // At large sizes a link is wider than the screen, and copying it needs no reading.
+  const { isCrowded } = useLook();
   const [copiedPath, setCopiedPath] = useState(null);
   useAnnouncement(copiedPath && `Copied ${linkTo(copiedPath)}`);
 
@@ -43,7 +44,7 @@ export default function HandsFreeScreen({ navigation }) {
       <ListRow
         key={path}
         {...row}
-        detail={breakable(linkTo(path))}
+        detail={isCrowded ? null : linkTo(path).replace('//', '//\u200B')}
         aria-label={`Copy the link: ${row.title}`}
         trailing={
           path === copiedPath ? (

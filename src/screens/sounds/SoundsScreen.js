@@ -9,8 +9,8 @@ import { playVolumeSample } from '../../services/audio/sounds';
 import { changePrefs } from '../../services/prefs';
 import { usePrefs } from '../../store/prefs';
 import PrefSwitch from '../settings/PrefSwitch';
-import BarometerNotice from './BarometerNotice';
 import PercentSlider from './PercentSlider';
+import SlopeSources from './SlopeSources';
 import SoundKind from './SoundKind';
 
 async function changeVolume(volumePct) {
@@ -64,10 +64,12 @@ export default function SoundsScreen({ navigation }) {
           />
         </Card>
         <Footnote>
-          The chime comes after a slope has begun. It misses short ramps and kerbs, and can miss whole hills,
-          so silence does not mean that the way is level.
+          The chime comes after a slope has begun, and can miss one. Silence does not mean that the way is
+          level.
         </Footnote>
-        <BarometerNotice />
+      </Section>
+      <Section title="Where the grade comes from">
+        <SlopeSources />
       </Section>
       <Section title="Ahead of you">
         <Card isDivided>
