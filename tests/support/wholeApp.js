@@ -9,6 +9,8 @@ import { senseRide } from './sensedRide';
 import { listenAfresh } from './sounds';
 
 const VIEW_SIZE = { x: 0, y: 0, width: 390, height: 600 };
+// High enough to hold all of its parts, so that Record turns none of its figures away.
+const SCREEN_SIZE = { ...VIEW_SIZE, height: 20 * VIEW_SIZE.height };
 
 const ANDROID_14 = 34;
 const ANDROID_PICKERS = ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker'];
@@ -53,7 +55,10 @@ function layOut(laidOut) {
   const asks = (view) => typeof view.type === 'string' && view.props.onLayout && !laidOut.has(view);
   for (const view of screen.UNSAFE_root.findAll(asks)) {
     laidOut.add(view);
-    view.props.onLayout({ persist() {}, nativeEvent: { layout: VIEW_SIZE } });
+    view.props.onLayout({
+      persist() {},
+      nativeEvent: { layout: view.props.role === 'main' ? SCREEN_SIZE : VIEW_SIZE },
+    });
   }
 }
 
