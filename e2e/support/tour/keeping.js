@@ -27,6 +27,11 @@ export async function withNoRecords({ page, stopAt, look }) {
   await press(page, startingWith('Awareness sounds'));
   await stopAt('Awareness sounds', 'No barometer here');
   await press(page, 'Back');
+  await press(page, startingWith('Hands-free'));
+  await page.context().grantPermissions(['clipboard-write']);
+  await press(page, 'Copy the link: Obstacle');
+  await stopAt('Hands-free', 'Copied');
+  await press(page, 'Back');
   await press(page, 'Disclaimer');
   await stopAt('Disclaimer', 'You accepted this');
   await press(page, 'Back');

@@ -60,7 +60,7 @@ const leaveAllIn = ({ whole, ruler }) => ({
 });
 
 /**
- * Yields now and then. Gives the trip's new `fields` and `sketch`, and the `leftOutIds` of its observations.
+ * Yields now and then. The recording needs its `samples` too. Gives the trip's new `fields` and `sketch`, and the `leftOutIds` of its observations.
  * It always starts from the whole trip, so putting everything back gives exactly the figures that were saved.
  */
 export function* correctRecording(recording, { leftOut, deviceId }) {

@@ -1,4 +1,4 @@
-// A "recording" is a saved trip with all of its rows, as if nothing were left out.
+// A "recording" is a saved trip with all of its points, as if nothing were left out.
 import { MAX_PREVIEW_POINTS } from '../../config/corrections.js';
 import { GPX_WAYPOINT_SLACK_MS } from '../../config/files.js';
 import { offsetFrom } from '../../utils/geo.js';
@@ -42,7 +42,7 @@ function placeOnRuler(ruler, observation, stride) {
 }
 
 /** Yields now and then. `monitorDeviceId` is the device whose monitor was heard, or null if that is not known. */
-export function* openRecording({ trip, points, samples, observations, monitorDeviceId }) {
+export function* openRecording({ trip, points, observations, monitorDeviceId }) {
   const whole = wholeFiguresOf(trip);
   const ruler = yield* makeRuler(whole, points);
   const stretches = findStretches(ruler);
@@ -55,7 +55,6 @@ export function* openRecording({ trip, points, samples, observations, monitorDev
     trip,
     whole,
     ruler,
-    samples,
     stretches,
     monitorDeviceId,
     observations: placed,

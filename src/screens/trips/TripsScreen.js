@@ -12,6 +12,7 @@ import { usePrefs } from '../../store/prefs';
 import { useTripsByWeek, useTripTotal } from '../../store/trips';
 import { distanceFigure, figureText } from '../../utils/units';
 import { useToday } from '../devices/useToday';
+import BackupReminder from '../transfer/BackupReminder';
 import { useAskToDeleteTrip } from './useAskToDeleteTrip';
 import { useTripFilter } from './useTripFilter';
 
@@ -56,13 +57,16 @@ export default function TripsScreen({ navigation }) {
   }
 
   const bar = (
-    <TripFilterBar {...{ filter, devices, total }} periods={periodChoices(today)} onChange={changeFilter}>
-      <PillButton
-        icon="flame-outline"
-        label="Activity map"
-        onPress={() => navigation.navigate('ActivityMap', { filter })}
-      />
-    </TripFilterBar>
+    <>
+      <BackupReminder onBackUp={() => navigation.navigate('Transfer')} style={{ marginBottom: 16 }} />
+      <TripFilterBar {...{ filter, devices, total }} periods={periodChoices(today)} onChange={changeFilter}>
+        <PillButton
+          icon="flame-outline"
+          label="Activity map"
+          onPress={() => navigation.navigate('ActivityMap', { filter })}
+        />
+      </TripFilterBar>
+    </>
   );
   const empty = <NoTrips isFiltered={isFiltering(filter)} onRecord={() => navigation.navigate('Record')} />;
   return (

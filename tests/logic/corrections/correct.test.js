@@ -16,8 +16,10 @@ import { positionAt } from '../../../src/utils/geo';
 import { BUS_TRIP_LEGS, FLAT, HILL, recordTrip } from '../../support/busTrip';
 import { go, ORIGIN, PHONES, rest, rideScript, START_T } from '../../support/rides';
 
-const open = (rows) =>
-  runAtOnce(openRecording({ samples: [], observations: [], monitorDeviceId: null, ...rows }));
+const open = ({ samples = [], ...rows }) => ({
+  ...runAtOnce(openRecording({ observations: [], monitorDeviceId: null, ...rows })),
+  samples,
+});
 const correct = (recording, leftOut) => runAtOnce(correctRecording(recording, { leftOut, deviceId: null }));
 const seconds = (from, to) => ({ from: START_T + 1000 * from, to: START_T + 1000 * to });
 const expectNear = (value, truth, slack) => expect(Math.abs(value - truth)).toBeLessThanOrEqual(slack);
