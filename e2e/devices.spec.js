@@ -1,4 +1,4 @@
-import { button, choose, expect, openApp, openTab, press, test } from './support/app.js';
+import { button, choose, expect, openApp, openTab, press, tap, test } from './support/app.js';
 import { seedLibrary } from './support/library.js';
 
 const LIBRARY = {
@@ -25,6 +25,7 @@ test('acceptance 10: deleting a device and keeping its trips leaves them Unassig
   await openDevice(page, 'Old chair');
   await press(page, 'Delete device');
   await expect(page.getByRole('dialog')).toContainText(/service records.*monitor key.*its 2 trips/);
+  await expect(page.getByRole('dialog')).toContainText('Scooter becomes the active device.');
   await press(page, 'Delete and keep trips');
   await expect(shown(page, 'Old chair')).toHaveCount(0);
   await expect(shown(page, /^Active$/)).toBeVisible();
@@ -57,10 +58,15 @@ test('a profile is added, corrected, made active and edited', async ({ page }) =
   await field(page, 'Name').fill('Town chair');
   await field(page, 'Capacity').fill('50 Ah');
   await choose(page, 'Lithium');
+  await choose(page, '10\u00a0km/h');
+  await field(page, 'Serial number').fill('0042');
   await press(page, 'Save');
   await expect(shown(page, 'Power chair · Lithium, 25.6 V, 50 Ah')).toBeVisible();
 
   await press(page, 'Add device');
+  await field(page, 'Name').fill('town chair');
+  await press(page, 'Save');
+  await expect(shown(page, 'There is already a device with this name.')).toBeVisible();
   await field(page, 'Name').fill('Light chair');
   await choose(page, 'Manual chair');
   await expect(field(page, 'Nominal voltage')).toHaveCount(0);
@@ -74,6 +80,7 @@ test('a profile is added, corrected, made active and edited', async ({ page }) =
   await field(page, 'Name').fill('Big chair');
   await press(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Big chair' })).toBeVisible();
+  await expect(shown(page, /Serial number 0042[^]*Top speed 10\skm\/h/)).toBeVisible();
 });
 
 test('a battery event is added, edited and deleted', async ({ page }) => {
@@ -91,7 +98,7 @@ test('a battery event is added, edited and deleted', async ({ page }) => {
   await expect(shown(page, 'None yet. Add a charge')).toBeVisible();
 });
 
-test('a service shows as overdue, then as due, until its record is deleted', async ({ page }) => {
+test('a service shows as overdue, then as due, until the rider settles it', async ({ page }) => {
   const nextDue = page.getByLabel('Next due', { exact: true });
   await openDevice(page, 'Scooter');
   await press(page, 'Add service record');
@@ -109,9 +116,23 @@ test('a service shows as overdue, then as due, until its record is deleted', asy
   await nextDue.fill(dayFromNow(10));
   await press(page, 'Save');
   await expect(shown(page, 'Brakes due')).toBeVisible();
-  await press(page, /Cost\s84\.50/);
-  await press(page, 'Delete service record');
-  await press(page, 'Delete');
-  await expect(shown(page, 'None yet. Add a repair')).toBeVisible();
+
+  async function addBrakeWork(answer) {
+    await press(page, 'Add service record');
+    await choose(page, 'Brakes');
+    await press(page, 'Save');
+    await press(page, answer);
+  }
+  await addBrakeWork('No, it is still due');
+  await press(page, /^Brakes due/);
+  await press(page, 'Done');
+  await expect(shown(page, 'Brakes due')).toHaveCount(0);
+
+  await press(page, /Cost\s84\.50[^]*Done/);
+  await tap(page.getByRole('switch', { name: /^Done/ }));
+  await press(page, 'Save');
+  await expect(shown(page, 'Brakes due')).toBeVisible();
+  await addBrakeWork('Yes, it is done');
+  await expect(button(page, /Cost\s84\.50[^]*Done/)).toBeVisible();
   await expect(shown(page, 'Brakes due')).toHaveCount(0);
 });

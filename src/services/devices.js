@@ -2,7 +2,7 @@ import { read, write } from './database/database';
 import { deleteRow, insertRow, updateRow } from './database/rows';
 import { clearOutbox } from './files/outbox';
 import { newId } from './ids';
-import { forgetMonitorKey } from './monitor/keyStore';
+import { discardMonitorKey } from './monitor/links';
 
 const MONITOR_NAME = '(SELECT name FROM monitorLinks WHERE deviceId = devices.id) AS monitorName';
 
@@ -63,12 +63,11 @@ export const makeDeviceActive = (id) =>
 
 /** Its records, reports and monitor link go with it. An open trip always stays, as Unassigned. */
 export async function deleteDevice(id, { keepTrips }) {
-  // The key goes first, because nothing could find it once its device had gone.
-  await forgetMonitorKey(id);
   await write(async (db) => {
     if (!keepTrips) await db.runAsync("DELETE FROM trips WHERE deviceId = ? AND state = 'saved'", [id]);
     await deleteRow(db, 'devices', id);
     await ensureActiveDevice(db);
   });
+  await discardMonitorKey(id);
   clearOutbox();
 }

@@ -1,3 +1,4 @@
+import { disk } from '../doubles/expoSqlite';
 import { keychain } from '../doubles/packages/expo-secure-store';
 import { freshInstall } from '../support/phone';
 import { CHAIR, rowCounts, storeTrip } from '../support/storedTrips';
@@ -85,12 +86,21 @@ test('an open trip outlives its device', async () => {
   expect(await rowCounts()).toMatchObject({ trips: 1, trackPoints: 3 });
 });
 
-test('a key that cannot be removed stops the delete, so that it can be tried again', async () => {
+test('a delete that fails keeps the link and its key', async () => {
   const deviceId = await addDeviceWithEverything();
   const before = await rowCounts();
-  keychain.failure = 'Keychain unavailable';
-  await expect(devices().deleteDevice(deviceId, { keepTrips: false })).rejects.toThrow('Keychain');
+  disk.isFull = true;
+  await expect(devices().deleteDevice(deviceId, { keepTrips: false })).rejects.toThrow('storage');
+  disk.isFull = false;
   expect(await rowCounts()).toEqual(before);
+  expect(keychain.items.size).toBe(1);
+});
+
+test('a keystore that refuses does not stop a delete', async () => {
+  const deviceId = await addDeviceWithEverything();
+  keychain.failure = 'Keychain unavailable';
+  await devices().deleteDevice(deviceId, { keepTrips: false });
+  expect(await rowCounts()).toEqual({});
 });
 
 test('a history lists one device, newest day first, after edits and deletes', async () => {

@@ -27,7 +27,7 @@ export default function DeviceFields({ control, units = 'metric' }) {
         control={control}
         name="topSpeedMps"
         label="Top speed"
-        hint="Optional. Going much faster than this is taken for a bus or a car, and is not counted."
+        hint="Optional: the fastest it goes on the level. Going much faster is taken for a bus, and is not counted."
         options={topSpeedChoices(units, defaultValues.topSpeedMps)}
       />
       <Card>

@@ -15,10 +15,10 @@ export const batteryEventRow = ({ kind, day, restingVoltage }) => ({
   detail: joined([dayText(day), restingVoltage !== null && `${restingVoltage}\u00a0V at rest`]),
 });
 
-export const serviceRecordRow = ({ category, day, provider, cost, nextDueDay }) => ({
+export const serviceRecordRow = ({ category, day, provider, cost, nextDueDay, isDueSettled }) => ({
   icon: 'construct-outline',
   title: SERVICE_CATEGORIES[category],
   detail:
     joined([dayText(day), provider, cost !== null && `Cost\u00a0${cost.toFixed(2)}`]) +
-    (nextDueDay ? `\nNext due ${dayText(nextDueDay)}` : ''),
+    (nextDueDay ? `\nNext due ${dayText(nextDueDay)}${isDueSettled ? ' · Done' : ''}` : ''),
 });

@@ -128,6 +128,10 @@ export const batteryText = ({ batteryChemistry, nominalVoltage, capacityAh }) =>
     .filter(Boolean)
     .join(', ');
 
+/** Such as "Acme Rover 3 · Serial number 0042", or empty. */
+export const makeText = ({ make, model, serial }) =>
+  [[make, model].filter(Boolean).join(' '), serial && `Serial number ${serial}`].filter(Boolean).join(' · ');
+
 /** The choices of whose a trip or a report is. */
 export const ownerChoices = (devices, unassignedValue = null) => [
   ...devices.map(({ id, name }) => ({ value: id, label: name })),

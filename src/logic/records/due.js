@@ -1,37 +1,44 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import { DUE_WITHIN_DAYS } from '../../config/devices.js';
+import { DUE_WITHIN_DAYS, SERVICE_CATEGORIES } from '../../config/devices.js';
+import { dayText } from '../../utils/dates.js';
 
-const isNear = (dueDay, day) => differenceInCalendarDays(parseISO(dueDay), parseISO(day)) <= DUE_WITHIN_DAYS;
+const STATUS_WORDS = { overdue: 'overdue since', due: 'due', planned: 'next due' };
+const FIRST_RELEASE_NEAR_DAYS = 30;
 
-const settles = (later, record) =>
-  later.deviceId === record.deviceId &&
-  later.category === record.category &&
-  later.day > record.day &&
-  (later.nextDueDay !== null || isNear(record.nextDueDay, later.day));
-
-/** The first release stored no such flag: it took any later record in the category, near the date or with a date of its own, as the service. */
-export const settledAsInFirstRelease = (records) =>
-  records.map((record) => ({
-    ...record,
-    isDueSettled: record.nextDueDay !== null && records.some((later) => settles(later, record)),
-  }));
+const daysUntil = (dueDay, day) => differenceInCalendarDays(parseISO(dueDay), parseISO(day));
 
 function statusOf(dueDay, today) {
   if (dueDay < today) return 'overdue';
-  return isNear(dueDay, today) ? 'due' : 'planned';
+  return daysUntil(dueDay, today) <= DUE_WITHIN_DAYS ? 'due' : 'planned';
 }
 
-/** One device's due dates that no later service has settled, soonest first, each with its `status`. */
-export function openDueDates(records, today) {
-  return records
-    .filter((record) => record.nextDueDay !== null && !records.some((later) => settles(later, record)))
-    .map(({ id, deviceId, category, nextDueDay }) => ({
-      id,
-      deviceId,
-      category,
-      nextDueDay,
-      status: statusOf(nextDueDay, today),
-    }))
+/** The service records whose due date the rider has not settled, soonest first, each with its `status`. */
+export const openDueDates = (records, today) =>
+  records
+    .filter(({ nextDueDay, isDueSettled }) => nextDueDay !== null && !isDueSettled)
+    .map((record) => ({ ...record, status: statusOf(record.nextDueDay, today) }))
     .sort((a, b) => a.nextDueDay.localeCompare(b.nextDueDay));
-}
+
+/** Such as "Brakes overdue since 1 Jul 2026". */
+export const dueText = ({ category, status, nextDueDay }) =>
+  `${SERVICE_CATEGORIES[category]} ${STATUS_WORDS[status]} ${dayText(nextDueDay)}`;
+
+const mayFollow = (later, record) => later.category === record.category && later.day >= record.day;
+
+/** The open due dates to ask about, since a new record may be their service. */
+export const dueDatesMetBy = (newRecord, records, today) =>
+  openDueDates(records, today).filter((record) => mayFollow(newRecord, record));
+
+const settledInFirstRelease = (later, record) =>
+  later.deviceId === record.deviceId &&
+  later.category === record.category &&
+  later.day > record.day &&
+  (later.nextDueDay !== null || daysUntil(record.nextDueDay, later.day) <= FIRST_RELEASE_NEAR_DAYS);
+
+/** The first release's files hold no `isDueSettled`, since it worked that out from the later records. */
+export const settledAsInFirstRelease = (records) =>
+  records.map((record) => ({
+    ...record,
+    isDueSettled: record.nextDueDay !== null && records.some((later) => settledInFirstRelease(later, record)),
+  }));

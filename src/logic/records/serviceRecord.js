@@ -33,6 +33,7 @@ export const serviceRecordFormSchema = (today) =>
       provider: blankAsNull(provider),
       cost: typedNumberField(cost),
       nextDueDay: blankAsNull(nextDueDay),
+      isDueSettled: z.boolean(),
     })
     .refine((record) => record.nextDueDay === null || record.nextDueDay >= record.day, {
       path: ['nextDueDay'],
@@ -46,4 +47,5 @@ export const serviceRecordFormValues = (record) => ({
   cost: typedNumberText(record.cost),
   note: record.note ?? '',
   nextDueDay: record.nextDueDay ?? null,
+  isDueSettled: Boolean(record.isDueSettled),
 });

@@ -1,20 +1,17 @@
 import PillButton from '../../components/controls/PillButton';
-import DeviceBadges from '../../components/device/DeviceBadges';
 import DeviceRow from '../../components/device/DeviceRow';
 import Card from '../../components/layout/Card';
-import { openDueDates } from '../../logic/records/due';
+import Badge from '../../components/text/Badge';
 import { makeDeviceActive } from '../../services/devices';
-import { useServiceRecords } from '../../store/devices';
-import { useToday } from './useToday';
+import DueDates from './DueDates';
 
 /** A device with its active marker and due dates. `row` adds to the props of its first row. */
 export default function DeviceCard({ device, row, children }) {
-  const { data: records = [] } = useServiceRecords(device.id);
-  const today = useToday();
   return (
     <Card style={{ gap: 12 }}>
       <DeviceRow device={device} {...row} />
-      <DeviceBadges isActive={device.isActive} dueDates={openDueDates(records, today)} />
+      {device.isActive && <Badge label="Active" tone="ok" icon="checkmark-circle" />}
+      <DueDates deviceId={device.id} />
       {children}
       {!device.isActive && (
         <PillButton

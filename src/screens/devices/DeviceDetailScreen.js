@@ -5,13 +5,23 @@ import Loaded from '../../components/layout/Loaded';
 import Page from '../../components/layout/Page';
 import FigureGrid from '../../components/text/FigureGrid';
 import { DEVICE_TYPES } from '../../config/devices';
-import { batteryText, hasBattery } from '../../logic/records/device';
+import { batteryText, hasBattery, makeText, topSpeedText } from '../../logic/records/device';
 import { useDevice } from '../../store/devices';
 import { usePrefs } from '../../store/prefs';
 import { distanceFigure } from '../../utils/units';
 import DeleteDeviceButton from './DeleteDeviceButton';
 import DeviceCard from './DeviceCard';
 import DeviceHistory from './DeviceHistory';
+
+const profileText = (device, units) =>
+  [
+    makeText(device),
+    batteryText(device),
+    device.topSpeedMps && `Top speed ${topSpeedText(device.topSpeedMps, units)}`,
+    device.isPhoneMounted && 'Phone mounted',
+  ]
+    .filter(Boolean)
+    .join('\n');
 
 function DeviceDetail({ device, navigation }) {
   const { units } = usePrefs();
@@ -22,7 +32,10 @@ function DeviceDetail({ device, navigation }) {
   const isLinked = device.monitorName !== null;
   return (
     <>
-      <DeviceCard device={device} row={{ title: DEVICE_TYPES[device.type], detail: batteryText(device) }}>
+      <DeviceCard
+        device={device}
+        row={{ title: DEVICE_TYPES[device.type], detail: profileText(device, units) }}
+      >
         <FigureGrid figures={totals} minCellWidth={110} />
       </DeviceCard>
       {(hasBattery(device) || isLinked) && (
