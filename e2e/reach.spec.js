@@ -77,9 +77,9 @@ for (const textScale of [1, 2]) {
 
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await openApp(page, { textScale });
-    const before = await placesOf('Try a demo ride', 'Ring bell', 'Start');
+    const before = await placesOf('Try a demo ride', 'Start');
     await press(page, 'Start');
-    const started = await placesOf('Add observation', 'Ring bell', 'Pause');
+    const started = await placesOf('Add observation', 'Pause');
     expect(started.map(cornerOf)).toEqual(before.map(cornerOf));
 
     const waiting = await placesOf('Add observation', 'Pause', 'Stop');

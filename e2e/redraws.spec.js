@@ -1,6 +1,6 @@
 import { expect, expectFigure, figure, openApp, openTab, press, test } from './support/app.js';
 import { addChair, linkStandIn } from './support/monitor.js';
-import { installRedrawWatch, redrawnDuring } from './support/redraws.js';
+import { installRedrawWatch, POWER_FIGURES, redrawnDuring } from './support/redraws.js';
 import { ride, skipAhead } from './support/ride.js';
 
 test.beforeEach(async ({ page }) => {
@@ -22,7 +22,7 @@ test('monitor frames redraw only the power figures', async ({ page }) => {
     });
     await expectFigure(page, 'Charge', /\d+%/);
     expect(redrawn.length).toBeGreaterThan(0);
-    expect(redrawn.filter((text) => !/^Power\d+.*Trip use.*Charge.*Voltage/.test(text))).toEqual([]);
+    expect(redrawn.filter((text) => !POWER_FIGURES.test(text))).toEqual([]);
   }).toPass({ intervals: [300], timeout: 30_000 });
 });
 

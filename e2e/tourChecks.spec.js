@@ -3,12 +3,14 @@ import { button, expect, openApp, test } from './support/app.js';
 import {
   axeFaults,
   focusFaults,
+  glanceFaults,
   layoutFaults,
   mainControlFaults,
   wordingFaults,
 } from './support/tour/checks.js';
 
-const mainFaults = (page) => mainControlFaults(page, ['Ring bell', 'Start']);
+const mainFaults = (page) => mainControlFaults(page, ['Try a demo ride', 'Start']);
+const notchFaults = (page) => glanceFaults(page, { top: 10 });
 const enhancedFaults = (page) => axeFaults(page, 'highContrast');
 
 const START = '[aria-label=Start]';
@@ -35,8 +37,10 @@ const SPOILINGS = [
   [layoutFaults, styled(DEMO_WORDS, 'height: 4px; overflow: hidden'), /“demo”.* is clipped/],
   [layoutFaults, styled(DEMO_WORDS, 'top: 36px'), /“demo”.* spills out of its control/],
   [mainFaults, styled(START, 'min-height: 63px'), /“Start” is only 63 high/],
-  [mainFaults, styled(START, 'top: -2px'), /“Start” is too near “Ring bell”/],
+  [mainFaults, styled(START, 'top: -2px'), /“Start” is too near “Try a demo ride”/],
   [mainFaults, styled(START, 'top: 100px'), /“Start” is out of sight/],
+  [notchFaults, styled(MUSIC, 'top: -10px'), /“Music” is outside the safe area/],
+  [notchFaults, styled(DEMO_WORDS, 'height: 4px; overflow: auto'), /Record needs scrolling/],
   [focusFaults, styled(START, 'outline: none'), /“Start” has no focus ring/],
   [focusFaults, styled(START, 'top: 500px'), /“Start” has the focus out of sight/],
   [wordingFaults, filled(DEMO_WORDS, 'A safe route'), /“safe”/],

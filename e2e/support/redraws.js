@@ -40,3 +40,6 @@ export async function redrawnDuring(page, act) {
     return window.takeRedraws();
   });
 }
+
+/** The texts of the gauge and of the Power figure, which are all that a monitor's frame may redraw. */
+export const POWER_FIGURES = /^(Power|Charge|Charging|\d+ ?[%W])/;

@@ -5,6 +5,7 @@ import { MD3DarkTheme, MD3LightTheme, ThemeProvider, useTheme } from 'react-nati
 import { PALETTES } from '../styles/palettes';
 import { useTextScale } from '../styles/textScale';
 import { LOW_BELOW_HEIGHT } from '../styles/tokens';
+import { clamp } from '../utils/numbers';
 
 // On a narrow screen, or in large text, icons beside words give up their room.
 const CROWDED = { belowWidth: 350, fromTextScale: 1.3 };
@@ -48,12 +49,10 @@ export function LookProvider({ theme, children }) {
 /** `{ colors, isDark, outlineWidth, textScale, isCrowded, isLow, reducesMotion }`. A phone lying flat `isLow`. */
 export const useLook = () => useTheme();
 
-/** Raises the text size within it to `minScale`, unless the rider's own is larger. */
-export function LargerText({ minScale, children }) {
+/** Holds the text size within it between `min` and `max`. */
+export function TextScale({ min = 0, max = Infinity, children }) {
   const look = useLook();
-  const larger = useMemo(
-    () => ({ ...look, textScale: Math.max(look.textScale, minScale) }),
-    [look, minScale],
-  );
-  return <ThemeProvider theme={larger}>{children}</ThemeProvider>;
+  const textScale = clamp(look.textScale, min, max);
+  const scaled = useMemo(() => ({ ...look, textScale }), [look, textScale]);
+  return <ThemeProvider theme={scaled}>{children}</ThemeProvider>;
 }

@@ -28,6 +28,7 @@ export const LETTERING = {
   button: face('Inter_600SemiBold', 16, 1.3, { maxScale: 1.6 }),
   strong: face('Inter_600SemiBold', 16, 1.35),
   status: face('Inter_700Bold', 16, 1.2, { maxScale: 1.15 }),
+  message: face('Inter_700Bold', 17, 1.2, { tracking: -0.01 }),
   copy: face('Inter_500Medium', 16, 1.45),
   note: face('Inter_500Medium', 14, 1.4),
   eyebrow: face('Inter_700Bold', 13, 1.3, { tracking: 0.08, isUpperCase: true, maxScale: 1.6 }),

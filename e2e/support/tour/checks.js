@@ -37,15 +37,22 @@ export async function wordingFaults(page) {
 const gapBetween = (a, b) =>
   Math.max(b.x - a.x - a.width, a.x - b.x - b.width, b.y - a.y - a.height, a.y - b.y - b.height);
 
+function sightOf(element) {
+  const { x, y, width, height } = element.getBoundingClientRect();
+  const isInSight = [y + 2, y + height - 2].every((edgeY) =>
+    element.contains(document.elementFromPoint(x + width / 2, edgeY)),
+  );
+  return { x, y, width, height, isInSight };
+}
+
 /** The buttons of these names are for use on the move: high, well apart and in sight without scrolling. */
 export async function mainControlFaults(page, names) {
   const front = page.locator('[role=dialog], [role=main]').filter({ visible: true }).last();
-  const boxes = await Promise.all(names.map((name) => button(front, name).boundingBox()));
+  const boxes = await Promise.all(names.map((name) => button(front, name).evaluate(sightOf)));
   const faults = [];
   for (const [i, box] of boxes.entries()) {
     if (Math.round(box.height) < TARGET_PX.main) faults.push(`“${names[i]}” is only ${box.height} high`);
-    if (Math.round(box.y + box.height) > page.viewportSize().height)
-      faults.push(`“${names[i]}” is out of sight`);
+    if (!box.isInSight) faults.push(`“${names[i]}” is out of sight`);
     for (const [j, earlier] of boxes.slice(0, i).entries()) {
       if (Math.round(gapBetween(earlier, box)) < TARGET_PX.mainGap)
         faults.push(`“${names[i]}” is too near “${names[j]}”`);
@@ -53,6 +60,30 @@ export async function mainControlFaults(page, names) {
   }
   return faults;
 }
+
+/** On Record, with no sheet over it: nothing scrolls, and every control and figure is clear of the `insets`. */
+export const glanceFaults = (page, insets) =>
+  page.evaluate(({ top = 0, right = 0, bottom = 0, left = 0 }) => {
+    const title = [...document.querySelectorAll('h1')].find(({ textContent }) => textContent === 'Record');
+    if (!title?.checkVisibility() || title.closest('[inert], [aria-hidden=true]')) return [];
+    const parts = [...title.parentElement.querySelectorAll('*')].filter((part) => !part.closest('[inert]'));
+    const scrolls = (part) =>
+      /auto|scroll/.test(getComputedStyle(part).overflowY) && part.scrollHeight > part.clientHeight + 1;
+    function isOutside(part) {
+      const box = part.getBoundingClientRect();
+      const margins = [
+        box.top - top,
+        box.left - left,
+        innerWidth - right - box.right,
+        innerHeight - bottom - box.bottom,
+      ];
+      return part.matches('button, [role=group], [role=status]') && margins.some((margin) => margin < -1);
+    }
+    return [
+      ...parts.filter(scrolls).map(() => 'Record needs scrolling'),
+      ...parts.filter(isOutside).map(({ ariaLabel }) => `“${ariaLabel}” is outside the safe area`),
+    ];
+  }, insets);
 
 /** What has the keyboard's focus must be ringed, and not hidden behind anything. */
 export const focusFaults = (page) =>

@@ -7,6 +7,8 @@ import { LIBRARY, LONG_NAMES } from './records.js';
 
 const WHILE_RECORDING = ['Add observation', 'Ring bell', 'Pause', 'Stop'];
 
+const OVERDUE_DEVICE = { ...LIBRARY.devices[1], serviceRecords: LIBRARY.devices[0].serviceRecords };
+
 export async function firstRun({ page, stopAt, look }) {
   const firstLook = { ...look, prefs: { ...look.prefs, disclaimerAcceptedAt: null } };
   await prepareApp(page, firstLook);
@@ -53,31 +55,40 @@ async function linkMonitor({ page, stopAt }) {
 async function observe({ page, stopAt }) {
   await press(page, 'Add observation');
   await page.getByRole('textbox').fill('Loose gravel');
-  await stopAt('Add observation', 'One tap on a kind');
+  await stopAt('Add observation', 'Note (optional)', ['Obstacle', 'Kerb', 'Other']);
   await press(page, 'Cancel');
   await stopAt('Discard note question', 'Discard this note?');
   await press(page, 'Keep writing');
   await press(page, 'Surface');
+  await press(page, 'Add observation');
+  await press(page, 'Edit last one');
+  await stopAt('Edit the last observation', 'Edit observation');
+  await press(page, 'Cancel');
 }
 
 export async function aTrip({ page, stopAt, look }) {
   await openApp(page, look);
-  await seedLibrary(page, { devices: LIBRARY.devices.toReversed() });
+  await seedLibrary(page, {
+    devices: [OVERDUE_DEVICE, LIBRARY.devices[0]],
+    trips: [{ device: LONG_NAMES.device }],
+  });
   await linkMonitor({ page, stopAt });
+  await stopAt('Record, with a monitor and records', 'Ready', ['Start', 'Ring bell']);
 
   await press(page, 'Start');
-  await stopAt('Record, waiting for GPS', 'Distance counts once', WHILE_RECORDING);
-  await press(page, 'Got it');
   await skipAhead(page, 5000);
   await ride(page, { metres: 160, gradePct: 8 });
+  await stopAt('Record, riding', /Battery low|Steep climb/, WHILE_RECORDING);
   await observe({ page, stopAt });
-  await stopAt('Record, riding', 'Observation added', WHILE_RECORDING);
 
   await openTab(page, 'Settings');
   await choose(page, 'Large numerals');
   await openTab(page, 'Record');
   await press(page, 'Pause');
-  await stopAt('Record, paused in large numerals', 'Paused', ['Add observation', 'Resume', 'Stop']);
+  await ride(page, { metres: 60 });
+  await press(page, 'Resume');
+  await stopAt('Record, resumed in large numerals', 'ridden while paused', WHILE_RECORDING);
+  await press(page, 'Pause');
 
   await page.reload();
   await stopAt('Reopened trip', 'Your trip is still open', ['Resume', 'Save']);

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { expect } from '../app.js';
-import { axeFaults, layoutFaults, mainControlFaults, wordingFaults } from './checks.js';
+import { axeFaults, glanceFaults, layoutFaults, mainControlFaults, wordingFaults } from './checks.js';
 
 const WALK_TIMEOUT_MS = 300_000;
 const STEP_TIMEOUT_MS = 20_000;
@@ -16,13 +16,20 @@ export const PHONE_SIZES = {
   narrow: { width: 320, height: 568 },
   landscape: { width: 667, height: 375 },
   tablet: { width: 820, height: 1180 },
-  phone: { width: 390, height: 844 },
+  phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
 };
 
 /** Runs in the page. Views measure themselves and draw again, so this waits for a few frames of no change. */
 async function settle() {
   const [QUIET_FRAMES, MAX_FRAMES] = [3, 15];
   let quietFrames = 0;
+  // The app learns of new insets at the end of a transition.
+  await Promise.allSettled(
+    document
+      .getAnimations()
+      .filter((one) => one instanceof CSSTransition)
+      .map(({ finished }) => finished),
+  );
   const observer = new MutationObserver(() => (quietFrames = 0));
   observer.observe(document.body, { subtree: true, childList: true, attributes: true });
   for (let frame = 0; frame < MAX_FRAMES && quietFrames++ < QUIET_FRAMES; frame++)
@@ -30,12 +37,25 @@ async function settle() {
   observer.disconnect();
 }
 
-export async function resize(page, size) {
-  await page.setViewportSize(size);
+const devToolsOf = new WeakMap();
+
+/** `insets` are what a notch and a home bar take. */
+export async function resize(page, { width, height, insets }) {
+  if (!devToolsOf.has(page)) devToolsOf.set(page, await page.context().newCDPSession(page));
+  await Promise.all([
+    devToolsOf.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets: { ...insets } }),
+    page.setViewportSize({ width, height }),
+  ]);
   await page.evaluate(settle);
 }
 
-async function takePicture(page, name) {
+/** What is wrong with the layout as it stands, in a window of that `size`. */
+export async function faultsAt(page, size, main = []) {
+  const checks = [layoutFaults(page), mainControlFaults(page, main), glanceFaults(page, size.insets ?? {})];
+  return (await Promise.all(checks)).flat();
+}
+
+export async function takePicture(page, name) {
   const folder = process.env.TOUR_PICTURES;
   if (folder) await page.screenshot({ path: path.join(folder, `${name}.png`) });
 }
@@ -45,7 +65,7 @@ async function inspect(page, { name, main, theme, sizes }) {
   const faults = [];
   for (const [sizeName, size] of Object.entries(sizes)) {
     await resize(page, size);
-    const found = [...(await layoutFaults(page)), ...(await mainControlFaults(page, main))];
+    const found = await faultsAt(page, size, main);
     faults.push(...found.map((fault) => `${sizeName}: ${fault}`));
     await takePicture(page, `${theme}/${sizeName}/${name}`);
   }

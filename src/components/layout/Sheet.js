@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLook } from '../../context/LookContext';
+import { TextScale, useLook } from '../../context/LookContext';
 import { outOfReach, useIsCovered } from '../../context/SheetStack';
 import { PAGE_GUTTER, PAGE_MAX_WIDTH, RADII, TOUCH } from '../../styles/tokens';
 import AppText from '../text/AppText';
@@ -16,6 +16,7 @@ const MARGIN = 12;
 // The buttons stay in sight, but never crowd out a field above the keyboard.
 const FOOTER_SHARE = 0.5;
 const FLOATS_FROM = { width: 700, height: 600 };
+const RIDING_TEXT = { heightAtUsualSize: 520, leastScale: 1.15 };
 
 function SheetBody({ title, onClose, footer, children }) {
   const { colors, isLow } = useLook();
@@ -83,12 +84,21 @@ function SheetBody({ title, onClose, footer, children }) {
   );
 }
 
-/** Open while it is mounted. A stray touch outside does not close it; Back and Escape call `onClose`. */
-export default function Sheet(props) {
+/**
+ * Open while it is mounted. A stray touch outside does not close it; Back and Escape call `onClose`.
+ * In one that `isForRiding`, large text gives way before the choices would need a drag to reach.
+ */
+export default function Sheet({ isForRiding = false, ...props }) {
+  const { height } = useWindowDimensions();
+  const maxScale = isForRiding
+    ? Math.max(RIDING_TEXT.leastScale, height / RIDING_TEXT.heightAtUsualSize)
+    : Infinity;
   // Not Paper's Modal, which is one live region to TalkBack, and has a dead Close button for VoiceOver.
   return (
     <Portal>
-      <SheetBody {...props} />
+      <TextScale max={maxScale}>
+        <SheetBody {...props} />
+      </TextScale>
     </Portal>
   );
 }

@@ -19,14 +19,22 @@ const widthOf = (value, unit, variant) => (scale) =>
   widthInEms(value) * LETTERING[variant].size * scale +
   (unit ? widthInEms(` ${unit}`) * unitSizeOf(variant, scale) : 0);
 
-/** A label over a big number. Given its `width`, a long number steps down in size to fit. */
-function Figure({ label, value, unit = '', note, variant = 'figureSmall', tone = 'ink', width = Infinity }) {
+/**
+ * A label over a big number. Given its `width`, a long number steps down in size to fit. It is never larger than the
+ * `usual` figure would be, which keeps a row alike. A `footnote` keeps its line while it is empty.
+ */
+function Figure(props) {
+  const { label, value, unit = '', note, footnote, usual } = props;
+  const { variant = 'figureSmall', tone = 'ink', width = Infinity } = props;
   const { textScale } = useLook();
-  const scale = fittingScale(textScale, width, widthOf(value, unit, variant));
+  const fullScale = usual
+    ? fittingScale(textScale, width, widthOf(usual.value, usual.unit, variant))
+    : textScale;
+  const scale = fittingScale(fullScale, width, widthOf(value, unit, variant));
   const lettering = letteringStyle(variant, scale);
-  const { lineHeight } = letteringStyle(variant, Math.min(textScale, 1.5));
+  const { lineHeight } = letteringStyle(variant, Math.min(fullScale, 1.5));
   const unitSize = unitSizeOf(variant, scale);
-  const spoken = [value === DASH ? 'not available' : figureText({ value, unit }), note]
+  const spoken = [value === DASH ? 'not available' : figureText({ value, unit }), note, footnote]
     .filter(Boolean)
     .join(', ');
   return (
@@ -59,6 +67,15 @@ function Figure({ label, value, unit = '', note, variant = 'figureSmall', tone =
           {note}
         </AppText>
       ) : null}
+      {footnote !== undefined && (
+        <AppText
+          variant="tab"
+          tone="inkSoft"
+          style={{ minHeight: letteringStyle('tab', textScale).lineHeight }}
+        >
+          {footnote}
+        </AppText>
+      )}
     </View>
   );
 }

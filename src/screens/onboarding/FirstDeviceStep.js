@@ -6,9 +6,12 @@ import Page from '../../components/layout/Page';
 import AppText from '../../components/text/AppText';
 import { deviceFormSchema, deviceFormValues } from '../../logic/records/device';
 import { addDevice } from '../../services/devices';
+import { usePrefs } from '../../store/prefs';
 import { TOUCH } from '../../styles/tokens';
+import RestoreButton from '../transfer/RestoreButton';
 
 export default function FirstDeviceStep({ onBack, onDone }) {
+  const { units } = usePrefs();
   const { control, handleSubmit } = useCheckedForm(deviceFormSchema, deviceFormValues());
   const add = handleSubmit(async (device) => {
     await addDevice(device);
@@ -25,7 +28,8 @@ export default function FirstDeviceStep({ onBack, onDone }) {
       <AppText tone="inkSoft">
         Trips, battery and service records are kept for each device. You can also add one later.
       </AppText>
-      <DeviceFields control={control} />
+      <RestoreButton onRestored={onDone} />
+      <DeviceFields control={control} units={units} />
     </Page>
   );
 }

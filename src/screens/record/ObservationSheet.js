@@ -5,26 +5,56 @@ import PillButton from '../../components/controls/PillButton';
 import TextField from '../../components/forms/TextField';
 import { useCheckedForm } from '../../components/forms/useCheckedForm';
 import Sheet from '../../components/layout/Sheet';
+import { useSize } from '../../components/layout/useSize';
 import { OBSERVATION_CATEGORIES } from '../../config/recording';
 import { useDialogs } from '../../context/DialogContext';
-import { useLook } from '../../context/LookContext';
-import { observationFormSchema } from '../../logic/recorder/forms';
+import { TextScale, useLook } from '../../context/LookContext';
+import { observationSchema } from '../../logic/records/tripObservation';
 import { addObservation } from '../../services/recorder/controls';
+import { useRecorder } from '../../store/recorder';
 import { TOUCH } from '../../styles/tokens';
 
-const CATEGORY_WIDTH = 128;
+const KINDS = Object.entries(OBSERVATION_CATEGORIES);
+const KIND_WIDTH_AT_USUAL_SIZE = 96;
+const HINT = 'One tap on a kind adds it, with your note if you wrote one.';
 
-/** `spot` is when and where the sheet was opened: the rider may have moved on by the time it is filled in. */
-export default function ObservationSheet({ spot, onAdded, onClose }) {
+const noteSchema = observationSchema.pick({ text: true });
+
+// All of them stay in sight: two abreast, or in one row on a phone lying flat.
+function Kinds({ onPick }) {
+  const { isLow } = useLook();
+  const [size, onLayout] = useSize();
+  const columns = isLow ? KINDS.length : 2;
+  const width = size && Math.floor((size.width - TOUCH.mainGap * (columns - 1)) / columns);
+  return (
+    <View onLayout={onLayout} style={styles.kinds}>
+      <TextScale max={width ? width / KIND_WIDTH_AT_USUAL_SIZE : 1}>
+        {KINDS.map(([category, label]) => (
+          <PillButton
+            key={category}
+            isMain
+            label={label}
+            onPress={onPick(category)}
+            style={[styles.kind, { flexBasis: isLow ? 0 : '40%' }]}
+          />
+        ))}
+      </TextScale>
+    </View>
+  );
+}
+
+/** `t` is when the sheet was opened: the rider may have moved on by the time it is filled in. */
+export default function ObservationSheet({ t, onAdded, onEditLast, onClose }) {
   const dialogs = useDialogs();
-  const { textScale } = useLook();
-  const { control, handleSubmit } = useCheckedForm(observationFormSchema, { text: '' });
+  const { isLow, isCrowded } = useLook();
+  const hasLast = useRecorder(({ lastObservation }) => Boolean(lastObservation));
+  const { control, handleSubmit } = useCheckedForm(noteSchema, { text: '' });
   const hasText = useWatch({ control, name: 'text', compute: (text) => text.trim() !== '' });
 
   const addAs = (category) =>
     handleSubmit(async ({ text }) => {
-      await addObservation({ ...spot, category, text });
-      onAdded();
+      onAdded(await addObservation({ t, category, text }));
+      onClose();
     });
 
   async function close() {
@@ -34,33 +64,28 @@ export default function ObservationSheet({ spot, onAdded, onClose }) {
 
   const buttons = (
     <ButtonRow>
-      <PillButton kind="gold" label="Add note only" disabled={!hasText} onPress={addAs('other')} />
+      {hasLast && !hasText ? (
+        <PillButton label="Edit last one" onPress={onEditLast} />
+      ) : (
+        <PillButton kind="gold" label="Add note only" disabled={!hasText} onPress={addAs('other')} />
+      )}
       <PillButton label="Cancel" onPress={close} />
     </ButtonRow>
   );
   return (
-    <Sheet title="Add observation" onClose={close} footer={buttons}>
+    <Sheet isForRiding title="Add observation" onClose={close} footer={buttons}>
       <TextField
         control={control}
         name="text"
         label="Note (optional)"
-        hint="One tap on a kind adds it, with your note if you wrote one."
+        hint={isLow || isCrowded ? undefined : HINT}
       />
-      <View style={styles.categories}>
-        {Object.entries(OBSERVATION_CATEGORIES).map(([category, label]) => (
-          <PillButton
-            key={category}
-            isMain
-            label={label}
-            onPress={addAs(category)}
-            style={{ flexGrow: 1, flexBasis: CATEGORY_WIDTH * textScale, flexShrink: 1 }}
-          />
-        ))}
-      </View>
+      <Kinds onPick={addAs} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  categories: { flexDirection: 'row', flexWrap: 'wrap', gap: TOUCH.mainGap },
+  kinds: { flexDirection: 'row', flexWrap: 'wrap', gap: TOUCH.mainGap },
+  kind: { flexGrow: 1, paddingHorizontal: 4 },
 });

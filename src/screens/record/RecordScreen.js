@@ -1,56 +1,71 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
-import { useAnnouncement } from '../../components/text/useAnnouncement';
-import { currentSpot, startTrip } from '../../services/recorder/controls';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { now } from '../../services/clock';
+import { startTrip } from '../../services/recorder/controls';
+import { startPreview } from '../../services/recorder/preview';
 import { useRecorder, useRecorderView } from '../../store/recorder';
-import CueToast from './CueToast';
-import Dashboard from './Dashboard';
-import LiveMap from './LiveMap';
+import { setRecordInFront } from '../../store/store';
+import BeforeStart from './BeforeStart';
+import EditObservationSheet from './EditObservationSheet';
+import FaultBoundary from './FaultBoundary';
 import LocationSheet from './LocationSheet';
+import MapWithMessage from './MapWithMessage';
 import ObservationSheet from './ObservationSheet';
 import RecordLayout from './RecordLayout';
 import ReopenedSheet from './ReopenedSheet';
+import RideFigures from './RideFigures';
 import SaveSheet from './SaveSheet';
 import TopRow from './TopRow';
 import TripControls from './TripControls';
-import { useCue } from './useCue';
-import { usePreview } from './usePreview';
-
-const OBSERVATION_ADDED = { icon: 'flag', text: 'Observation added', tone: 'success' };
 
 export default function RecordScreen({ navigation }) {
   const trip = useRecorder((recorder) => recorder.trip);
-  const { phase } = useRecorderView('phase');
+  const { phase, isScreenOn } = useRecorderView('phase', 'isScreenOn');
   const isFocused = useIsFocused();
-  const [cue, showCue] = useCue();
   const [trouble, setTrouble] = useState(null);
-  const [spot, setSpot] = useState(null);
-  usePreview();
-  useAnnouncement(cue === OBSERVATION_ADDED && cue.text);
+  // Which observation sheet is open: `{ addingAtT }` or `{ isEditing }`.
+  const [noting, setNoting] = useState(null);
+  const [addedId, setAddedId] = useState(null);
+
+  // Behind another screen Record rests, and it is brought up to date before it shows.
+  useLayoutEffect(() => setRecordInFront(isFocused), [isFocused]);
+
+  const wantsPreview = isFocused && isScreenOn && phase === 'idle';
+  useEffect(() => (wantsPreview ? startPreview() : undefined), [wantsPreview]);
 
   const start = async () => setTrouble(await startTrip());
-  const observe = async () => setSpot(await currentSpot());
-
-  function endObservation() {
-    setSpot(null);
-    showCue(OBSERVATION_ADDED);
-  }
+  const editObservation = () => setNoting({ isEditing: true });
+  const endNoting = () => setNoting(null);
+  const Figures = phase === 'idle' ? BeforeStart : RideFigures;
 
   return (
     <>
       <RecordLayout
-        renderMap={(insets) => <LiveMap insets={insets} />}
-        top={<TopRow onMusic={() => navigation.navigate('Music')} />}
-        toast={<CueToast cue={cue} />}
-        figures={
-          <Dashboard onEquipment={(deviceId) => navigation.navigate('ConnectedEquipment', { deviceId })} />
+        renderMap={(covered) => (
+          <MapWithMessage {...covered} addedId={addedId} onEditObservation={editObservation} />
+        )}
+        top={<TopRow />}
+        renderFigures={(room) => (
+          <FaultBoundary key={trip?.id} part="figures">
+            <Figures room={room} />
+          </FaultBoundary>
+        )}
+        controls={
+          <TripControls phase={phase} onStart={start} onObserve={() => setNoting({ addingAtT: now() })} />
         }
-        controls={<TripControls phase={phase} onStart={start} onObserve={observe} />}
       />
       {trouble && <LocationSheet trouble={trouble} onRetry={start} onClose={() => setTrouble(null)} />}
-      {spot && <ObservationSheet spot={spot} onAdded={endObservation} onClose={() => setSpot(null)} />}
+      {noting?.addingAtT && (
+        <ObservationSheet
+          t={noting.addingAtT}
+          onAdded={setAddedId}
+          onEditLast={editObservation}
+          onClose={endNoting}
+        />
+      )}
+      {noting?.isEditing && <EditObservationSheet onClose={endNoting} />}
       <ReopenedSheet trip={trip} phase={phase} />
-      {phase === 'stopped' && isFocused && !spot && (
+      {phase === 'stopped' && isFocused && !noting && (
         <SaveSheet trip={trip} onSaved={(tripId) => navigation.navigate('TripDetail', { tripId })} />
       )}
     </>

@@ -31,7 +31,7 @@ export default function ReopenedSheet({ trip, phase }) {
     </>
   );
   return (
-    <Sheet title="Your trip is still open" onClose={close} footer={buttons}>
+    <Sheet isForRiding title="Your trip is still open" onClose={close} footer={buttons}>
       <AppText tone="inkSoft">
         It started at {started}.{' '}
         {isPaused

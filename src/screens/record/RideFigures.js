@@ -1,61 +1,114 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/text/AppText';
+import BlockPages, { useBlockWidth } from '../../components/layout/BlockPages';
+import { useSize } from '../../components/layout/useSize';
 import Figure from '../../components/text/Figure';
-import FigureGrid from '../../components/text/FigureGrid';
+import { useLook } from '../../context/LookContext';
+import { powerFigure } from '../../logic/monitor/figures';
+import { useShownMonitor } from '../../store/power';
 import { usePrefs } from '../../store/prefs';
-import { useRecorder, useRecorderView } from '../../store/recorder';
-import { timeText } from '../../utils/dates';
+import { useRecorderView } from '../../store/recorder';
 import { distanceFigure, durationFigure, signedGradeFigure, speedFigure } from '../../utils/units';
+import Gauge from './Gauge';
 
-const GPS_BEFORE_START = { good: 'GPS ready', weak: 'Weak GPS', lost: 'Waiting for GPS' };
+const GAP = 12;
+const MIN_CELL_WIDTH = 80;
 
-const useElapsed = () => ({ label: 'Elapsed', ...durationFigure(useRecorderView('elapsedSec').elapsedSec) });
+const GRADE_SOURCES = { gps: 'by GPS', barometer: 'by barometer', tilt: 'by tilt' };
 
-function useMotion() {
-  const { units } = usePrefs();
-  const { distanceM, speedMps, gradePct } = useRecorderView('distanceM', 'speedMps', 'gradePct');
-  return [
-    { label: 'Distance', ...distanceFigure(distanceM, units) },
-    { label: 'Speed', ...speedFigure(speedMps, units) },
-    { label: 'Grade', ...signedGradeFigure(gradePct) },
-  ];
+// Each figure reads its own fields, so that a monitor frame redraws only the power.
+function Speed(look) {
+  const { speedMps } = useRecorderView('speedMps');
+  return <Figure label="Speed" {...speedFigure(speedMps, usePrefs().units)} {...look} />;
 }
 
-function Aside() {
-  const trip = useRecorder((recorder) => recorder.trip);
-  const { gps, notCounting } = useRecorderView('gps', 'notCounting');
-  const started = trip && `Started ${timeText(trip.startedAt, trip.utcOffsetMin)}`;
-  const text = notCounting === 'still' ? 'Standing still' : (started ?? GPS_BEFORE_START[gps]);
+function Distance(look) {
+  const { distanceM } = useRecorderView('distanceM');
+  return <Figure label="Distance" {...distanceFigure(distanceM, usePrefs().units)} {...look} />;
+}
+
+function Elapsed(look) {
+  const { elapsedSec } = useRecorderView('elapsedSec');
+  return <Figure label="Elapsed" {...durationFigure(elapsedSec)} {...look} />;
+}
+
+function Grade(look) {
+  const { gradePct, gradeSource } = useRecorderView('gradePct', 'gradeSource');
+  const source = (gradePct !== null && GRADE_SOURCES[gradeSource]) || '';
+  return <Figure label="Grade" {...signedGradeFigure(gradePct)} footnote={source} {...look} />;
+}
+
+function Power(look) {
+  const { watts, monitor } = useRecorderView('watts', 'monitor');
   return (
-    <AppText variant="note" tone="inkSoft">
-      {text}
-    </AppText>
+    <Figure
+      label="Power"
+      tone={monitor === 'receiving' ? 'ink' : 'inkSoft'}
+      {...powerFigure(watts)}
+      {...look}
+    />
   );
 }
 
-export function ElapsedRow() {
+function Row({ figures, columns, ...look }) {
+  const [size, onLayout] = useSize();
+  const width = size ? (size.width - GAP * (columns - 1)) / columns : undefined;
   return (
-    <View style={styles.row}>
-      <Figure variant="figure" tone="accentInk" {...useElapsed()} />
-      <Aside />
+    <View onLayout={onLayout} style={styles.row}>
+      {Array.from({ length: columns }, (_, i) => {
+        const Shown = figures[i];
+        return (
+          <View key={i} style={styles.cell}>
+            {Shown && <Shown width={width} {...look} />}
+          </View>
+        );
+      })}
     </View>
   );
 }
 
-export function MotionFigures() {
-  return <FigureGrid figures={useMotion()} columns={3} minCellWidth={72} />;
+function groupsFor(isLarge, hasMonitor) {
+  const largeRest = hasMonitor ? 'figure' : 'figureLarge';
+  return [
+    {
+      figures: [Speed, Distance],
+      variant: isLarge ? 'figureLarge' : 'figure',
+      usual: { value: '00.0', unit: 'km/h' },
+    },
+    {
+      figures: hasMonitor ? [Elapsed, Grade, Power] : [Elapsed, Grade],
+      variant: isLarge ? largeRest : 'figureSmall',
+      usual: { value: '00:00' },
+    },
+  ];
 }
 
-export function LargeFigures() {
-  return <FigureGrid figures={[useElapsed(), ...useMotion()]} variant="figureLarge" minCellWidth={110} />;
+function rowsOf({ figures, ...look }, maxColumns) {
+  const columns = Math.min(figures.length, maxColumns);
+  return Array.from({ length: Math.ceil(figures.length / columns) }, (_, i) => ({
+    figures: figures.slice(i * columns, (i + 1) * columns),
+    columns,
+    ...look,
+  }));
+}
+
+export default function RideFigures({ room }) {
+  const { textScale } = useLook();
+  const isLarge = usePrefs().layout === 'largeNumerals';
+  const { isLinked } = useShownMonitor();
+  const width = useBlockWidth(room.width);
+  const maxColumns = Math.max(1, Math.floor((width + GAP) / (MIN_CELL_WIDTH * Math.sqrt(textScale) + GAP)));
+  const rows = groupsFor(isLarge, isLinked).flatMap((group) => rowsOf(group, maxColumns));
+  return (
+    <BlockPages maxHeight={room.height}>
+      {rows.map((row, i) => (
+        <Row key={i} {...row} />
+      ))}
+      {isLinked && <Gauge isCompact width={width} />}
+    </BlockPages>
+  );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
+  row: { flexDirection: 'row', gap: GAP },
+  cell: { flex: 1 },
 });

@@ -1,22 +1,35 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import ButtonRow from '../../components/controls/ButtonRow';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
 import ChoiceGroup from '../../components/controls/ChoiceGroup';
 import PillButton from '../../components/controls/PillButton';
 import FormField from '../../components/forms/FormField';
 import TextField from '../../components/forms/TextField';
 import { useCheckedForm } from '../../components/forms/useCheckedForm';
+import FinalButtons from '../../components/layout/FinalButtons';
 import Sheet from '../../components/layout/Sheet';
-import Notice from '../../components/text/Notice';
 import { useDialogs } from '../../context/DialogContext';
-import { isOtherDevice } from '../../logic/recorder/finish';
-import { saveFormSchema } from '../../logic/recorder/forms';
+import { useLook } from '../../context/LookContext';
 import { suggestedTitle } from '../../logic/recorder/title';
 import { ownerChoices } from '../../logic/records/device';
-import { discardTrip, pauseTrip, resumeTrip, saveTrip } from '../../services/recorder/controls';
+import { tripTextSchema } from '../../logic/records/trip';
+import {
+  discardTrip,
+  keepSaveDraft,
+  pauseTrip,
+  resumeTrip,
+  saveTrip,
+} from '../../services/recorder/controls';
 import { useDevices } from '../../store/devices';
-import { useShownMonitor } from '../../store/power';
-import { useRecorderView } from '../../store/recorder';
+import { useRecorder } from '../../store/recorder';
+import { TOUCH } from '../../styles/tokens';
+import { OtherDeviceNotice, StopNotices } from './SaveNotices';
 import TripSoFar from './TripSoFar';
+
+const saveFormSchema = tripTextSchema
+  .pick({ title: true })
+  .extend({ deviceId: z.string().nullable(), keepsRest: z.boolean() });
 
 const DISCARD = {
   title: 'Discard this trip?',
@@ -25,40 +38,54 @@ const DISCARD = {
   cancel: 'Keep it',
 };
 
-function LastReadingNotice() {
-  const { isLinked } = useShownMonitor();
-  const { isAwaitingLastReading } = useRecorderView('isAwaitingLastReading');
-  const text =
-    'Listening for a last battery reading. If you save before it comes, the trip’s use is marked “at least”.';
-  return isLinked && isAwaitingLastReading ? <Notice icon="bluetooth" text={text} /> : null;
+/** The form, which starts from the trip's draft and keeps that up to date. */
+function useSaveForm(trip, devices) {
+  const draft = useRecorder((recorder) => recorder.draft);
+  const values = { title: suggestedTitle(trip), deviceId: trip.deviceId, keepsRest: false, ...draft };
+  // The device may have been deleted during the trip.
+  if (!devices.some(({ id }) => id === values.deviceId)) values.deviceId = null;
+  const form = useCheckedForm(saveFormSchema, values);
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: (state) => keepSaveDraft({ ...state.values }) }),
+    [subscribe],
+  );
+  return form;
 }
 
-function DeviceChoice({ control, trip, devices }) {
-  const deviceId = useWatch({ control, name: 'deviceId' });
-  const { tripAh } = useRecorderView('tripAh');
-  const text = 'The battery readings came from another device’s monitor, so they will be left out.';
+// Save stands where Pause does, so that Keep recording is what opens under the finger that pressed Stop.
+function Buttons({ onSave, onDiscard }) {
+  const { isLow } = useLook();
+  const discard = (
+    <PillButton
+      kind="danger"
+      icon="trash-outline"
+      label="Discard"
+      onPress={onDiscard}
+      style={isLow && styles.share}
+    />
+  );
   return (
     <>
-      <FormField
-        as={ChoiceGroup}
-        control={control}
-        name="deviceId"
-        label="Device"
-        options={ownerChoices(devices)}
-      />
-      {tripAh !== null && isOtherDevice(trip, deviceId) && <Notice tone="warn" text={text} announces />}
+      <View style={styles.row}>
+        <FinalButtons style={styles.share}>
+          <PillButton isMain kind="gold" icon="checkmark" label="Save" onPress={onSave} style={styles.tall} />
+        </FinalButtons>
+        <View style={isLow ? styles.wider : styles.share}>
+          <PillButton label="Keep recording" onPress={resumeTrip} style={[styles.tall, styles.tight]} />
+        </View>
+        {isLow && discard}
+      </View>
+      {!isLow && discard}
     </>
   );
 }
 
-export default function SaveSheet({ trip, onSaved }) {
+function SaveForm({ trip, devices, onSaved }) {
   const dialogs = useDialogs();
-  const { data: devices = [], isSuccess: isLoaded } = useDevices();
-  const { control, handleSubmit } = useCheckedForm(saveFormSchema, {
-    title: suggestedTitle(trip),
-    // Its device may have been deleted during the trip.
-    deviceId: isLoaded && !devices.some(({ id }) => id === trip.deviceId) ? null : trip.deviceId,
-  });
+  const { isLow } = useLook();
+  const { control, handleSubmit, setValue } = useSaveForm(trip, devices);
+  const [deviceId, keepsRest] = useWatch({ control, name: ['deviceId', 'keepsRest'] });
 
   const save = handleSubmit(async (details) => {
     const tripId = await saveTrip(details).catch((error) => {
@@ -71,21 +98,53 @@ export default function SaveSheet({ trip, onSaved }) {
     if (await dialogs.confirm(DISCARD)) await discardTrip();
   }
 
-  const buttons = (
-    <>
-      <PillButton isMain kind="gold" icon="checkmark" label="Save" onPress={save} />
-      <ButtonRow>
-        <PillButton icon="play" label="Keep recording" onPress={resumeTrip} />
-        <PillButton kind="danger" icon="trash-outline" label="Discard" onPress={discard} />
-      </ButtonRow>
-    </>
-  );
+  const notices = <StopNotices keepsRest={keepsRest} onKeepsRest={(keeps) => setValue('keepsRest', keeps)} />;
+  const column = [styles.column, isLow && styles.share];
   return (
-    <Sheet title="Save this trip" onClose={pauseTrip} footer={buttons}>
-      <TripSoFar />
-      <LastReadingNotice />
-      <TextField control={control} name="title" label="Title" selectTextOnFocus />
-      {!trip.isDemo && devices.length > 0 && <DeviceChoice {...{ control, trip, devices }} />}
+    <Sheet
+      isForRiding
+      title="Save this trip"
+      onClose={pauseTrip}
+      footer={<Buttons onSave={save} onDiscard={discard} />}
+    >
+      <View style={[styles.column, isLow && styles.row]}>
+        <View style={column}>
+          {!isLow && notices}
+          <TripSoFar endsAtRest={!keepsRest} />
+          <TextField control={control} name="title" label="Title" selectTextOnFocus />
+        </View>
+        <View style={column}>
+          {isLow && notices}
+          {!trip.isDemo && devices.length > 0 && (
+            <>
+              <FormField
+                as={ChoiceGroup}
+                control={control}
+                name="deviceId"
+                label="Device"
+                options={ownerChoices(devices)}
+              />
+              <OtherDeviceNotice deviceId={deviceId} />
+            </>
+          )}
+        </View>
+      </View>
     </Sheet>
   );
 }
+
+export default function SaveSheet({ trip, onSaved }) {
+  const { data: devices, isLoading } = useDevices();
+  // If the list cannot be read, the trip can still be saved on its own device.
+  const known = devices ?? (trip.deviceId ? [{ id: trip.deviceId, name: 'This trip’s device' }] : []);
+  return isLoading ? null : <SaveForm trip={trip} devices={known} onSaved={onSaved} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: TOUCH.mainGap },
+  column: { gap: 12 },
+  share: { flex: 1 },
+  wider: { flex: 1.3 },
+  tall: { flexGrow: 1 },
+  tight: { paddingHorizontal: 8 },
+});

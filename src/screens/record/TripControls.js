@@ -2,24 +2,39 @@ import { StyleSheet, View } from 'react-native';
 import PillButton from '../../components/controls/PillButton';
 import SquareButton from '../../components/controls/SquareButton';
 import { useSize } from '../../components/layout/useSize';
-import { useLook } from '../../context/LookContext';
+import { TextScale, useLook } from '../../context/LookContext';
 import { ringBell } from '../../services/audio/sounds';
 import { pauseTrip, resumeTrip, startDemoTrip, stopTrip } from '../../services/recorder/controls';
 import { usePrefs } from '../../store/prefs';
+import { useHasRealTrip } from '../../store/trips';
 import { RADII, TOUCH } from '../../styles/tokens';
 
 // In narrower rows, such as those under the map of a phone lying flat, the words need the icons' room.
 const ICONS_FROM_WIDTH = 310;
+// The upper row's words stay on one line, as a second would come out of the figures' room.
+const UPPER_ROW_WIDTH_AT_USUAL_SIZE = 265;
 
-/** Two rows that keep their place whatever the trip is doing. */
+const BELL = (
+  <SquareButton
+    icon="notifications"
+    label="Ring bell"
+    size={TOUCH.main}
+    onPress={ringBell}
+    style={{ borderRadius: RADII.pill }}
+    repeats
+  />
+);
+
+/** Start becomes Pause and then Resume where it stands, and nothing moves while a trip is open. */
 export default function TripControls({ phase, onStart, onObserve }) {
+  const isIdle = phase === 'idle';
   const { bellOn } = usePrefs();
   const { textScale } = useLook();
+  const { data: hasRealTrip } = useHasRealTrip();
   const [size, onLayout] = useSize();
   const fit = size?.width < ICONS_FROM_WIDTH * Math.sqrt(textScale) && { icon: null };
-  const isIdle = phase === 'idle';
   const upper = isIdle
-    ? { icon: 'sparkles-outline', label: 'Try a demo ride', onPress: startDemoTrip }
+    ? hasRealTrip === false && { icon: 'sparkles-outline', label: 'Try a demo ride', onPress: startDemoTrip }
     : { icon: 'flag-outline', label: 'Add observation', onPress: onObserve };
   const main = {
     idle: { icon: 'play', label: 'Start', onPress: onStart },
@@ -28,22 +43,19 @@ export default function TripControls({ phase, onStart, onObserve }) {
 
   return (
     <View onLayout={onLayout} style={styles.rows}>
-      <View style={styles.row}>
-        <PillButton isMain {...upper} {...fit} style={styles.wide} />
-        {bellOn && (
-          <SquareButton
-            icon="notifications"
-            label="Ring bell"
-            size={TOUCH.main}
-            onPress={ringBell}
-            style={styles.bell}
-            repeats
-          />
-        )}
-      </View>
+      {upper && (
+        <View style={styles.row}>
+          <TextScale max={size ? size.width / UPPER_ROW_WIDTH_AT_USUAL_SIZE : 1}>
+            <PillButton isMain {...upper} {...fit} style={styles.wide} />
+          </TextScale>
+          {!isIdle && bellOn && BELL}
+        </View>
+      )}
       <View style={styles.row}>
         <PillButton isMain kind="gold" {...main} {...fit} style={styles.wide} />
-        {!isIdle && (
+        {isIdle ? (
+          bellOn && BELL
+        ) : (
           <PillButton
             isMain
             kind="danger"
@@ -64,5 +76,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: TOUCH.mainGap },
   wide: { flex: 3 },
   stop: { flex: 2 },
-  bell: { borderRadius: RADII.pill },
 });

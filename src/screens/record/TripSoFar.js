@@ -4,18 +4,36 @@ import { ampHoursFigure } from '../../logic/monitor/figures';
 import { usePrefs } from '../../store/prefs';
 import { useRecorderView } from '../../store/recorder';
 import { distanceFigure, durationFigure } from '../../utils/units';
+import FaultBoundary from './FaultBoundary';
 
-export default function TripSoFar() {
+function Figures({ endsAtRest }) {
   const { units } = usePrefs();
-  const view = useRecorderView('distanceM', 'elapsedSec', 'tripAh', 'isTripAhPartial');
+  const view = useRecorderView(
+    'distanceM',
+    'elapsedSec',
+    'tripAh',
+    'isTripAhPartial',
+    'restingSinceT',
+    'elapsedSecAtRest',
+  );
+  const elapsedSec = endsAtRest && view.restingSinceT ? view.elapsedSecAtRest : view.elapsedSec;
   const figures = [
     { label: 'Distance', ...distanceFigure(view.distanceM, units) },
-    { label: 'Elapsed', ...durationFigure(view.elapsedSec) },
+    { label: 'Elapsed', ...durationFigure(elapsedSec) },
     view.tripAh !== null && { label: 'Trip use', ...ampHoursFigure(view.tripAh, view.isTripAhPartial) },
   ].filter(Boolean);
   return (
-    <Card>
+    <Card style={{ paddingVertical: 12 }}>
       <FigureGrid figures={figures} columns={figures.length} />
     </Card>
+  );
+}
+
+/** With `endsAtRest`, a long rest at the end is left out. */
+export default function TripSoFar({ endsAtRest = false }) {
+  return (
+    <FaultBoundary part="figures">
+      <Figures endsAtRest={endsAtRest} />
+    </FaultBoundary>
   );
 }

@@ -1,0 +1,41 @@
+import { go, simulateRide } from '../../support/rides';
+import { closeApp, openOnRecord } from '../../support/wholeApp';
+
+jest.mock('../../../src/screens/record/LiveMap', () => mockBreakable('LiveMap'));
+jest.mock('../../../src/screens/record/RideFigures', () => mockBreakable('RideFigures'));
+
+function mockBreakable(name) {
+  return function Breakable() {
+    require('../../../src/store/recorder').useRecorderView('phase');
+    if (globalThis.isRecordBroken) throw new Error(`${name} cannot be drawn`);
+    return null;
+  };
+}
+
+afterEach(async () => {
+  globalThis.isRecordBroken = false;
+  await closeApp();
+});
+
+test('a trip is paused and saved although the map and the figures fail to draw', async () => {
+  const app = await openOnRecord();
+  // React reports the faults that it catches.
+  const complain = console.error.getMockImplementation();
+  console.error.mockImplementation(
+    (...words) => /cannot be drawn/.test(words.join(' ')) || complain(...words),
+  );
+  globalThis.isRecordBroken = true;
+  await app.press('Start');
+  await app.ride(simulateRide([go(20, 2)]).events);
+  await app.press('Pause');
+  expect(app.screen.getAllByRole('button', { name: /failed. Try again/ })).toHaveLength(2);
+  const log = JSON.stringify(await require('../../../src/services/log').readLog());
+  expect(log).toMatch(/drawing the map.*drawing the figures/);
+
+  globalThis.isRecordBroken = false;
+  await app.press('The map failed. Try again');
+  expect(app.screen.getAllByRole('button', { name: /failed. Try again/ })).toHaveLength(1);
+  await app.press('Stop');
+  await app.press('Save');
+  expect(app.screen.getByRole('heading', { name: /ride$/ })).toBeTruthy();
+});
