@@ -64,6 +64,8 @@ function layOut(laidOut) {
 
 function startRuntime(t, options) {
   installPhone(options);
+  // Loading the testing library resets Jest's clock.
+  testing();
   jest.setSystemTime(t);
   require('../../index');
 }
