@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import ListRow from '../../components/controls/ListRow';
 import Card from '../../components/layout/Card';
 import Page from '../../components/layout/Page';
@@ -48,7 +48,9 @@ export default function HandsFreeScreen({ navigation }) {
         aria-label={`Copy the link: ${row.title}`}
         trailing={
           path === copiedPath ? (
-            <Badge tone="ok" label="Copied" />
+            <View>
+              <Badge tone="ok" label="Copied" />
+            </View>
           ) : (
             <Icon name="copy-outline" tone="inkSoft" />
           )
