@@ -1,31 +1,83 @@
-// Holds what the phone's height sensors have read, and gives each fix its height.
-import { MAX_ALTITUDE_ERROR_M, MAX_HEIGHT_M } from '../../config/height.js';
+// Holds what the phone's height sensors have read, and gives each fix its height. Fixes can come late and in
+// batches, so a reading waits here and is matched to its fix by time.
+import { BAROMETER, MAX_ALTITUDE_ERROR_M, MAX_HEIGHT_M, READINGS } from '../../config/height.js';
 import { roundTo } from '../../utils/numbers.js';
 import { isKnownWithin } from './fix.js';
-import { addPressure, barometerHeightAt, forgetPressureBefore } from './height/barometer.js';
+import { addTilt, closeTiltBin, createMount, isTiltBinFull, isTiltBinReady } from './height/tilt/mount.js';
+import { blend } from './maths.js';
 
-export const createHeightSources = () => ({ pressures: [] });
+export const createHeightSources = (device) => ({
+  pressures: [],
+  tilts: [],
+  mount: device?.isPhoneMounted ? createMount() : null,
+  tiltBin: null,
+});
+
+const appended = (readings, reading) => [...readings.slice(1 - READINGS.maxCount), reading];
+const notBefore = (readings, t) => readings.filter((reading) => reading.t >= t - READINGS.freshMs);
+
+function readingAt(readings, t) {
+  let nearest = null;
+  for (const reading of readings) {
+    if (Math.abs(reading.t - t) <= (nearest ? Math.abs(nearest.t - t) : READINGS.freshMs)) nearest = reading;
+  }
+  return nearest;
+}
+
+// The standard atmosphere. Only changes in the result are used, so the day's weather does not matter.
+const heightAtPressureM = (hPa) => 44330 * (1 - (hPa / 1013.25) ** (1 / 5.255));
+
+function takePressure(sources, { t, hPa }) {
+  if (!(Number.isFinite(hPa) && hPa >= BAROMETER.minHPa && hPa <= BAROMETER.maxHPa)) return sources;
+  const heightM = heightAtPressureM(hPa);
+  const last = sources.pressures.at(-1);
+  if (!last || Math.abs(t - last.t) >= BAROMETER.binMs) {
+    return { ...sources, pressures: appended(sources.pressures, { t, m: roundTo(heightM, 2), count: 1 }) };
+  }
+  const count = last.count + 1;
+  const mean = { t: last.t, m: roundTo(blend(last.m, heightM, 1 / count), 2), count };
+  return { ...sources, pressures: [...sources.pressures.slice(0, -1), mean] };
+}
+
+function withTiltBinClosed(sources) {
+  const { mount, reading } = closeTiltBin(sources.mount, sources.tiltBin);
+  return { ...sources, mount, tiltBin: null, tilts: appended(sources.tilts, reading) };
+}
+
+function takeTilt(before, event) {
+  if (before.mount === null) return before;
+  const { pressures, tilts, mount, tiltBin } = isTiltBinFull(before.tiltBin, event.t)
+    ? withTiltBinClosed(before)
+    : before;
+  return { pressures, tilts, mount, tiltBin: addTilt(tiltBin, event) };
+}
 
 /** Takes a `pressure` or a `tilt` event. */
 export function takeHeightReading(sources, event) {
-  if (event.type !== 'pressure') return sources;
-  const pressures = addPressure(sources.pressures, event);
-  return pressures === sources.pressures ? sources : { ...sources, pressures };
+  if (event.type === 'tilt') return takeTilt(sources, event);
+  return event.type === 'pressure' ? takePressure(sources, event) : sources;
 }
 
 const isHeight = (m) => Number.isFinite(m) && Math.abs(m) <= MAX_HEIGHT_M;
 
-/** `m` is the steadiest height at hand, and `altM` the best one above sea level. */
-function heightOf({ altM, altAccuracyM, elevationM }, barometerM) {
-  const hasElevation = isHeight(elevationM);
-  if (!hasElevation && !(isHeight(altM) && isKnownWithin(altAccuracyM, MAX_ALTITUDE_ERROR_M))) return null;
-  const bestM = roundTo(hasElevation ? elevationM : altM, 2);
-  if (barometerM !== null) return { source: 'barometer', m: barometerM, altM: bestM };
-  return { source: hasElevation ? 'map' : 'gps', m: bestM, altM: bestM };
+/** Null where the spec's rule allows no grade, whatever the sensors say. */
+function heightOf({ t, altM, altAccuracyM, elevationM }, { pressures, tilts }) {
+  const isLookedUp = isHeight(elevationM);
+  if (!isLookedUp && !(isHeight(altM) && isKnownWithin(altAccuracyM, MAX_ALTITUDE_ERROR_M))) return null;
+  return {
+    altM: roundTo(isLookedUp ? elevationM : altM, 2),
+    isLookedUp,
+    barometerM: readingAt(pressures, t)?.m ?? null,
+    tilt: readingAt(tilts, t)?.pose ?? null,
+  };
 }
 
 /** Takes every fix that is in order, however poor. `height` travels with it, as `move.height`. */
-export const heightAtFix = (sources, raw) => ({
-  sources: { ...sources, pressures: forgetPressureBefore(sources.pressures, raw.t) },
-  height: heightOf(raw, barometerHeightAt(sources.pressures, raw.t)),
-});
+export function heightAtFix(before, raw) {
+  const sources = isTiltBinReady(before.tiltBin, raw.t) ? withTiltBinClosed(before) : before;
+  const { pressures, tilts } = sources;
+  return {
+    sources: { ...sources, pressures: notBefore(pressures, raw.t), tilts: notBefore(tilts, raw.t) },
+    height: heightOf(raw, sources),
+  };
+}

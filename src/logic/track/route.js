@@ -4,7 +4,7 @@ import { ROUTE } from '../../config/height.js';
 import { haversineM } from '../../utils/geo.js';
 import { sumOf } from './maths.js';
 import { straighten } from './position/straighten.js';
-import { groundAt } from './height/terrain.js';
+import { groundAt } from './height/ground.js';
 import { addToTotals, createTotals } from './totals.js';
 
 export const createRoute = (totals = createTotals()) => ({

@@ -5,6 +5,8 @@ export const createClimb = () => ({ ascentM: 0, descentM: 0, swing: null });
 
 export const restartClimb = (climb) => ({ ...climb, swing: null });
 
+export const minSwingOf = (source, errorM) => Math.max(CLIMB.minSwingM, CLIMB.swingZ[source] * errorM);
+
 const swingFrom = (levelM, source, direction) => ({ source, direction, lowM: levelM, highM: levelM });
 
 export function stepClimb({ ascentM, descentM, swing }, { levelM, source, gradePct, minSwingM }) {

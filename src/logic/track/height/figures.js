@@ -1,8 +1,8 @@
 // Ascent, descent and max grade, from stored points alone. The recorder and a corrected trip both use this,
 // and the map is coloured from the same points' grades, so the two always agree.
-import { CLIMB, FIGURES, SOURCES } from '../../../config/height.js';
+import { CLIMB, FIGURES } from '../../../config/height.js';
 import { haversineM } from '../../../utils/geo.js';
-import { createClimb, restartClimb, stepClimb } from './climb.js';
+import { createClimb, minSwingOf, restartClimb, stepClimb } from './climb.js';
 
 export const createHeightFigures = () => ({
   climb: createClimb(),
@@ -11,6 +11,8 @@ export const createHeightFigures = () => ({
   // The distance with no height at all, and with none good enough to show a hill.
   blindM: 0,
   coarseM: 0,
+  hasHiddenSlope: false,
+  lastSeen: null,
   previous: null,
 });
 
@@ -20,8 +22,16 @@ function groundOf({ levelM, altM, gradePct, heightSource, heightErrorM }) {
     return altM == null ? null : { levelM: altM, gradePct, source: null, minSwingM: CLIMB.unratedSwingM };
   }
   if (heightErrorM === null) return null;
-  const minSwingM = Math.max(CLIMB.minSwingM, SOURCES[heightSource].climbZ * heightErrorM);
+  const isSureSlope = heightSource === 'tilt' && Math.abs(gradePct) >= CLIMB.sureTiltPct;
+  const minSwingM = minSwingOf(heightSource, isSureSlope ? 0 : heightErrorM);
   return { levelM, gradePct, source: heightSource, minSwingM };
+}
+
+/** The ground is higher or lower after a stretch with no heights, so that stretch had a slope of unknown grade. */
+function hidSlope({ lastSeen, blindM }, ground) {
+  if (!lastSeen || !ground || blindM === lastSeen.blindM) return false;
+  const slopeM = (CLIMB.slopePct / 100) * (blindM - lastSeen.blindM);
+  return Math.abs(ground.levelM - lastSeen.levelM) > Math.max(slopeM, ground.minSwingM);
 }
 
 export function stepHeightFigures(figures, point) {
@@ -38,13 +48,15 @@ export function stepHeightFigures(figures, point) {
     distanceM: figures.distanceM + runM,
     blindM: figures.blindM + (altM === null ? runM : 0),
     coarseM: figures.coarseM + (ground?.minSwingM <= FIGURES.maxUnseenM ? 0 : runM),
+    hasHiddenSlope: figures.hasHiddenSlope || (isJoined && hidSlope(figures, ground)),
+    lastSeen: ground ? { levelM: ground.levelM, blindM: figures.blindM } : isJoined ? figures.lastSeen : null,
     previous: { lat, lon, segment },
   };
 }
 
 /** A slope that was found is always told. "Flat" is told only where most of the way was measured. */
-export function finishHeightFigures({ climb, maxGradePct, distanceM, blindM, coarseM }) {
-  const isMostlySeen = distanceM > 0 && blindM <= FIGURES.maxBlindShare * distanceM;
+export function finishHeightFigures({ climb, maxGradePct, distanceM, blindM, coarseM, hasHiddenSlope }) {
+  const isMostlySeen = distanceM > 0 && !hasHiddenSlope && blindM <= FIGURES.maxBlindShare * distanceM;
   const { ascentM, descentM } = climb;
   const hasClimb = ascentM + descentM > 0 || (isMostlySeen && coarseM <= FIGURES.maxCoarseShare * distanceM);
   return {

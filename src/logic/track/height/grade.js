@@ -1,59 +1,85 @@
-// Reads grades off the profile. The window is as short as the noise allows, and never under 10 m.
-import { GRADE, HEIGHT_KINDS } from '../../../config/height.js';
-import { varianceOver } from './heightNoise.js';
+// Reads grades off the profile. A window is the ground between two nodes, with the `sigma` of its grade and the
+// `source` that most of that comes from. `noises` has that of `gps` and `barometer`, and `tiltWanderPct`.
+import { GRADE } from '../../../config/height.js';
+import { varianceOver } from './noise.js';
 
-function windowBetween(from, to, noise) {
+/** The variance, in m², of a height change that tilt gave over `runM`. */
+export const tiltVarianceOver = (wanderPct, runM) =>
+  (wanderPct / 100) ** 2 * Math.min(runM, GRADE.tiltMemoryM) * runM;
+
+function windowBetween(from, to, noises) {
   const runM = to.alongM - from.alongM;
-  const gpsM2 = varianceOver(noise, 'gps', to.gps - from.gps);
-  const steadyM2 = varianceOver(noise, 'steady', to.steady - from.steady);
-  const { goodSigma, chimeZ } = HEIGHT_KINDS[gpsM2 > steadyM2 ? 'gps' : 'steady'];
+  const gpsM2 = varianceOver(noises.gps, 'gps', to.gps - from.gps);
+  const barometerM2 = varianceOver(noises.barometer, 'barometer', to.barometer - from.barometer);
+  const tiltM2 = tiltVarianceOver(noises.tiltWanderPct, to.tilt - from.tilt);
+  const largestM2 = Math.max(gpsM2, barometerM2, tiltM2);
   return {
+    source: largestM2 === gpsM2 ? 'gps' : largestM2 === barometerM2 ? 'barometer' : 'tilt',
     fromM: from.alongM,
     runM,
     pct: (100 * (to.levelM - from.levelM)) / runM,
-    sigma: (100 * Math.sqrt(gpsM2 + steadyM2)) / runM,
-    goodSigma,
-    chimeZ,
+    sigma: (100 * Math.sqrt(gpsM2 + barometerM2 + tiltM2)) / runM,
   };
 }
 
-const isTelling = ({ runM, sigma }) => runM >= GRADE.minWindowM && sigma <= GRADE.maxSigma;
+const isUsable = ({ runM, sigma }) => runM >= GRADE.minWindowM && sigma <= GRADE.maxSigma;
 
-/** The windows that end at the rider and are sure enough to mean something, shortest first. */
-export function windowsBehind(nodes, noise) {
-  const windows = [];
-  for (let i = nodes.length - 2; i >= 0; i -= 1) windows.push(windowBetween(nodes[i], nodes.at(-1), noise));
-  return windows.filter(isTelling);
-}
+export const isClearOfNoise = ({ pct, sigma, source }) => Math.abs(pct) >= GRADE.clearZ[source] * sigma;
 
-/** The same, centred on one node as far as the profile's ends allow. */
-export function windowsAround(nodes, index, noise) {
-  const windows = [];
-  let [first, last] = [index, index];
-  while (first > 0 || last < nodes.length - 1) {
-    [first, last] = [Math.max(0, first - 1), Math.min(nodes.length - 1, last + 1)];
-    windows.push(windowBetween(nodes[first], nodes[last], noise));
+/** The usable windows that end at the rider, shortest first. */
+export function windowsBehind(nodes, noises) {
+  const [last, windows] = [nodes.at(-1), []];
+  for (let i = nodes.length - 2; nodes[i]?.stretch === last.stretch; i -= 1) {
+    windows.push(windowBetween(nodes[i], last, noises));
   }
-  return windows.filter(isTelling);
+  return windows.filter(isUsable);
 }
 
-/** The shortest window that is sure, else the surest; undefined if there is none. */
+/** The same, centred on one node as far as the profile's ends allow. Tilt gives a grade within the node itself. */
+export function windowsAround(nodes, index, noises) {
+  const { stretch, tiltPct } = nodes[index];
+  const windows = tiltPct === null ? [] : [{ source: 'tilt', pct: tiltPct, sigma: noises.tiltWanderPct }];
+  const outwards = (i, step) => (nodes[i + step]?.stretch === stretch ? i + step : i);
+  let [first, last] = [index, index];
+  while (outwards(first, -1) !== first || outwards(last, 1) !== last) {
+    first = outwards(first, -1);
+    last = outwards(last, 1);
+    const window = windowBetween(nodes[first], nodes[last], noises);
+    if (isUsable(window)) windows.push(window);
+  }
+  return windows;
+}
+
+/** For the live grade: the shortest window that is good enough, else the surest; undefined if there is none. */
 export function bestWindow(windows) {
-  const sure = windows.find(({ sigma, goodSigma }) => sigma <= goodSigma);
-  return sure ?? windows.reduce((best, window) => (window.sigma < best.sigma ? window : best), windows[0]);
+  const good = windows.find(({ sigma, source }) => sigma <= GRADE.goodSigma[source]);
+  return good ?? windows.reduce((best, window) => (window.sigma < best.sigma ? window : best), windows[0]);
 }
 
-const vouchedPct = ({ pct, sigma }) => Math.abs(pct) - GRADE.vouchedZ * sigma;
-const isSure = ({ pct, sigma, chimeZ }) => sigma <= GRADE.steepestMaxSigma || Math.abs(pct) >= chimeZ * sigma;
+/** The windows up to the first that disagrees with a shorter one, and so has reached other ground. */
+function onSameSlope(windows) {
+  let [lowPct, highPct] = [-Infinity, Infinity];
+  const end = windows.findIndex(({ pct, sigma }) => {
+    lowPct = Math.max(lowPct, pct - GRADE.agreeZ * sigma);
+    highPct = Math.min(highPct, pct + GRADE.agreeZ * sigma);
+    return lowPct > highPct;
+  });
+  return end < 0 ? windows : windows.slice(0, end);
+}
 
-/** The steepest grade that the windows vouch for, or null. The largest of many noisy readings would be too large. */
-export function steepestPct(windows) {
-  const sure = windows.filter(isSure);
-  if (sure.length === 0) return null;
-  const { pct, sigma } = sure.reduce((best, window) =>
-    vouchedPct(window) > vouchedPct(best) ? window : best,
+const cautiousPct = ({ pct, sigma }) => Math.abs(pct) - GRADE.cautionZ * sigma;
+const tellsFlatFromSlope = (window) => window.sigma <= GRADE.maxFlatSigma || isClearOfNoise(window);
+
+/**
+ * The grade to store for a place, or null. It colours the map, and the steepest is the trip's max grade. The largest
+ * of many noisy readings would be too large, so this is the one that is steepest after allowing for its noise.
+ */
+export function storedGradePct(windows) {
+  if (!windows.some(tellsFlatFromSlope)) return null;
+  const { pct, sigma } = onSameSlope(windows).reduce((best, window) =>
+    cautiousPct(window) > cautiousPct(best) ? window : best,
   );
   // This takes away a reading that is within the noise, and next to nothing from a clear one.
   const noisePct = GRADE.shrinkZ * sigma;
-  return Math.abs(pct) > noisePct ? Math.abs(pct) - noisePct ** 2 / Math.abs(pct) : 0;
+  return Math.abs(pct) > noisePct ? pct - noisePct ** 2 / pct : 0;
 }

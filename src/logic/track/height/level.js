@@ -1,30 +1,29 @@
-// One continuous height, built from the changes that the best source shows while the rider moves.
-// A rest, a lift, a door, a gust or a change of source leaves no step in it.
-import { HEIGHT_KINDS, LEVEL } from '../../../config/height.js';
+// One source's continuous height, built from the changes that it shows while the rider moves.
+// A rest, a lift, a door or a gust leaves no step in it.
+import { LEVEL } from '../../../config/height.js';
 import { clamp } from '../../../utils/numbers.js';
 import { blend, secondsBetween } from '../maths.js';
-
-export const kindOf = (source) => (source === 'gps' ? 'gps' : 'steady');
 
 export const createLevel = () => ({
   t: null,
   alongM: 0,
-  source: null,
+  // What the last reading came from. Only readings of one origin are joined.
+  origin: null,
   // Added to the source's reading to give the level.
   offsetM: 0,
   // The level and slope so far, from which the next reading is expected.
   smoothM: 0,
   slope: 0,
-  scatterM: { gps: LEVEL.firstScatterM, steady: LEVEL.firstScatterM },
+  scatterM: LEVEL.firstScatterM,
   oddSec: 0,
   restDriftM: 0,
 });
 
 /** Takes up a reading at the level so far, whatever it says. */
-function rejoin(level, height, expectedM) {
-  const isSameGps = height.source === 'gps' && level.source === 'gps';
-  const restDriftM = isSameGps ? height.m + level.offsetM - expectedM : 0;
-  const rejoined = { ...level, smoothM: expectedM, offsetM: expectedM - height.m, oddSec: 0, restDriftM };
+function rejoin(level, reading, expectedM) {
+  const isSameGps = reading.origin === 'gps' && level.origin === 'gps';
+  const restDriftM = isSameGps ? reading.m + level.offsetM - expectedM : 0;
+  const rejoined = { ...level, smoothM: expectedM, offsetM: expectedM - reading.m, oddSec: 0, restDriftM };
   return { level: rejoined, levelM: expectedM, joltM: 0 };
 }
 
@@ -36,16 +35,16 @@ function undoRestDrift(level, surpriseM, sec) {
 }
 
 /** Coasts through a reading that cannot be the ground, and adopts it without a step if it stays. */
-function coast(level, height, { sec, expectedM }) {
+function coast(level, reading, { sec, expectedM }) {
   const oddSec = level.oddSec + sec;
-  const change = oddSec > LEVEL.gustSec ? { offsetM: expectedM - height.m, oddSec: 0 } : { oddSec };
+  const change = oddSec > LEVEL.gustSec ? { offsetM: expectedM - reading.m, oddSec: 0 } : { oddSec };
   return { ...level, ...change, smoothM: expectedM };
 }
 
-function adopt(level, kind, { sec, runM, expectedM, surpriseM }) {
+function adopt(level, { sec, runM, expectedM, surpriseM }) {
   const correctionM = blend(0, surpriseM, sec / LEVEL.followSec);
   const scatterM = blend(
-    level.scatterM[kind],
+    level.scatterM,
     Math.abs(surpriseM),
     Math.min(sec, LEVEL.followSec) / LEVEL.scatterSec,
   );
@@ -53,36 +52,38 @@ function adopt(level, kind, { sec, runM, expectedM, surpriseM }) {
     ...level,
     smoothM: expectedM + correctionM,
     slope: clamp(level.slope + correctionM / (LEVEL.slopeM + runM), -LEVEL.maxSlope, LEVEL.maxSlope),
-    scatterM: { ...level.scatterM, [kind]: scatterM },
+    scatterM,
     oddSec: 0,
   };
 }
 
-function follow(before, height, step) {
+function follow(before, reading, step) {
   const { sec, runM, expectedM } = step;
-  const kind = kindOf(height.source);
-  const level = undoRestDrift(before, height.m + before.offsetM - expectedM, sec);
-  const surpriseM = height.m + level.offsetM - expectedM;
+  const level = undoRestDrift(before, reading.m + before.offsetM - expectedM, sec);
+  const surpriseM = reading.m + level.offsetM - expectedM;
   const groundM = LEVEL.maxSlope * runM;
-  const noiseM = LEVEL.scatters * level.scatterM[kind];
-  const limitM = groundM + Math.max(HEIGHT_KINDS[kind].minStepM, noiseM);
+  const noiseM = LEVEL.scatters * level.scatterM;
+  const limitM = groundM + Math.max(LEVEL.minJoltM[reading.source], noiseM);
   if (Math.abs(surpriseM) > limitM)
-    return { level: coast(level, height, step), levelM: expectedM, joltM: limitM };
+    return { level: coast(level, reading, step), levelM: expectedM, joltM: limitM };
   const joltM = Math.abs(surpriseM) > groundM + noiseM ? Math.abs(surpriseM) : 0;
-  return { level: adopt(level, kind, { ...step, surpriseM }), levelM: expectedM + surpriseM, joltM };
+  return { level: adopt(level, { ...step, surpriseM }), levelM: expectedM + surpriseM, joltM };
 }
 
-/** Gives the level at a move that has a height, the size of any jolt, and the seconds in which it could drift. */
-export function stepLevel(before, { t, kind, height }, alongM) {
+export const expectedLevelM = ({ smoothM, slope, alongM: fromM }, alongM) =>
+  smoothM + slope * clamp(alongM - fromM, 0, LEVEL.slopeM);
+
+/** Gives the level at a move, the size of any jolt, and the seconds in which it could drift. */
+export function stepLevel(before, { t, kind, alongM }, reading) {
   const runM = Math.max(0, alongM - before.alongM);
-  const sec = before.t === null || kind === 'start' ? 0 : secondsBetween(before, { t });
-  const expectedM = before.smoothM + before.slope * Math.min(runM, LEVEL.slopeM);
-  const isJoined = kind === 'move' && height.source === before.source;
-  const { level, ...reading } = isJoined
-    ? follow(before, height, { sec, runM, expectedM })
-    : rejoin(before, height, expectedM);
-  return { ...reading, sec, level: { ...level, t, alongM, source: height.source } };
+  const sec = before.origin === null || kind === 'start' ? 0 : secondsBetween(before, { t });
+  const expectedM = expectedLevelM(before, alongM);
+  const isJoined = kind === 'move' && reading.origin === before.origin;
+  const { level, levelM, joltM } = isJoined
+    ? follow(before, reading, { sec, runM, expectedM })
+    : rejoin(before, reading, expectedM);
+  return { levelM, joltM, sec, level: { ...level, t, alongM, origin: reading.origin } };
 }
 
-/** Forgets the source, so that the next reading is taken up without a step. */
-export const detachLevel = (level) => ({ ...level, source: null });
+/** Forgets the last reading, so that the next one is taken up without a step. */
+export const detachLevel = (level) => ({ ...level, origin: null });

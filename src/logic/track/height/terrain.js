@@ -1,99 +1,113 @@
-// Joins the height stages: each move's height becomes a level, the profile, the live grade and perhaps a chime.
-import { CLIMB, HEIGHT_KINDS, LEVEL } from '../../../config/height.js';
+// Joins the height stages: each move's readings become one level, the profile, the live grade and perhaps a chime.
+import { CHIME, DATUM, PROFILE } from '../../../config/height.js';
 import { roundTo } from '../../../utils/numbers.js';
+import { blend } from '../maths.js';
+import {
+  createAltitude,
+  learnAltitudeNoise,
+  restartAltitude,
+  silenceAltitude,
+  stepAltitude,
+} from './altitude.js';
 import { createChime, steepWindow, stepChime } from './chime.js';
-import { createDatum, stepDatum } from './datum.js';
-import { bestWindow, steepestPct, windowsAround, windowsBehind } from './grade.js';
-import { createNoise, noteJolt, restartNoise, stepNoise, varianceOver } from './heightNoise.js';
-import { createLevel, detachLevel, kindOf, stepLevel } from './level.js';
-import { sumOf } from '../maths.js';
-import { createHeightProfile, stepHeightProfile } from './profile.js';
+import { bestWindow, windowsBehind } from './grade.js';
+import { errorOf } from './noise.js';
+import { breakProfile, createProfile, retractTilt, stepProfile } from './profile.js';
+import { createIncline, stepIncline } from './tilt/incline.js';
 
 export const createTerrain = () => ({
-  level: createLevel(),
-  datum: createDatum(),
-  profile: createHeightProfile(),
-  noise: createNoise(),
+  altitude: createAltitude(),
+  incline: createIncline(),
+  profile: createProfile(),
   chime: createChime(),
+  // The furthest place with a height, its level, and what tilt has added to the altitude's level so far.
+  alongM: 0,
+  levelM: 0,
+  tiltShiftM: 0,
+  // The level only knows changes in height. The datum is what to add to it for a height above sea level.
+  datum: { m: 0, learnedSec: 0 },
   gradePct: null,
+  gradeSource: null,
 });
 
 /** Forgets the ground, and keeps what was learned about the phone and which slope has had its chime. */
-export const restartTerrain = ({ noise, chime }) => ({
+export const restartTerrain = ({ altitude, incline, chime }) => ({
   ...createTerrain(),
-  noise: restartNoise(noise),
+  altitude: restartAltitude(altitude),
+  incline,
   chime: createChime(chime.chimed),
 });
+
+export const noisesOf = ({ altitude, incline }) => ({
+  gps: altitude.gps.noise,
+  barometer: altitude.barometer.noise,
+  tiltWanderPct: incline.recent.wanderPct,
+});
+
+/** It is a plain mean at first, and then moves so slowly that GPS wander does not show as a slope. */
+function stepDatum(datum, gapM, sec) {
+  const weightSec = Math.max(sec, 1);
+  const learnedSec = Math.min(DATUM.learnSec, datum.learnedSec + weightSec);
+  const memorySec = datum.learnedSec < DATUM.learnSec ? learnedSec : DATUM.followSec;
+  return { m: blend(datum.m, gapM, weightSec / memorySec), learnedSec };
+}
+
+function withHeight(terrain, move, alongM, steepPct) {
+  const runM = Math.max(0, alongM - terrain.alongM);
+  const measured = stepAltitude(terrain.altitude, move, alongM);
+  const { altitude, riseM, sec } = measured;
+  const errorM = errorOf(altitude[altitude.source].noise, altitude.source);
+  const way = { alongM, runM, riseM, source: altitude.source, errorM };
+  const { incline, slope, refutedM } = stepIncline(terrain.incline, move, way, steepPct);
+  const behind = refutedM > 0 ? retractTilt(terrain, alongM - refutedM, altitude.source) : terrain;
+  const tiltShiftM = slope ? terrain.levelM + slope.riseM - measured.smoothM : behind.tiltShiftM;
+  const levelM = tiltShiftM + (slope ? measured.smoothM : measured.levelM);
+  const source = slope ? 'tilt' : altitude.source;
+  const { profile, hasNewNode } = stepProfile(
+    runM > PROFILE.maxBlindM ? breakProfile(behind.profile) : behind.profile,
+    { alongM, levelM, tiltShiftM, source, sec, runM, tiltPct: slope?.pct },
+  );
+  const next = {
+    ...terrain,
+    altitude: hasNewNode ? learnAltitudeNoise(altitude) : altitude,
+    incline,
+    profile,
+    alongM: terrain.alongM + runM,
+    levelM: tiltShiftM + measured.smoothM,
+    tiltShiftM,
+    datum: stepDatum(terrain.datum, move.height.altM - levelM, sec),
+  };
+  return { next, source, slope, hasNewNode };
+}
+
+function slopeBehind(terrain, steepPct) {
+  const windows = windowsBehind(terrain.profile.nodes, noisesOf(terrain));
+  const best = bestWindow(windows);
+  // The first seconds of GPS can be calm by luck, while they slide by metres.
+  const isGpsKnown = terrain.altitude.gps.noise.quick.count >= CHIME.minGpsSamples;
+  // Tilt has already had its say on the ground that it measured.
+  const heard = windows.filter(({ source }) => source === 'barometer' || (source === 'gps' && isGpsKnown));
+  return { best, steep: steepWindow(terrain.chime, heard, best, steepPct) };
+}
 
 export function stepTerrain(terrain, move, alongM, steepPct) {
   if (move.kind === 'stop') return { terrain, sounds: [] };
   if (!move.height) {
-    // The next height cannot be joined to the last one across a rest, or across much unknown ground.
-    const isCut = move.kind === 'start' || alongM - terrain.level.alongM > LEVEL.maxBlindM;
+    // The next height cannot be joined to the last one across a rest, which may have been a lift.
+    const isCut = move.kind === 'start';
     return {
-      terrain: isCut ? { ...terrain, level: detachLevel(terrain.level) } : terrain,
+      terrain: isCut ? { ...terrain, altitude: silenceAltitude(terrain.altitude) } : terrain,
       sounds: [],
     };
   }
-  const kind = kindOf(move.height.source);
-  const { level, levelM, joltM, sec } = stepLevel(terrain.level, move, alongM);
-  const datum = stepDatum(terrain.datum, move.height.altM - levelM, sec);
-  const { profile, node } = stepHeightProfile(terrain.profile, { alongM, levelM, kind, sec });
-  const jolted = noteJolt(terrain.noise, joltM, sec);
-  if (!node) return { terrain: { ...terrain, level, datum, profile, noise: jolted }, sounds: [] };
+  const { next, source, slope, hasNewNode } = withHeight(terrain, move, alongM, steepPct);
+  const hasLostTilt = terrain.gradeSource === 'tilt';
+  if (!slope && !hasNewNode && !hasLostTilt) return { terrain: next, sounds: [] };
 
-  const noise = stepNoise(jolted, node, kind);
-  const windows = windowsBehind(profile.nodes, noise);
-  const best = bestWindow(windows);
-  const steep = steepWindow(terrain.chime, windows, best, steepPct);
-  const { chime, sounds } = stepChime(terrain.chime, { t: move.t, alongM, steep, best }, steepPct);
+  const { best, steep } = slope ?? slopeBehind(next, steepPct);
+  const place = { t: move.t, alongM, steep, best, isHeld: slope !== null };
+  const { chime, sounds } = stepChime(terrain.chime, place, steepPct);
   const shown = steep ?? best;
-  return {
-    terrain: { level, datum, profile, noise, chime, gradePct: shown ? roundTo(shown.pct, 1) : null },
-    sounds,
-  };
-}
-
-function nearestIndex(nodes, alongM) {
-  const after = nodes.findIndex((node) => node.alongM >= alongM);
-  if (after <= 0) return after === 0 ? 0 : nodes.length - 1;
-  return nodes[after].alongM - alongM < alongM - nodes[after - 1].alongM ? after : after - 1;
-}
-
-/** The mean over equally many nodes on each side, so that a steady slope keeps its height. */
-function smoothLevelM(nodes, index, halfSec) {
-  const secAt = (i) => nodes[i].gps + nodes[i].steady;
-  const fits = (reach) =>
-    index >= reach &&
-    index + reach < nodes.length &&
-    secAt(index + reach) - secAt(index - reach) <= 2 * halfSec;
-  let reach = 0;
-  while (fits(reach + 1)) reach += 1;
-  return sumOf(nodes.slice(index - reach, index + reach + 1), (node) => node.levelM) / (2 * reach + 1);
-}
-
-/** The ground at a place already passed, judged from both sides so that it does not lag. Null if unknown. */
-export function groundAt({ profile: { nodes }, noise, datum }, alongM) {
-  if (nodes.length === 0) return null;
-  const index = nearestIndex(nodes, alongM);
-  const [before, after] = [nodes[Math.max(0, index - 1)], nodes[Math.min(nodes.length - 1, index + 1)]];
-  const kind = after.gps > before.gps ? 'gps' : 'steady';
-  const { memorySec, climbZ, smoothSec } = HEIGHT_KINDS[kind];
-  const minSwingM = Math.max(CLIMB.minSwingM, climbZ * Math.sqrt(varianceOver(noise, kind, memorySec)));
-  const windows = windowsAround(nodes, index, noise);
-  const gradePct = bestWindow(windows)?.pct ?? null;
-  const steepest = steepestPct(windows);
-  const halfSec = smoothSec * Math.min(1, minSwingM / CLIMB.fullSmoothingSwingM);
-  const levelM =
-    smoothLevelM(nodes, index, halfSec) + ((gradePct ?? 0) / 100) * (alongM - nodes[index].alongM);
-  return {
-    heightSource: kind === 'gps' ? 'gps' : 'barometer',
-    levelM: roundTo(levelM, 2),
-    altM: roundTo(levelM + datum.m, 1),
-    gradePct:
-      steepest === null ? null : roundTo(Math.sign(gradePct) * Math.min(Math.abs(gradePct), steepest), 1),
-    heightErrorM: Number.isFinite(minSwingM)
-      ? roundTo(Math.sqrt(varianceOver(noise, kind, memorySec)), 2)
-      : null,
-  };
+  const grade = { gradePct: shown ? roundTo(shown.pct, 1) : null, gradeSource: shown ? source : null };
+  return { terrain: { ...next, chime, ...grade }, sounds };
 }

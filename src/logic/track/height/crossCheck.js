@@ -1,0 +1,49 @@
+// Decides whether the barometer can be believed. A sound one is ten times as steady as GPS, so it wins any
+// disagreement unless it misbehaves: it has frozen, it ignores a hill that GPS is sure of, or it keeps jolting.
+import { CROSS_CHECK } from '../../../config/height.js';
+import { blend } from '../maths.js';
+import { errorOf } from './noise.js';
+
+export const createCrossCheck = () => ({
+  lastM: null,
+  frozenSec: 0,
+  // Where the barometer has been standing, for how long, and the mean of GPS in that time.
+  still: null,
+  isNumb: false,
+  jolts: 0,
+  wasJolted: false,
+  isSqueezed: false,
+});
+
+function checkResponse({ still, isNumb }, { altM, barometerM }, gps, sec) {
+  const hasMoved = still !== null && Math.abs(barometerM - still.barometerM) > CROSS_CHECK.stillM;
+  if (still === null || hasMoved || gps.sec < CROSS_CHECK.gpsSettleSec) {
+    return { still: { barometerM, gpsM: altM, sec: 0 }, isNumb: isNumb && !hasMoved };
+  }
+  const hillM = Math.max(CROSS_CHECK.hillM, CROSS_CHECK.hillZ * errorOf(gps.noise, 'gps'));
+  const stillSec = still.sec + sec;
+  const gpsM = sec > 0 ? blend(still.gpsM, altM, sec / stillSec) : still.gpsM;
+  return {
+    still: { barometerM: still.barometerM, gpsM, sec: stillSec },
+    isNumb: isNumb || (!gps.isJolted && Math.abs(altM - still.gpsM) > hillM),
+  };
+}
+
+/** Takes a move's height while the barometer is giving readings, and both altimeters after that move. */
+export function stepCrossCheck(check, height, { gps, barometer }, sec) {
+  const isNewJolt = barometer.isJolted && !check.wasJolted;
+  const jolts = check.jolts * Math.exp(-sec / CROSS_CHECK.joltMemorySec) + (isNewJolt ? 1 : 0);
+  const { still, isNumb } = checkResponse(check, height, gps, sec);
+  return {
+    lastM: height.barometerM,
+    frozenSec: height.barometerM === check.lastM ? check.frozenSec + sec : 0,
+    still,
+    isNumb,
+    jolts,
+    wasJolted: barometer.isJolted,
+    isSqueezed: jolts > (check.isSqueezed ? CROSS_CHECK.calmJolts : CROSS_CHECK.squeezedJolts),
+  };
+}
+
+export const isBarometerSound = ({ frozenSec, isNumb, isSqueezed }) =>
+  frozenSec < CROSS_CHECK.frozenSec && !isNumb && !isSqueezed;

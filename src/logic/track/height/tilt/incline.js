@@ -1,0 +1,110 @@
+// Joins the tilt stages. While it can be trusted, tilt gives the height's quick changes and the measured height
+// corrects their level. When it cannot, it gives nothing, and the height goes on from where it is.
+import { INCLINE } from '../../../../config/height.js';
+import { clamp } from '../../../../utils/numbers.js';
+import { createFacing, facePose, isFacingInDoubt, stepFacing } from './facing.js';
+import { createPitch, isAskew, stepPitch } from './pitch.js';
+import { createRecent, isSteadyEnough, isSteepNow, stepRecent } from './recent.js';
+import { createReversing, mayBeReversing, stepReversing } from './reversing.js';
+import { createZero, isZeroKnown, stepZero } from './zero.js';
+
+const unlearned = (wanderPct) => ({
+  pitch: createPitch(),
+  recent: createRecent(wanderPct),
+  zero: createZero(),
+  // How far tilt's height has lately run ahead of the measured one, and for how far it has read a slope.
+  driftM: 0,
+  slopeM: 0,
+});
+
+export const createIncline = () => ({
+  seating: null,
+  facing: createFacing(),
+  reversing: createReversing(),
+  ...unlearned(),
+});
+
+const startedAgain = (incline) => ({ ...incline, ...unlearned(incline.recent.wanderPct) });
+const untrusted = (incline, refutedM = 0) => ({ incline, slope: null, refutedM });
+
+function slopeOf({ pitch, recent, zero }, { alongM, steepPct }, riseM) {
+  const windowOf = ({ runM, pct }) => ({
+    source: 'tilt',
+    fromM: alongM - runM,
+    runM,
+    pct: pct - zero.pct,
+    sigma: recent.wanderPct,
+  });
+  return {
+    riseM,
+    pct: pitch.pct - zero.pct,
+    best: windowOf(recent.long),
+    steep: isSteepNow(recent, zero.pct, steepPct) ? windowOf(recent.short) : undefined,
+  };
+}
+
+/** Gives the slope, unless the measured height or plain sense refutes it. */
+function checked(incline, way) {
+  const { pitch, recent, zero } = incline;
+  const { runM, source, errorM } = way;
+  const steepnessPct = Math.abs(recent.short.pct - zero.pct);
+  const riseM = ((pitch.pct - zero.pct) * runM) / 100;
+  const aheadM = incline.driftM + riseM - way.riseM;
+  const isAdrift = Math.abs(aheadM) > INCLINE.driftM + INCLINE.driftZ * errorM;
+  if (isAdrift || steepnessPct > INCLINE.maxGradePct) {
+    return untrusted(startedAgain(incline), incline.slopeM + INCLINE.footM);
+  }
+  const maxPull = INCLINE.maxPullPct / 100;
+  const pullM = runM * clamp(aheadM / INCLINE.pullM[source], -maxPull, maxPull);
+  const slopeM = steepnessPct >= INCLINE.slopePct ? incline.slopeM + runM : 0;
+  return {
+    incline: { ...incline, driftM: aheadM - pullM, slopeM },
+    slope: slopeOf(incline, way, riseM - pullM),
+    refutedM: 0,
+  };
+}
+
+function learn(before, move, way) {
+  const { pitch, recent, zero: known } = before;
+  const gradePct = isZeroKnown(known) ? recent.short.pct - known.pct : 0;
+  const reversing = stepReversing(before.reversing, move, { runM: way.runM, gradePct });
+  if (mayBeReversing(reversing, gradePct)) return untrusted({ ...before, reversing });
+
+  const isWeighed = move.height.tilt.isFlat && isZeroKnown(known);
+  const facing = isWeighed
+    ? stepFacing(before.facing, { gradePct, camberPct: pitch.camberPct }, way)
+    : before.facing;
+  const followed = { ...before, reversing, facing };
+  if (facing.quarterTurns !== before.facing.quarterTurns) return untrusted(startedAgain(followed));
+  if (isAskew(pitch, move.height.tilt) || isFacingInDoubt(facing)) return untrusted(followed);
+
+  const zero = stepZero(known, pitch.pct, recent.short.pct, way);
+  const incline = { ...followed, zero };
+  const isTrusted = isZeroKnown(zero) && !zero.isContradicted && isSteadyEnough(recent);
+  return isTrusted ? checked(incline, way) : untrusted(incline);
+}
+
+/**
+ * `measured` is what the altitude did along this move: `{ alongM, runM, riseM, source, errorM }`.
+ * The `slope` is null unless tilt is trusted: its `riseM`, its grade `pct`, the `best` window and perhaps a `steep` one.
+ * `refutedM` is how much of the way behind turned out to be misread.
+ */
+export function stepIncline(last, move, measured, steepPct) {
+  const { tilt } = move.height;
+  if (!tilt) return untrusted(last);
+  const { seating } = tilt;
+  const before = seating === last.seating ? last : { ...startedAgain(last), seating, facing: createFacing() };
+  const { runM, source } = measured;
+  const known = { runM, meanPct: before.recent.short?.pct, zeroPct: before.zero.pct };
+  const { pitch, isJoined, isLost } = stepPitch(before.pitch, move, facePose(before.facing, tilt), known);
+  if (isLost) return untrusted(startedAgain(before));
+  // One reading says nothing about the many metres of a silence, or between sparse fixes.
+  if (move.kind === 'move' && !isJoined) {
+    return untrusted({ ...before, pitch, recent: createRecent(before.recent.wanderPct) });
+  }
+  const recent = pitch.awaitedSec === null ? stepRecent(before.recent, pitch.pct, runM) : before.recent;
+  if (!recent.short) return untrusted({ ...before, pitch });
+  // A few calm seconds, or an altitude that the phone holds still, do not make a source that good.
+  const errorM = clamp(measured.errorM, ...INCLINE.errorM[source]);
+  return learn({ ...before, pitch, recent }, move, { ...measured, errorM, steepPct });
+}

@@ -1,0 +1,61 @@
+// Learns which pitch is level, with no calibration. There are two witnesses: how the pitch, added up along the way,
+// departs from the measured height; and the way being level on average. Each counts by how sure it is.
+import { ZERO } from '../../../../config/height.js';
+import { blend } from '../../maths.js';
+
+export const createZero = () => ({
+  // Fading sums: the way ridden and the height that the pitch has gained on the measured one,
+  runM: 0,
+  gainM: 0,
+  // the part of it that looked level and the mean pitch along that,
+  levelM: 0,
+  byLevelPct: 0,
+  // and the error of the measured height.
+  errorM: 0,
+  pct: null,
+  sigma: null,
+  isContradicted: false,
+});
+
+export const isZeroKnown = ({ sigma }) => sigma !== null && sigma <= ZERO.maxSigma;
+
+function weigh({ runM, gainM, levelM, byLevelPct, errorM }) {
+  const byHeightPct = (100 * gainM) / runM;
+  const heightVariance = ((100 * errorM) / runM) ** 2;
+  // Where the heights rule it out, the way was not level.
+  const conflict = Math.max(0, (byLevelPct - byHeightPct) ** 2 - ZERO.conflictZ ** 2 * heightVariance);
+  const levelVariance =
+    Math.max(ZERO.minLevelSigma ** 2, (ZERO.levelSigma ** 2 * ZERO.levelM) / Math.max(1, levelM)) + conflict;
+  const heightShare = levelVariance / (levelVariance + heightVariance);
+  return {
+    byHeightPct,
+    pct: byLevelPct + heightShare * (byHeightPct - byLevelPct),
+    sigma: Math.sqrt(heightShare * heightVariance),
+  };
+}
+
+/** A ride that began on a hill takes the hill for level, and the level for a slope. Only the heights can hint at it. */
+function isContradicted({ pct, byHeightPct }, meanPct, wasContradicted) {
+  const gradePct = meanPct - pct;
+  const againstPct = Math.sign(gradePct) * (byHeightPct - pct);
+  return Math.abs(gradePct) > ZERO.slopePct && againstPct > (wasContradicted ? 0 : ZERO.contradictionPct);
+}
+
+/** `meanPct` is the pitch over the last few metres, and `riseM` what the measured height did along `runM`. */
+export function stepZero(zero, pitchPct, meanPct, { runM, riseM, errorM }) {
+  if (runM === 0 && zero.runM === 0) return zero;
+  const keep = Math.exp(-runM / ZERO.memoryM);
+  const looksLevel = !isZeroKnown(zero) || Math.abs(meanPct - zero.pct) < ZERO.levelPct + zero.sigma;
+  const levelRunM = looksLevel ? runM : 0;
+  const levelM = keep * zero.levelM + levelRunM;
+  const sums = {
+    runM: keep * zero.runM + runM,
+    gainM: keep * zero.gainM + (pitchPct * runM) / 100 - riseM,
+    levelM,
+    byLevelPct: levelRunM > 0 ? blend(zero.byLevelPct, pitchPct, levelRunM / levelM) : zero.byLevelPct,
+    errorM: Math.max(errorM, blend(zero.errorM, errorM, runM / ZERO.errorMemoryM)),
+  };
+  const estimate = weigh(sums);
+  const { pct, sigma } = estimate;
+  return { ...sums, pct, sigma, isContradicted: isContradicted(estimate, meanPct, zero.isContradicted) };
+}
