@@ -10,6 +10,8 @@ const UNBUILT_PACKAGES = [
   '@reduxjs',
   'react-redux',
   'immer',
+  'rbush',
+  'quickselect',
 ];
 
 const common = {

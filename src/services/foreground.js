@@ -6,6 +6,7 @@ import { setScreenKeptOn } from './keepAwake';
 import { logError } from './log';
 import { startMonitorFeed } from './monitor/feed';
 import { keepBatteryFiguresComplete } from './monitor/olderTrips';
+import { keepLearningPlaces } from './places/learning';
 import { getPrefs } from './prefs';
 import { getRecorder, record, reopenTrip } from './recorder/recorder';
 import { checkSources, getLocationTrouble } from './recorder/sources';
@@ -53,6 +54,7 @@ export async function startForeground() {
   startMonitorFeed();
   keepOutOfCloudBackup();
   keepBatteryFiguresComplete();
+  keepLearningPlaces();
   // What it would free is in no list, and the next import clears it too.
   logging('clearing an unfinished import', clearUnfinishedImport)();
 }

@@ -1,4 +1,5 @@
 import { DEFAULT_PREFS } from '../../config/prefs.js';
+import { placesOfRides } from '../places/nearby.js';
 import { finishRecording } from './finish.js';
 import { fromScript } from './script.js';
 import { createRecorder } from './state.js';
@@ -6,7 +7,9 @@ import { stepRecorder } from './step.js';
 import { viewRecorder } from './view.js';
 
 /** Runs a ride script through the recorder, and gives all that would be stored, played and shown. */
-export function replayRide(script, settings = DEFAULT_PREFS) {
+export function replayRide(script, prefs = DEFAULT_PREFS) {
+  const earlier = script.earlier?.map((ride) => replayRide(ride, prefs));
+  const settings = earlier ? { ...prefs, places: placesOfRides(earlier, prefs.steepPct) } : prefs;
   let state = createRecorder();
   let lastT = -Infinity;
   const ride = { points: [], samples: [], sounds: [], looks: [] };

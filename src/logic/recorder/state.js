@@ -1,5 +1,6 @@
 import { createLink } from '../monitor/link.js';
 import { createCues } from '../sounds/cues.js';
+import { createAhead } from './ahead.js';
 import { createGps } from './gps.js';
 
 // The state is a flat set of plain-data parts. A step replaces only the parts that it changes,
@@ -10,6 +11,7 @@ export const createRecorder = () => ({
   gps: createGps(),
   link: createLink(),
   cues: createCues(),
+  ahead: createAhead(),
   trip: null,
   timeline: null,
   track: null,

@@ -1,4 +1,5 @@
 import { stepCues } from '../sounds/cues.js';
+import { stepAhead } from './ahead.js';
 import { onCarryOver } from './carryOver.js';
 import { onClock, onDraft, onPause, onRestart, onResume, onScreen, onStart, onStop } from './controls.js';
 import { onObservation, onObservationDelete, onObservationEdit, placeObservations } from './observations.js';
@@ -52,9 +53,10 @@ export function stepRecorder(before, event, settings) {
   const state = isNewFix ? placeObservations(followRide(result.state, event.t), event, view) : result.state;
   const rested = stepRest(state.rest, event, view);
   const cued = stepCues(state.cues, event, view, settings);
+  const foretold = stepAhead(state, event, view, settings);
   return {
     ...result,
-    state: { ...state, rest: rested.rest, cues: cued.cues },
-    sounds: [...result.sounds, ...rested.sounds, ...cued.sounds],
+    state: { ...state, rest: rested.rest, cues: cued.cues, ahead: foretold.ahead },
+    sounds: [...result.sounds, ...rested.sounds, ...cued.sounds, ...foretold.sounds],
   };
 }

@@ -219,12 +219,14 @@ export const MIGRATIONS = [
     id INTEGER PRIMARY KEY,
     lat REAL NOT NULL,
     lon REAL NOT NULL,
+    trips REAL NOT NULL, -- The mean of its visits.
     corners TEXT NOT NULL,
     visits TEXT NOT NULL,
     bands TEXT NOT NULL,
     passes TEXT NOT NULL
   );
   CREATE INDEX waysByPosition ON ways (lat, lon);
+  CREATE INDEX waysByTrips ON ways (trips);
 
   CREATE TABLE hills (
     id INTEGER PRIMARY KEY,

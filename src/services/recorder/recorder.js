@@ -10,6 +10,7 @@ import { write } from '../database/database';
 import { areUpdatesRunning } from '../location/updates';
 import { logError } from '../log';
 import { monitorSource } from '../monitor/source';
+import { placesFor } from '../places/nearby';
 import { getPrefs } from '../prefs';
 import { progressAt } from './progress';
 import { saveSession } from './saving';
@@ -70,7 +71,9 @@ function followClock(settings) {
 }
 
 async function takeBatch(entries) {
-  const settings = await getPrefs();
+  const prefs = await getPrefs();
+  const events = entries.filter(belongs).map(({ event }) => event);
+  const settings = { ...prefs, places: await placesFor(session.progress.state, events, prefs) };
   const sounds = [];
   for (const entry of [...(await restartEvents()).map((event) => ({ event })), ...entries]) {
     if (belongs(entry)) sounds.push(...takeEvent(session, entry.event, settings));
