@@ -40,5 +40,3 @@ export function closeRecording({ trip, isScreenOn, hearsMonitorWhileLocked, gps,
     ...(!trip.isDemo && { gps, link, cues }),
   };
 }
-
-export const isOtherDevice = (trip, deviceId) => isAnotherDevice(trip.deviceId, deviceId);

@@ -51,9 +51,6 @@ export async function countPausedStretch() {
 
 export const dismissPausedStretch = () => act('dismissPausedRide');
 
-/** When the rider reached for an observation. They may have moved on by the time it is filled in. */
-export const currentSpot = async () => ({ t: now() });
-
 /** It is placed where the rider was at `t`, which is now unless given. Gives its id. */
 export async function addObservation({ t, category, text }) {
   const id = newId();
