@@ -176,7 +176,8 @@ export const GRADE = {
   goodSigma: { gps: 2.2, barometer: 1.5, tilt: 1.5 },
   // A grade this far from 0 is a slope, and not noise.
   clearZ: { gps: 3.1, barometer: 3.6, tilt: 3.6 },
-  // A stored grade's window is widened while it agrees with the shorter ones within `agreeZ`.
+  // A stored grade's window is widened while it agrees with the shorter ones within `agreeZ`, down to `fineSigma`.
+  fineSigma: 0.5,
   agreeZ: 2.3,
   cautionZ: 4,
   shrinkZ: 2.4,

@@ -41,7 +41,8 @@ export function windowsAround(nodes, index, noises) {
   const windows = tiltPct === null ? [] : [{ source: 'tilt', pct: tiltPct, sigma: noises.tiltWanderPct }];
   const outwards = (i, step) => (nodes[i + step]?.stretch === stretch ? i + step : i);
   let [first, last] = [index, index];
-  while (outwards(first, -1) !== first || outwards(last, 1) !== last) {
+  const canWiden = () => outwards(first, -1) !== first || outwards(last, 1) !== last;
+  while (canWiden() && !(windows.at(-1)?.sigma <= GRADE.fineSigma)) {
     first = outwards(first, -1);
     last = outwards(last, 1);
     const window = windowBetween(nodes[first], nodes[last], noises);
