@@ -43,7 +43,7 @@ const ABOVE_COMPONENTS = [...DEVICE_PACKAGES, ...SCREENS, 'react-redux', ...fold
 
 function layer(files, forbidden) {
   const group = [...forbidden, ...folders('desktop', 'tests', 'scripts')];
-  const message = 'Imports run one way: see docs/architecture.md.';
+  const message = 'Imports run one way: see docs/dev/architecture.md.';
   return { files, rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] } };
 }
 
