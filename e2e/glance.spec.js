@@ -84,6 +84,7 @@ test('in large numerals the map keeps its share, and no message moves or hides a
   page,
 }) => {
   await rideWithMonitor(page, { prefs: { layout: 'largeNumerals' } });
+  await expectFigure(page, 'Grade', /, by GPS$/);
   expect(await pagesAt(page, SIZES.phone, 'large')).toEqual([expect.arrayContaining(RIDE_FIGURES)]);
   const speed = await figure(page, 'Speed').boundingBox();
   expect(speed.y / SIZES.phone.height).toBeGreaterThan(0.3);

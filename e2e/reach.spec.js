@@ -77,9 +77,9 @@ for (const textScale of [1, 2]) {
 
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await openApp(page, { textScale });
-    const before = await placesOf('Try a demo ride', 'Start');
+    const before = await placesOf('Start');
     await press(page, 'Start');
-    const started = await placesOf('Add observation', 'Pause');
+    const started = await placesOf('Pause');
     expect(started.map(cornerOf)).toEqual(before.map(cornerOf));
 
     const waiting = await placesOf('Add observation', 'Pause', 'Stop');

@@ -79,7 +79,10 @@ export const glanceFaults = (page, insets) =>
       ];
       return part.matches('button, [role=group], [role=status]') && margins.some((margin) => margin < -1);
     }
+    const boxOf = (selector) => title.parentElement.querySelector(selector).getBoundingClientRect();
+    const isSlotCovered = boxOf('[data-testid=message]').top < boxOf('[role=status]').bottom;
     return [
+      ...(isSlotCovered ? ['The message slot runs into the top row'] : []),
       ...parts.filter(scrolls).map(() => 'Record needs scrolling'),
       ...parts.filter(isOutside).map(({ ariaLabel }) => `“${ariaLabel}” is outside the safe area`),
     ];

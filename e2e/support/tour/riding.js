@@ -34,6 +34,11 @@ export async function firstRun({ page, stopAt, look }) {
   await stopAt('Location refused', 'GPS position', ['Open settings']);
   await press(page, 'Open settings');
   await stopAt('Directions to the settings', 'address bar');
+  await press(page, 'OK');
+  await press(page, 'Not now');
+  await openTab(page, 'Settings');
+  await press(page, 'Report a problem');
+  await stopAt('Report a problem', button(page, 'Share error log'));
 }
 
 async function linkMonitor({ page, stopAt }) {

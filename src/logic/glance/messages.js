@@ -108,8 +108,11 @@ const restMessage = (restingSinceT) => ({
 
 /** The most important of all that there is to say, or null. `cues` are the fresh ones, oldest first. */
 export function chooseMessage(facts) {
-  const { phase, cues, locationTrouble, monitorTrouble, batteryWarning, uncountedM, restingSinceT } = facts;
+  const { phase, locationTrouble, monitorTrouble, batteryWarning, uncountedM, restingSinceT } = facts;
   const isRecording = phase === 'recording';
+  // Before Start the gauge comes first on the panel, and tells of low charge itself.
+  const isOpen = phase !== 'idle';
+  const cues = facts.cues.filter(({ sound }) => isOpen || sound !== 'lowBattery');
   const count = isRecording && uncountedM && countMessage(uncountedM, facts.units);
   const byImportance = [
     facts.isWriteFailing && NOT_STORED,
@@ -118,9 +121,9 @@ export function chooseMessage(facts) {
     // These are over in seconds, and of no use later. A lasting warning comes back after them.
     cueMessage(cues.filter(({ tone }) => tone === 'warning')),
     isRecording && notCountingMessage(facts),
-    facts.isObservationFresh && OBSERVATION_ADDED,
     facts.isCountFresh && count,
-    batteryWarning && { icon: 'battery-dead', ...batteryWarning },
+    facts.isObservationFresh && OBSERVATION_ADDED,
+    isOpen && batteryWarning && { icon: 'battery-dead', ...batteryWarning },
     monitorTrouble && monitorMessage(monitorTrouble),
     count,
     isRecording && facts.gps === 'waiting' && WAITING,

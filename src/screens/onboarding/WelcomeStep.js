@@ -21,7 +21,9 @@ export default function WelcomeStep({ onAccept }) {
     >
       {!isRoomy && units}
       <View style={{ flexDirection: 'row', alignItems: 'center', gap: 16 }}>
-        <Image source={icon} aria-hidden style={{ width: 72, height: 72, borderRadius: RADII.card }} />
+        {!isCrowded && (
+          <Image source={icon} aria-hidden style={{ width: 72, height: 72, borderRadius: RADII.card }} />
+        )}
         <AppText tone="inkSoft">
           Your trips, your battery and your service records. No account, and they stay with you.
         </AppText>

@@ -1,16 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import PillButton from '../../components/controls/PillButton';
 import Tappable from '../../components/controls/Tappable';
 import DueBadge from '../../components/device/DueBadge';
 import BlockPages, { useBlockWidth } from '../../components/layout/BlockPages';
+import AppText from '../../components/text/AppText';
 import Icon from '../../components/text/Icon';
+import { useLook } from '../../context/LookContext';
+import { startDemoTrip } from '../../services/recorder/controls';
 import { useShownMonitor } from '../../store/power';
 import { useHasRealTrip } from '../../store/trips';
 import { useDueService } from '../devices/useDueService';
 import Gauge from './Gauge';
 import WeekCard from './WeekCard';
 
-/** What is worth knowing before setting off. A new rider has none of it yet, and gets the room as map. */
+function DemoOffer() {
+  const { isLow } = useLook();
+  return (
+    <View style={styles.demo}>
+      {isLow && <AppText tone="inkSoft">A made-up ride shows the figures and sounds.</AppText>}
+      <PillButton isMain icon="sparkles-outline" label="Try a demo ride" onPress={startDemoTrip} />
+    </View>
+  );
+}
+
+/** What is worth knowing before setting off. A new rider has none of it yet, and is offered the demo. */
 export default function BeforeStart({ room }) {
   const navigation = useNavigation();
   const { isLinked } = useShownMonitor();
@@ -30,6 +44,7 @@ export default function BeforeStart({ room }) {
           <Icon name="chevron-forward" size={20} tone="inkSoft" />
         </Tappable>
       )}
+      {hasRealTrip === false && <DemoOffer />}
     </BlockPages>
   );
 }
@@ -37,4 +52,6 @@ export default function BeforeStart({ room }) {
 const styles = StyleSheet.create({
   due: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   badge: { flex: 1 },
+  // With the controls' own margin, this keeps it a main control's gap from Start.
+  demo: { gap: 12, paddingBottom: 8 },
 });

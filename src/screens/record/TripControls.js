@@ -4,9 +4,8 @@ import SquareButton from '../../components/controls/SquareButton';
 import { useSize } from '../../components/layout/useSize';
 import { TextScale, useLook } from '../../context/LookContext';
 import { ringBell } from '../../services/audio/sounds';
-import { pauseTrip, resumeTrip, startDemoTrip, stopTrip } from '../../services/recorder/controls';
+import { pauseTrip, resumeTrip, stopTrip } from '../../services/recorder/controls';
 import { usePrefs } from '../../store/prefs';
-import { useHasRealTrip } from '../../store/trips';
 import { RADII, TOUCH } from '../../styles/tokens';
 
 // In narrower rows, such as those under the map of a phone lying flat, the words need the icons' room.
@@ -30,12 +29,8 @@ export default function TripControls({ phase, onStart, onObserve }) {
   const isIdle = phase === 'idle';
   const { bellOn } = usePrefs();
   const { textScale } = useLook();
-  const { data: hasRealTrip } = useHasRealTrip();
   const [size, onLayout] = useSize();
   const fit = size?.width < ICONS_FROM_WIDTH * Math.sqrt(textScale) && { icon: null };
-  const upper = isIdle
-    ? hasRealTrip === false && { icon: 'sparkles-outline', label: 'Try a demo ride', onPress: startDemoTrip }
-    : { icon: 'flag-outline', label: 'Add observation', onPress: onObserve };
   const main = {
     idle: { icon: 'play', label: 'Start', onPress: onStart },
     recording: { icon: 'pause', label: 'Pause', onPress: pauseTrip },
@@ -43,12 +38,19 @@ export default function TripControls({ phase, onStart, onObserve }) {
 
   return (
     <View onLayout={onLayout} style={styles.rows}>
-      {upper && (
+      {!isIdle && (
         <View style={styles.row}>
           <TextScale max={size ? size.width / UPPER_ROW_WIDTH_AT_USUAL_SIZE : 1}>
-            <PillButton isMain {...upper} {...fit} style={styles.wide} />
+            <PillButton
+              isMain
+              icon="flag-outline"
+              label="Add observation"
+              onPress={onObserve}
+              {...fit}
+              style={styles.wide}
+            />
           </TextScale>
-          {!isIdle && bellOn && BELL}
+          {bellOn && BELL}
         </View>
       )}
       <View style={styles.row}>

@@ -37,13 +37,13 @@ function useFreshCues() {
   return cues;
 }
 
-/** Whether `value` is set, and has become what it is within the last moments. */
-function useIsFresh(value) {
+/** Whether `value` is set, and has become what it is within the last `freshMs`. */
+function useIsFresh(value, freshMs) {
   const [stale, setStale] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setStale(value), value ? OFFER_SHOWN_MS : 0);
+    const timer = setTimeout(() => setStale(value), value ? freshMs : 0);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, freshMs]);
   return Boolean(value) && value !== stale;
 }
 
@@ -67,10 +67,9 @@ export function useMessage(addedId) {
     isWriteFailing: useRecorder(({ writeError }) => Boolean(writeError)),
     locationTrouble: LOCATION_TROUBLES[useLocationTrouble()],
     monitorTrouble: useMonitorTrouble(),
-    // Before Start the gauge comes first, and says it itself.
-    batteryWarning: isLinked && view.phase !== 'idle' && warning,
-    isObservationFresh: useIsFresh(addedId) && addedId === lastId,
-    isCountFresh: useIsFresh(Boolean(view.uncountedM)),
+    batteryWarning: isLinked && warning,
+    isObservationFresh: useIsFresh(addedId, CUE_SHOWN_MS) && addedId === lastId,
+    isCountFresh: useIsFresh(Boolean(view.uncountedM), OFFER_SHOWN_MS),
     // Android goes on hearing the monitor while it is locked.
     needsScreenOffNote:
       Platform.OS === 'ios' && isLinked && !isDemo && !hasSeenScreenOffNote && !keepScreenOn,
