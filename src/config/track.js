@@ -1,4 +1,6 @@
 export const MAX_ACCURACY_M = 30;
+// Satellites under open sky do better than this, and Wi-Fi guesses do not.
+export const POOR_ACCURACY_M = 8;
 export const MAX_RIDER_MPS = 25 / 3.6;
 export const MOVING_MPS = 0.3;
 // Beyond this, a reported speed is a fault and not a measurement.
@@ -6,7 +8,7 @@ export const MAX_REPORTED_MPS = 400;
 // With no fix for this long, Record shows no speed.
 export const STALE_FIX_SEC = 6;
 
-// Each group below belongs to the stage of the same name in src/logic/track.
+// Each group below belongs to the stage of the same name in src/logic/track/position.
 
 export const VEHICLE = {
   proofSteps: 3,
@@ -54,7 +56,7 @@ export const CARRIED = {
   pullAwaySec: 60,
 };
 
-export const JUMP = {
+export const JUMPS = {
   slackM: 4,
   paceRatio: 1.3,
   slackMps: 0.7,
@@ -81,8 +83,8 @@ export const SPEED = {
   sparseSec: 2.5,
   // Android sends 0 for "unknown", so 0 is believed only this soon after a real reading,
   zeroTrustSec: 20,
-  // and only while the position advances more slowly than this.
-  zeroDoubtMps: 0.5,
+  // and only while the position advances more slowly than this. Speed noise at rest stays under it too.
+  clearlyRidingMps: 0.5,
   // A step this much shorter than the pace would give had a rest in it.
   unbrokenShare: 0.5,
 };
@@ -97,8 +99,6 @@ export const SPEED_SCALE = {
 };
 
 export const COURSE = {
-  // Satellites under open sky do better than this, and Wi-Fi guesses do not.
-  vagueAboveM: 8,
   legs: 3,
   // Over less time than this, the scatter of single fixes hides a slow rider's progress.
   legSec: 4,
@@ -110,22 +110,26 @@ export const COURSE = {
   farAccuracies: 4,
 };
 
-export const MOTION = {
+export const PROOF = {
   // Metres that must be covered beyond a crawl to prove a start, as a multiple of the accuracy.
-  measuredProof: { accuracies: 0.35, minM: 1.5, maxM: 6 },
-  inferredProof: { accuracies: 2.5, minM: 10, maxM: 35 },
-  maxProofPerStep: 0.45,
+  measuredStart: { accuracies: 0.35, minM: 1.5, maxM: 6 },
+  inferredStart: { accuracies: 2.5, minM: 10, maxM: 35 },
+  maxPerStep: 0.45,
   minStartM: 2,
   // No drift reaches this far from a resting place, so the rider has crept there.
   creep: { accuracies: 4, minM: 20, maxM: 80 },
+  // A stop is proved by falling this far behind the stopping speed.
+  stopM: 0.7,
+  maxHeld: 12,
+};
+
+export const MOTION = {
   restMemorySec: 240,
-  // A stop is proved by falling `stopProofM` behind a speed that is a share of the pace, and at least `stopMps`.
+  // The stopping speed is a share of the pace, and at least `stopMps`.
+  stopPaceShare: 0.4,
   stopMps: 0.2,
   // Speed is noisier where the accuracy is poor, so there the least stopping speed rises towards MOVING_MPS.
   stopMpsPerAccuracyM: 0.035,
-  stopPaceShare: 0.4,
-  stopProofM: 0.7,
-  maxHeld: 12,
   // Record shows a start or a stop once this share of its proof is in.
   likelyProof: 0.5,
   stillAfterSec: 5,
@@ -134,18 +138,21 @@ export const MOTION = {
 // The seconds to average over, by where the speed came from, and after a change of more than `changeMps`.
 export const PACE = { measuredSec: 7, inferredSec: 14, changeMps: 0.6, changeSec: 2 };
 
-export const STRIDE = {
-  minM: 5,
-  minSec: 3,
-  // A corner must stand out from what GPS wanders in the time that the stride takes.
-  corner: { wanderMps: 0.16, minM: 0.6, maxM: 1.3 },
-  maxTrail: 12,
+export const FOLLOWER = {
   // A step may be this much longer than the speed explains. The rest is made up gradually.
   leashRatio: 1.4,
   leashMps: 0.4,
   leashSec: 8,
   catchUpShare: 0.2,
   catchUpM: 15,
+};
+
+export const STRIDES = {
+  minM: 5,
+  minSec: 3,
+  // A corner must stand out from what GPS wanders in the time that the stride takes.
+  corner: { wanderMps: 0.16, minM: 0.6, maxM: 1.3 },
+  maxTrail: 12,
 };
 
 // A run counts as straight within `wanderMps / pace` times its accuracy, within the limits given.

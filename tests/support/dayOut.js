@@ -8,7 +8,16 @@ const GUESS_HOLDS_SEC = 40;
 const STREET = go(150, 1.25);
 
 /** A street, a rest indoors and a street. Indoors the position hops between Wi-Fi guesses within `spreadM`. */
-export function shopVisit({ minutes, everySec, spreadM, accuracyM, speedMps = 0, seed = 1, ...options }) {
+export function shopVisit({
+  minutes,
+  everySec,
+  spreadM,
+  accuracyM,
+  speedMps = 0,
+  speedNoiseMps = 0,
+  seed = 1,
+  ...options
+}) {
   const { between, normal, uniform } = createRandom(seed);
   const guesses = Array.from({ length: GUESSES }, () => {
     const [metres, angle] = [spreadM * Math.sqrt(uniform()), between(0, 2 * Math.PI)];
@@ -21,7 +30,8 @@ export function shopVisit({ minutes, everySec, spreadM, accuracyM, speedMps = 0,
     if (sec % everySec !== 0) return null;
     if (uniform() < everySec / GUESS_HOLDS_SEC) guess = guesses[Math.floor(between(0, GUESSES))];
     const position = positionAt(ORIGIN, { x: guess.x + normal(), y: guess.y + normal() });
-    return { ...position, accuracyM: accuracyM * between(0.8, 1.2), altAccuracyM: 20, speedMps };
+    const reportedMps = speedNoiseMps > 0 ? Math.abs(speedNoiseMps * normal()) : speedMps;
+    return { ...position, accuracyM: accuracyM * between(0.8, 1.2), altAccuracyM: 20, speedMps: reportedMps };
   }
   return simulateRide([STREET, rest(60 * minutes), STREET], { ...options, seed, vary });
 }

@@ -1,5 +1,5 @@
 // Turns a phone's raw fix into one where every field is a real value or null.
-import { MAX_ACCURACY_M, MAX_REPORTED_MPS } from '../../config/track.js';
+import { MAX_ACCURACY_M, MAX_REPORTED_MPS, POOR_ACCURACY_M } from '../../config/track.js';
 import { roundPosition } from '../../utils/geo.js';
 import { roundTo } from '../../utils/numbers.js';
 
@@ -10,6 +10,8 @@ export const isKnownWithin = (accuracyM, limitM) =>
 const isSpeed = (mps) => Number.isFinite(mps) && mps >= 0 && mps <= MAX_REPORTED_MPS;
 
 export const isAccurate = ({ accuracyM }) => isKnownWithin(accuracyM, MAX_ACCURACY_M);
+
+export const isPoor = ({ accuracyM }) => accuracyM > POOR_ACCURACY_M;
 
 export const cleanFix = (raw, height) => ({
   t: raw.t,

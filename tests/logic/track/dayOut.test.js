@@ -11,6 +11,7 @@ describe('indoors', () => {
     { everySec: 1, spreadM: 20, accuracyM: 15, speedMps: null },
     { everySec: 6, spreadM: 30, accuracyM: 20 },
     { everySec: 20, spreadM: 35, accuracyM: 22 },
+    { everySec: 24, spreadM: 25, accuracyM: 18, speedNoiseMps: 0.15 },
     { everySec: 30, spreadM: 10, accuracyM: 6 },
   ])('a fix every $everySec s, hopping within $spreadM m, counts nothing', (guesses) => {
     for (const seed of seedsUpTo(3)) {

@@ -2,6 +2,7 @@
 // that is seen as badly, but several can: a ride holds a course and gets somewhere, and guesses do neither.
 import { COURSE, MOVING_MPS } from '../../../config/track.js';
 import { haversineM } from '../../../utils/geo.js';
+import { isPoor } from '../fix.js';
 import { secondsBetween, speedBetween, sumOf } from '../maths.js';
 
 const maxOf = (values) => values.reduce((most, value) => Math.max(most, value));
@@ -19,7 +20,7 @@ export function stepCourse(course, sample) {
     ends: endsLeg ? [...course.ends.slice(-COURSE.legs), { t, lat, lon, accuracyM }] : course.ends,
     latest: sample,
     previous: course.latest,
-    isVague: areSparse || accuracyM > COURSE.vagueAboveM,
+    isVague: areSparse || isPoor(sample),
   };
 }
 

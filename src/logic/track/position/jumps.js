@@ -1,11 +1,11 @@
 // Holds back fixes that the rider cannot have reached, until it is clear which position was the wrong one.
-import { JUMP, MAX_RIDER_MPS, OUTAGE } from '../../../config/track.js';
+import { JUMPS, MAX_RIDER_MPS, OUTAGE } from '../../../config/track.js';
 import { haversineM } from '../../../utils/geo.js';
 import { secondsBetween } from '../maths.js';
 
 export const createJumps = () => ({ last: null, intervalSec: null, agreeing: 0, suspects: null });
 
-const reachAtPaceM = (paceMps, sec) => JUMP.slackM + (JUMP.paceRatio * paceMps + JUMP.slackMps) * sec;
+const reachAtPaceM = (paceMps, sec) => JUMPS.slackM + (JUMPS.paceRatio * paceMps + JUMPS.slackMps) * sec;
 
 function isJump(from, to) {
   const sec = Math.max(1, secondsBetween(from, to));
@@ -25,7 +25,7 @@ function isUnbridgeable({ last, intervalSec }, fix, riderTopMps) {
 
 function accept(jumps, fix) {
   const intervalSec = jumps.last && secondsBetween(jumps.last, fix);
-  const agreeing = Math.min(JUMP.trustedFixes, jumps.agreeing + 1);
+  const agreeing = Math.min(JUMPS.trustedFixes, jumps.agreeing + 1);
   return { jumps: { last: fix, intervalSec, agreeing, suspects: null }, fixes: [fix], isNewPlace: false };
 }
 
@@ -42,8 +42,8 @@ const hold = (jumps, first, latest) => ({
 
 function judgeSuspects(jumps, fix, paceMps) {
   const { first } = jumps.suspects;
-  if (jumps.agreeing < JUMP.trustedFixes) return startAgain([first, fix]);
-  if (secondsBetween(first, fix) < JUMP.holdSec) return hold(jumps, first, fix);
+  if (jumps.agreeing < JUMPS.trustedFixes) return startAgain([first, fix]);
+  if (secondsBetween(first, fix) < JUMPS.holdSec) return hold(jumps, first, fix);
   const reachM = reachAtPaceM(Math.max(paceMps, fix.reportedMps ?? 0), secondsBetween(jumps.last, fix));
   return haversineM(jumps.last, fix) <= reachM ? accept(jumps, fix) : startAgain([first, fix]);
 }

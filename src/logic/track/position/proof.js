@@ -1,6 +1,6 @@
 // Samples that suggest a start or a stop are held until they prove it, and are then passed on or dropped,
 // so waiting for proof loses neither distance nor time.
-import { MOTION, MOVING_MPS, OUTAGE } from '../../../config/track.js';
+import { MOTION, MOVING_MPS, OUTAGE, PROOF } from '../../../config/track.js';
 import { haversineM } from '../../../utils/geo.js';
 import { roundTo } from '../../../utils/numbers.js';
 import { byAccuracy, secondsBetween } from '../maths.js';
@@ -8,7 +8,7 @@ import { halt, leapTo, recentred, roll, stop, stopSpeedMps } from './moves.js';
 
 /** A full list merges its two closest samples, so that it still spans the same time. */
 function addHeld(held, sample) {
-  if (held.length < MOTION.maxHeld) return [...held, sample];
+  if (held.length < PROOF.maxHeld) return [...held, sample];
   const pairSec = (i) => held[i].sec + held[i + 1].sec;
   let at = 0;
   for (let i = 1; i < held.length - 1; i += 1) if (pairSec(i) < pairSec(at)) at = i;
@@ -17,8 +17,7 @@ function addHeld(held, sample) {
 }
 
 export function whileRolling(motion, sample) {
-  const proof =
-    motion.proof + ((stopSpeedMps(motion, sample) - sample.speedMps) * sample.sec) / MOTION.stopProofM;
+  const proof = motion.proof + ((stopSpeedMps(motion, sample) - sample.speedMps) * sample.sec) / PROOF.stopM;
   const held = addHeld(motion.held, sample);
   if (proof <= 0) return roll(motion, held);
   if (proof < 1) return { motion: { ...motion, held, proof }, moves: [] };
@@ -41,11 +40,11 @@ function creep(motion, held) {
 
 function startProof(motion, sample, { proofM, isLongStep }) {
   const gain = ((sample.speedMps - MOVING_MPS) * sample.sec) / proofM;
-  return Math.min(1, motion.proof + (isLongStep ? gain : Math.min(gain, MOTION.maxProofPerStep)));
+  return Math.min(1, motion.proof + (isLongStep ? gain : Math.min(gain, PROOF.maxPerStep)));
 }
 
 function isAwayFrom({ since, centre }, sample) {
-  return haversineM(centre, sample) > byAccuracy(MOTION.creep, Math.max(since.accuracyM, sample.accuracyM));
+  return haversineM(centre, sample) > byAccuracy(PROOF.creep, Math.max(since.accuracyM, sample.accuracyM));
 }
 
 export function whileResting(motion, sample) {
@@ -53,12 +52,12 @@ export function whileResting(motion, sample) {
   const stepSec = secondsBetween(previous, sample);
   // One step can be a reflection, so it proves nothing alone, unless it is a long one.
   const isLongStep = stepSec >= OUTAGE.minSec;
-  const needed = sample.isMeasured ? MOTION.measuredProof : MOTION.inferredProof;
+  const needed = sample.isMeasured ? PROOF.measuredStart : PROOF.inferredStart;
   const proofM = byAccuracy(needed, sample.accuracyM);
   const proof = startProof(motion, sample, { proofM, isLongStep });
   const held = addHeld(motion.held, sample);
 
-  const hasLeft = haversineM(motion.last, sample) >= Math.max(MOTION.minStartM, proofM);
+  const hasLeft = haversineM(motion.last, sample) >= Math.max(PROOF.minStartM, proofM);
   if (proof === 1 && hasLeft) return setOff(motion, held);
   const hasCrept = isAwayFrom(motion.rest, sample) && (isLongStep || isAwayFrom(motion.rest, previous));
   if (hasCrept) {

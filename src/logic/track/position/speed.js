@@ -1,6 +1,7 @@
 // Works out the speed at each fix: the phone's own where it can be believed, else from the positions.
 import { MAX_RIDER_MPS, MOVING_MPS, OUTAGE, SPEED } from '../../../config/track.js';
 import { roundTo } from '../../../utils/numbers.js';
+import { isPoor } from '../fix.js';
 import { blend, median, secondsBetween, speedBetween, sumOf } from '../maths.js';
 import { createScale, learnScale, scaleRatio } from './speedScale.js';
 
@@ -9,18 +10,24 @@ export const createSpeed = () => ({ recent: [], lastReadingT: null, scale: creat
 /** Forgets the positions, and keeps what was learned about the phone. */
 export const restartSpeed = (speed) => ({ ...speed, recent: [] });
 
-function withFix(recent, { t, lat, lon, reportedMps }) {
+function withFix(recent, { t, lat, lon, accuracyM, reportedMps }) {
   const previous = recent.at(-1);
-  const fix = { t, lat, lon, reportedMps };
+  const fix = { t, lat, lon, accuracyM, reportedMps };
   const stepMps = previous ? roundTo(speedBetween(previous, fix), 2) : 0;
+  const isSparse = previous !== undefined && secondsBetween(previous, fix) > SPEED.sparseSec;
   const kept = recent.filter((old) => old === previous || secondsBetween(old, fix) <= SPEED.windowSec);
-  return [...kept.slice(1 - SPEED.maxFixes), { ...fix, stepMps }];
+  return [...kept.slice(1 - SPEED.maxFixes), { ...fix, stepMps, isSparse }];
 }
 
-function isBelievable({ lastReadingT }, fix, advanceMps) {
+function isBelievable({ lastReadingT, recent }, fix, advanceMps) {
+  const [previous, latest] = recent.slice(-2);
+  // Indoors some phones make up a small speed, which must not vouch for a long step between two guesses.
+  if (isPoor(fix) && latest.isSparse && (previous.isSparse || !isPoor(previous))) {
+    return Math.min(previous.reportedMps ?? fix.reportedMps, fix.reportedMps) >= SPEED.clearlyRidingMps;
+  }
   if (fix.reportedMps !== 0) return fix.reportedMps !== null;
   const hasReadLately = lastReadingT !== null && fix.t - lastReadingT <= SPEED.zeroTrustSec * 1000;
-  return hasReadLately && advanceMps < SPEED.zeroDoubtMps;
+  return hasReadLately && advanceMps < SPEED.clearlyRidingMps;
 }
 
 /** The rider may have rested during a long step. Then only the time needed to cover it counts. */

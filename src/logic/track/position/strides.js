@@ -1,5 +1,5 @@
 // Picks the points to store: one every few metres, and one at each corner, start and stop.
-import { STRIDE } from '../../../config/track.js';
+import { STRIDES } from '../../../config/track.js';
 import { haversineM } from '../../../utils/geo.js';
 import { clamp, roundTo } from '../../../utils/numbers.js';
 import { sharpestBend } from './chord.js';
@@ -41,12 +41,12 @@ export function stepStrides(strides, move, position) {
   if (move.kind === 'start' && anchor?.t === mark.t) return { strides, picked: [] };
   if (move.kind !== 'move') return { strides: { trail: [mark] }, picked: [mark] };
 
-  const trail = addThinning(strides.trail, mark, STRIDE.maxTrail);
+  const trail = addThinning(strides.trail, mark, STRIDES.maxTrail);
   const { index, offM } = sharpestBend(trail);
-  const { wanderMps, minM, maxM } = STRIDE.corner;
+  const { wanderMps, minM, maxM } = STRIDES.corner;
   if (offM > clamp(wanderMps * secondsBetween(anchor, mark), minM, maxM)) return cutAt(trail, index);
   const isFullStride =
-    mark.alongM - anchor.alongM >= STRIDE.minM && secondsBetween(anchor, mark) >= STRIDE.minSec;
+    mark.alongM - anchor.alongM >= STRIDES.minM && secondsBetween(anchor, mark) >= STRIDES.minSec;
   return isFullStride ? cutAt(trail, trail.length - 1) : { strides: { trail }, picked: [] };
 }
 
