@@ -1,4 +1,4 @@
-// Prints, as GPX, what the importer reads from an export file or a GPX file. See docs/files.md.
+// Prints, as GPX, what the importer reads from an export file or a GPX file. See docs/dev/formats.md.
 import { open } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';

@@ -1,4 +1,4 @@
-// Other apps' files and the GPX schema are not ours to ship. Set GPX_SAMPLES to a folder of them: see docs/files.md.
+// Other apps' files and the GPX schema are not ours to ship. Set GPX_SAMPLES to a folder of them: see docs/dev/formats.md.
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
