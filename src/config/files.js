@@ -22,7 +22,7 @@ export const MAX_GPX_TRACKS = 5000;
 export const MAX_GPX_WAYPOINTS = 20_000;
 
 // Trips, devices and the like, of which an import keeps a little in memory until it ends.
-export const MAX_RECORDS = 200_000;
+export const MAX_RECORDS = 50_000;
 export const MAX_HELD_CHARACTERS = 30_000_000;
 
 // Each one's name is held against all the others.

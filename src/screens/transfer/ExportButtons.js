@@ -3,14 +3,18 @@ import PillButton from '../../components/controls/PillButton';
 import { useDialogs } from '../../context/DialogContext';
 import { useFileTask } from './useFileTask';
 
-/** A button for each of `formats`, `{ format, label, kind }`, which runs `onExport(format, task)` with progress. */
-export default function ExportButtons({ formats, onExport, disabled }) {
+/**
+ * A button for each of `formats`, `{ format, label, kind }`, which runs `onExport(format, task)` with progress.
+ * `onExported` follows if that was neither cancelled nor failed.
+ */
+export default function ExportButtons({ formats, onExport, onExported, disabled }) {
   const { run, sheet } = useFileTask();
   const dialogs = useDialogs();
 
   async function exportAs(format) {
     const outcome = await run('Exporting', (task) => onExport(format, task));
     if (outcome?.remark) await dialogs.tell({ title: 'Exported', text: outcome.remark });
+    if (outcome) await onExported?.();
   }
 
   return (

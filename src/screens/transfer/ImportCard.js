@@ -15,14 +15,16 @@ export default function ImportCard() {
   }
 
   return (
-    <Card>
-      <AppText tone="inkSoft">
-        Add what is in an export file or a GPX file. If it differs from what is here, you choose which to
-        keep.
-      </AppText>
-      <PillButton icon="download-outline" label="Import files" onPress={importMore} />
+    <>
+      <Card>
+        <AppText tone="inkSoft">
+          Add what is in an export file or a GPX file. If it differs from what is here, you choose which to
+          keep.
+        </AppText>
+        <PillButton icon="download-outline" label="Import files" onPress={importMore} />
+      </Card>
       <ResultNotices results={results} />
       {sheet}
-    </Card>
+    </>
   );
 }

@@ -14,6 +14,9 @@ const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH'];
 // Android takes its margins from the page's CSS.
 const IOS_MARGIN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
 
+/** A share sheet does not tell whether the rider sent the file anywhere, or closed it. */
+export const isSharingSure = false;
+
 const enqueue = createQueue();
 
 function share(name, { extension, mimeType, uti }, fill) {

@@ -1,5 +1,8 @@
 import { inChunks } from '../../logic/files/text';
 
+/** A download always lands in the browser's own folder. */
+export const isSharingSure = true;
+
 let downloadUrl = null;
 let printFrame = null;
 

@@ -6,7 +6,6 @@ import { writeTripsCsv } from '../../logic/reports/csv';
 import { dayAt } from '../../utils/dates';
 import { shareText } from '../files/share';
 import { getPrefs } from '../prefs';
-import { noteBackup } from './lastBackup';
 import { readLibrary, tripEntries } from './library';
 import { checkNotCancelled, explainingFailure, pacedText, throttledProgress } from './task';
 
@@ -41,7 +40,6 @@ function nameOf(format, trips, tripIds) {
 }
 
 async function share(format, tripIds, task) {
-  const readAt = Date.now();
   const { trips: chosen, records } = await readLibrary(tripIds);
   if (chosen.length === 0 && (format !== 'export' || records.length === 0)) {
     throw new Error('There are no saved trips to export.');
@@ -56,7 +54,6 @@ async function share(format, tripIds, task) {
   const { units } = await getPrefs();
   const type = FILE_TYPES[format === 'export' ? 'jsonl' : format];
   await shareText(nameOf(format, trips, tripIds), type, WRITERS[format]({ trips, records }, task, units));
-  if (format === 'export' && !tripIds) await noteBackup(readAt);
   return {
     remark: routeless > 0 ? `The GPX file leaves out ${countText(routeless, 'trip')} with no route.` : null,
   };

@@ -219,13 +219,11 @@ test('a reminder is due a month after the first trip that no backup holds', asyn
 
   const startedAt = '2026-07-10T10:00:00Z';
   await importText(await buildExportFile({ trips: [{ startedAt }, { startedAt, isDemo: true }] }));
-  await exportFile('export', ['late-ride']);
   expect(await unsaved()).toEqual({ tripCount: 1, remindAt: Date.parse(startedAt) + 30 * DAY_MS });
   await lastBackup().putOffBackupReminder();
   expect((await unsaved()).remindAt).toBeGreaterThan(Date.now() + 29 * DAY_MS);
 
-  jest.spyOn(Date, 'now').mockReturnValueOnce(Date.UTC(2026, 7, 20));
-  await backUp();
+  await lastBackup().noteBackup(Date.UTC(2026, 7, 20));
   expect(await unsaved()).toEqual({ tripCount: 0, remindAt: null });
 });
 

@@ -5,7 +5,6 @@ import {
   DEVICE_TYPES,
   SERVICE_CATEGORIES,
 } from '../../../src/config/devices';
-import { SOURCES } from '../../../src/config/height';
 import { OBSERVATION_CATEGORIES } from '../../../src/config/recording';
 import { freshInstall } from '../../support/phone';
 import { exportFile, importText, query } from '../../support/transfer';
@@ -125,7 +124,7 @@ const libraries = fc.record({
         gradePct: maybe(-50, 50),
         segment: fc.nat(1),
         levelM: maybe(-400, 9000),
-        heightSource: fc.option(keyOf(SOURCES)),
+        heightSource: fc.constantFrom(null, 'gps', 'barometer', 'tilt'),
         heightErrorM: maybe(0, 10),
       }),
       samples: few({
@@ -190,8 +189,8 @@ function store({ devices, folders, placeMarks, trips, ...ofDevices }) {
 // Every other table must come back from a backup, with every column. A new one has to be carried, or named here.
 const NOT_IN_A_BACKUP = {
   derived: ['tripSketches', 'ways', 'hills', 'tripWays'],
-  ofThisPhone: ['monitorLinks', 'musicTracks'],
-  ofAnOpenTrip: ['recorderParts'],
+  ofThisPhone: ['monitorLinks', 'musicTracks', 'keptReadings'],
+  ofAnOpenTrip: ['journal', 'checkpoints'],
 };
 
 async function everyRecord() {
