@@ -9,7 +9,7 @@ import {
   test,
   tripButtons,
 } from './support/desktop.js';
-import { download } from './support/library.js';
+import { download, payloadOf } from './support/library.js';
 
 const TRIPS = [
   { title: 'Canal', startedAt: '2026-06-01T10:00:00+01:00', distanceM: 1000, mps: 0.5 },
@@ -148,4 +148,36 @@ test('a trip is renamed, and units apply everywhere after a restart', async ({ p
 
   await page.reload();
   await expect(page.getByRole('row').filter({ hasText: 'Towpath' })).toContainText('0.62 mi');
+});
+
+test('titles sort as people read them, folders show, and typed notes outlast an import and Back', async ({
+  page,
+  launcher,
+}) => {
+  const titles = ['École', 'Ride 2', 'Ride 10', 'Zoo'];
+  const trips = titles.toReversed().map((title) => ({ title, folderId: title === 'Zoo' ? 'outings' : null }));
+  await openDesktopWith(page, launcher.url, { folders: [{ id: 'outings', name: 'Outings' }], trips });
+  await press(page, 'Sort by title');
+  await expect(tripButtons(page)).toHaveText(titles);
+  await expect(page.getByRole('row', { name: /Zoo/ })).toContainText('Outings');
+
+  const notes = page.getByRole('textbox', { name: 'Notes' });
+  await press(page, 'Zoo');
+  await press(page, 'Edit title and notes');
+  await notes.fill('Half a thought');
+  const chooser = page.waitForEvent('filechooser');
+  await page.keyboard.press('Control+o');
+  await (await chooser).setFiles(payloadOf({ name: 'route.gpx', content: GPX }));
+  await press(page, 'Done');
+  await page.goBack();
+  await press(page, 'Keep editing');
+  await expect(notes).toHaveValue('Half a thought');
+  await press(page, 'Save');
+  await expect(notes).toBeHidden();
+
+  await page.goBack();
+  await expect(tripButtons(page)).toHaveCount(5);
+  await press(page, 'Zoo');
+  await press(page, 'Back');
+  await expect.poll(() => page.evaluate(() => history.state)).toBeNull();
 });

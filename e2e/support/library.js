@@ -8,17 +8,20 @@ export async function openTransfer(page) {
 }
 
 /** Presses Import files, and answers with a path or with Playwright's file payloads. */
-export async function chooseFiles(page, files) {
+export async function chooseFiles(page, files, buttonName = 'Import files') {
   const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Import files');
+  await press(page, buttonName);
   await (await chooser).setFiles(files);
 }
 
+export const payloadOf = ({ name, content }) => ({
+  name,
+  mimeType: 'text/plain',
+  buffer: Buffer.from(content),
+});
+
 /** On the backup screen, imports files given as `{ name, content }`. */
-export function importFiles(page, ...files) {
-  const payloadOf = ({ name, content }) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
-  return chooseFiles(page, files.map(payloadOf));
-}
+export const importFiles = (page, ...files) => chooseFiles(page, files.map(payloadOf));
 
 /** From any tab, imports a library as tests/support/library.js describes it, and ends on the Settings tab. */
 export async function seedLibrary(page, description) {
