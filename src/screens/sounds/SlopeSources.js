@@ -70,7 +70,7 @@ export default function SlopeSources() {
       'phone-portrait-outline',
       'A mounted phone',
       chimes('tilt'),
-      'Catches most ramps, but not kerbs.',
+      'Catches most ramps, but not kerbs. It needs a minute or so of riding to learn what is level, and again after the phone or seat is moved.',
       mountLimit(canSenseTilt),
     ],
     [
