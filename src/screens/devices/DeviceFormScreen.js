@@ -1,7 +1,6 @@
 import DeviceFields from '../../components/device/DeviceFields';
 import FormPage from '../../components/forms/FormPage';
 import TextField from '../../components/forms/TextField';
-import Section from '../../components/layout/Section';
 import { deviceFormSchemaAmong, deviceFormValues } from '../../logic/records/device';
 import { addDevice, editDevice } from '../../services/devices';
 import { useDevices } from '../../store/devices';
@@ -21,22 +20,21 @@ export default function DeviceFormScreen({ route }) {
       {(control) => (
         <>
           <DeviceFields control={control} units={units} />
-          <Section title="For your technician">
-            <TextField
-              control={control}
-              name="make"
-              label="Make"
-              hint="Optional. These three are printed on reports."
-            />
-            <TextField control={control} name="model" label="Model" />
-            <TextField
-              control={control}
-              name="serial"
-              label="Serial number"
-              autoCapitalize="characters"
-              autoCorrect={false}
-            />
-          </Section>
+
+          <TextField
+            control={control}
+            name="make"
+            label="Make"
+            hint="Optional. Make, model and serial number are printed on reports."
+          />
+          <TextField control={control} name="model" label="Model" />
+          <TextField
+            control={control}
+            name="serial"
+            label="Serial number"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
         </>
       )}
     </FormPage>

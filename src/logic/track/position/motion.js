@@ -4,8 +4,7 @@ import { MOTION, MOVING_MPS, OUTAGE, SPEED } from '../../../config/track.js';
 import { roundPosition } from '../../../utils/geo.js';
 import { secondsBetween } from '../maths.js';
 import { isClearOf, isFarFrom, lastLegMps, steadyMps, stepCourse } from './course.js';
-import { halt, leapTo, recentred, restAt, roll, stop, stopSpeedMps } from './moves.js';
-import { stepPace } from './pace.js';
+import { halt, leapTo, recentred, restAt, roll, stepPace, stop, stopSpeedMps } from './moves.js';
 import { whileResting, whileRolling } from './proof.js';
 
 const hasSkipped = ({ course, held, last }) => course.latest?.t > (held.at(-1) ?? last).t;

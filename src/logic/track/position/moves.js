@@ -1,10 +1,9 @@
 // The state of the motion stage, and the moves that change it. A move is a sample that was ridden.
-import { MAX_RIDER_MPS, MOTION, MOVING_MPS } from '../../../config/track.js';
+import { MAX_RIDER_MPS, MOTION, MOVING_MPS, PACE } from '../../../config/track.js';
 import { haversineM, roundPosition } from '../../../utils/geo.js';
 import { clamp, roundTo } from '../../../utils/numbers.js';
-import { blendPosition, secondsBetween, speedBetween } from '../maths.js';
+import { blend, blendPosition, secondsBetween, speedBetween } from '../maths.js';
 import { createCourse } from './course.js';
-import { createPace, stepPace } from './pace.js';
 
 export const createMotion = () => ({
   isRolling: false,
@@ -13,10 +12,19 @@ export const createMotion = () => ({
   held: [],
   // From 0 to 1: how far the held samples go towards proving a change.
   proof: 0,
-  pace: createPace(),
+  pace: { mps: 0, heldSec: 0 },
   rest: null,
   course: createCourse(),
 });
+
+/** The pace is a steady speed: it averages out noise over several seconds, yet follows a real change at once. */
+export function stepPace(pace, { speedMps, sec, isMeasured }) {
+  if (sec === 0) return pace;
+  const hasChanged = Math.abs(speedMps - pace.mps) > PACE.changeMps;
+  const steadySec = isMeasured ? PACE.measuredSec : PACE.inferredSec;
+  const heldSec = Math.min(pace.heldSec, hasChanged ? PACE.changeSec : steadySec) + sec;
+  return { mps: blend(pace.mps, speedMps, sec / heldSec), heldSec };
+}
 
 export function roll(motion, samples, lead = []) {
   let { pace } = motion;
