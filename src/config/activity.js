@@ -1,17 +1,22 @@
-// Wide enough to hold both pavements of a street and the GPS error, and narrower than a block.
-export const HEAT_CELL_M = 20;
+// The fewest trips for each level of heat. Streets whose counts differ threefold never share one.
+export const HEAT_LEVELS_FROM_TRIPS = [1, 2, 4, 10, 30, 90, 250, 750];
 
-// Level 0 is any route. The levels above it are streets ridden more and more often.
-export const HOTTEST_LEVEL = 3;
+// A shorter change of colour along a way is only where routes meet, or GPS error.
+export const MIN_COLOURED_NODES = 3;
 
-// A street ridden twice is warm, not hot, even if nothing was ridden more.
-export const MIN_HOTTEST_VISITS = 8;
+// The map opens on this share of the riding, and on whatever lies within this many times as far.
+export const OPENING = { share: 0.75, reach: 2, minM: 1500 };
 
-// Shorter than this, a warm stretch is only two routes crossing.
-export const MIN_WARM_STEPS = 4;
+// The most ridden ways are drawn first, so the map opens as soon with five years of trips as with one month.
+export const WAYS_PER_PAGE = 250;
 
-// These bound the work and the drawing, however many trips there are. Each line is one native polyline.
-export const MAX_COUNTED_TRIPS = 80;
-export const MAX_STEPS_PER_TRIP = 500;
-export const MAX_ROUTE_LINES = 150;
-export const MAX_LINES_PER_WARM_LEVEL = 30;
+// While trips are still being learned, the map is drawn again this often.
+export const REDRAW_EVERY_MS = 4000;
+
+export const MAX_DEMO_RIDES = 5;
+export const PLACES_PER_PAGE = 10;
+
+// Each line is one native polyline on a street map, and each mark one native view.
+export const MAX_STREET_LINES = 400;
+export const MAX_MARKS = 120;
+export const FEW_MARKS = 30;

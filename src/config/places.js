@@ -5,6 +5,8 @@ export const WAYS = {
   maxNodes: 60,
   // Wide enough for both pavements of a street and the GPS error, and narrower than a block.
   matchM: 16,
+  // A trip that is already on a way stays on it up to this far off.
+  stayM: 26,
   // A path that crosses a way, over or under it, does not ride along it.
   matchDeg: 40,
   // A shorter departure from known ways is GPS error, or a corner cut differently.
@@ -36,7 +38,7 @@ export const POOL = {
 export const HEIGHT_ERRORS = {
   tilt: { minM: 0.45, buildSec: 100 },
   barometer: { minM: 0.45, buildSec: 12 },
-  gps: { minM: 2.8, buildSec: 70 },
+  gps: { minM: 1, buildSec: 70 },
 };
 // For points that do not say how good they are: those of other apps, and of the first release.
 export const UNKNOWN_HEIGHT_ERROR_M = 8;
@@ -75,6 +77,8 @@ export const AHEAD = {
   maxTold: 20,
   // A place is told again only after the rider has been this much further from it than when it was told.
   rearmM: 30,
+  // A rider may note a place from this far off.
+  inSightM: 35,
 };
 
 // Observations of one kind this close together are one place, and so are slopes whose ends are.
@@ -83,9 +87,5 @@ export const SAME_SLOPE_M = 40;
 
 // Places are looked up this far around the rider, and again after they have moved a third of that.
 export const NEARBY_M = 600;
-export const MAX_PLACE_MARKS = 40;
 // A look-up that failed waits this long to be tried again.
 export const LOOK_UP_AGAIN_MS = 30_000;
-
-// Learning lets the screen draw this often.
-export const LEARNING_SLICE_MS = 30;

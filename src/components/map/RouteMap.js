@@ -2,6 +2,7 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '../../context/LookContext';
 import { withPinsNearby } from '../../logic/map/camera';
+import { marksInView } from '../../logic/map/inView';
 import { useSize } from '../layout/useSize';
 import DrawnMap from './DrawnMap';
 import MapButtons from './MapButtons';
@@ -15,7 +16,7 @@ const UNCOVERED = { top: 0, bottom: 0 };
 const FOOT_HEIGHT = 56;
 const MIN_HEIGHT_FOR_FOOT = 2 * FOOT_HEIGHT;
 
-function marksOf(runs, { pins = NONE, placeMarks = NONE, focus, rider }) {
+function marksOf(runs, placeMarks, { pins = NONE, focus, rider }) {
   const start = runs[0]?.positions[0];
   const end = !rider && runs.at(-1)?.positions.at(-1);
   return [
@@ -65,7 +66,7 @@ function useLayers({ runs = NONE, newestRuns = NONE, leftOutRuns = NONE, strokes
  */
 function RouteMap(props) {
   const { label, units, mapStyle, rider, legend, focus, style, onPressPlace } = props;
-  const { runs = NONE, newestRuns = NONE, insets = UNCOVERED } = props;
+  const { runs = NONE, newestRuns = NONE, placeMarks = NONE, insets = UNCOVERED } = props;
   const { colors } = useLook();
   const [size, onLayout] = useSize();
   const frame = useMemo(() => size && frameOf(size, insets), [size, insets]);
@@ -83,7 +84,11 @@ function RouteMap(props) {
             frame={frame}
             footTop={frame.hasFoot && footSize ? footBottom + footSize.height : 0}
             layers={layers}
-            marks={marksOf(runs.length > 0 ? runs : newestRuns, props)}
+            marks={marksOf(
+              runs.length > 0 ? runs : newestRuns,
+              marksInView(placeMarks, view.camera, frame),
+              props,
+            )}
             mapStyle={mapStyle}
             onMove={view.moveTo}
             onPressPlace={onPressPlace}

@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import Constants from 'expo-constants';
+import { useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView from 'react-native-maps';
 import { useLook } from '../../context/LookContext';
+import { strokesInView } from '../../logic/map/inView';
 import StreetFeatures from './StreetFeatures';
 import { streetStyle } from './streetStyles';
 import { useStreetCamera } from './useStreetCamera';
@@ -13,6 +15,11 @@ export const hasStreetMap = Platform.OS === 'ios' || Constants.expoConfig?.extra
 function ShownMap({ camera, frame, footTop, layers, marks, mapStyle, onMove, onPressPlace }) {
   const look = useLook();
   const { isReady, mapProps, touchProps } = useStreetCamera({ camera, frame, onMove });
+  const [[lowest, ...above], { centre, scale }] = [layers, camera];
+  const shown = useMemo(
+    () => strokesInView(lowest, { centre, scale }, frame),
+    [lowest, centre, scale, frame],
+  );
   // This also keeps the map maker's logo above the legend, as their terms require.
   const padding = { top: frame.top, bottom: Math.max(frame.bottom, footTop), left: 0, right: 0 };
   return (
@@ -30,7 +37,7 @@ function ShownMap({ camera, frame, footTop, layers, marks, mapStyle, onMove, onP
         {...streetStyle(mapStyle, look, Platform.OS)}
         {...mapProps}
       >
-        <StreetFeatures layers={layers} marks={marks} onPressPlace={onPressPlace} />
+        <StreetFeatures layers={[shown, ...above]} marks={marks} onPressPlace={onPressPlace} />
       </MapView>
     </View>
   );

@@ -3,8 +3,11 @@ import { useLook } from '../../context/LookContext';
 import { GRADE_CASING, RADII } from '../../styles/tokens';
 import AppText from '../text/AppText';
 
-/** A map's legend. `entries` lists `{ color, width, text }`. `isStacked` puts each text under its swatch. */
-export default function StrokeKey({ label, entries, isStacked = false }) {
+/**
+ * A map's legend. `entries` lists `{ color, width, text }`. `isStacked` puts each text under its swatch,
+ * and `isBare` is for lines that have no casing.
+ */
+export default function StrokeKey({ label, entries, isStacked = false, isBare = false }) {
   const { colors } = useLook();
   return (
     <View
@@ -16,7 +19,11 @@ export default function StrokeKey({ label, entries, isStacked = false }) {
       {entries.map(({ color, width, text }) => (
         <View key={text} style={isStacked ? styles.stackedEntry : styles.entry}>
           <View
-            style={[styles.swatch, { height: width + GRADE_CASING.extraWidth, backgroundColor: color }]}
+            style={[
+              styles.swatch,
+              !isBare && styles.cased,
+              { height: width + (isBare ? 0 : GRADE_CASING.extraWidth), backgroundColor: color },
+            ]}
           />
           <AppText variant="tab" tone="inkSoft">
             {text}
@@ -44,6 +51,8 @@ const styles = StyleSheet.create({
   swatch: {
     width: 16,
     borderRadius: RADII.pill,
+  },
+  cased: {
     borderWidth: GRADE_CASING.extraWidth / 2,
     borderColor: GRADE_CASING.color,
   },

@@ -39,7 +39,7 @@ function matchLeg(leg, step) {
   const onLegM = clamp(alongM, 0, leg.lengthM);
   const isPastEnd = Math.abs(alongM - onLegM) > NODE_M / 2 && (alongM < 0 ? leg.isFirst : leg.isLast);
   const offM = Math.hypot(alongM - onLegM, x * leg.northward - y * leg.eastward);
-  if (isPastEnd || offM > WAYS.matchM) return null;
+  if (isPastEnd || offM > WAYS.stayM) return null;
   const node = Math.round(leg.fromNode + (onLegM / leg.lengthM) * (leg.toNode - leg.fromNode));
   return { way: leg.way, node, direction: Math.sign(alignment), offM };
 }
@@ -53,13 +53,15 @@ function goesOn(shared, { way, node, direction }) {
 // Where GPS error once laid a second way beside a street, the street's passes must not be shared out between the two.
 function bestMatch(legs, step, shared) {
   const { x, y } = step;
-  const box = { minX: x - WAYS.matchM, maxX: x + WAYS.matchM, minY: y - WAYS.matchM, maxY: y + WAYS.matchM };
+  const box = { minX: x - WAYS.stayM, maxX: x + WAYS.stayM, minY: y - WAYS.stayM, maxY: y + WAYS.stayM };
   let [best, bestCostM] = [null, Infinity];
   for (const leg of legs.search(box)) {
     const match = matchLeg(leg, step);
     if (!match) continue;
+    const isOnIt = goesOn(shared, match);
+    if (!isOnIt && match.offM > WAYS.matchM) continue;
     const habitM = Math.min(WAYS.matchM, WAYS.habitM * Math.log2(1 + leg.way.visits[match.node]));
-    const costM = match.offM - habitM - (goesOn(shared, match) ? WAYS.matchM / 2 : 0);
+    const costM = match.offM - habitM - (isOnIt ? WAYS.matchM / 2 : 0);
     if (costM < bestCostM) [best, bestCostM] = [match, costM];
   }
   return best;

@@ -2,6 +2,7 @@
 // `known` is `{ ways, hills }`: a list with the hills that the trip meets, and a map by id with its ways and theirs.
 // Both return the changes: `{ changedWays, removedWayIds, addedHills, removedHills }`.
 import { POOL } from '../../config/places.js';
+import { runAtOnce } from '../files/slices.js';
 import { hillsAlong, judgeAgain, liesAlong, withoutRepeats } from './hills.js';
 import { createMatcher } from './match.js';
 import { bandsOf, passOver, poolPasses } from './pool.js';
@@ -124,14 +125,6 @@ export function* forgetTrip(known, { key, spans }) {
   return { changedWays, removedWayIds, addedHills, removedHills, thinWayIds };
 }
 
-/** Runs one of these generators without a break. */
-export function finish(steps) {
-  for (;;) {
-    const { done, value } = steps.next();
-    if (done) return value;
-  }
-}
-
 export const createMemory = () => ({ ways: new Map(), hills: [], nextWayId: 1 });
 
 /** Applies changes to a memory that is kept whole, as the replay command and the demo keep theirs. */
@@ -147,8 +140,8 @@ export function changeMemory(memory, { changedWays, removedWayIds, addedHills, r
 
 /** Learns a trip, `{ key, t, points }`, into such a memory. Gives `{ memory, spans }`. */
 export function rememberTrip(memory, trip) {
-  const traced = finish(traceTrip(memory.ways, trip.points, memory.nextWayId));
-  return { memory: changeMemory(memory, finish(learnTrip(memory, traced, trip))), spans: traced.spans };
+  const traced = runAtOnce(traceTrip(memory.ways, trip.points, memory.nextWayId));
+  return { memory: changeMemory(memory, runAtOnce(learnTrip(memory, traced, trip))), spans: traced.spans };
 }
 
 export const memoryOf = (trips) =>

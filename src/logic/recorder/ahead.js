@@ -5,10 +5,8 @@ import { clamp, roundTo } from '../../utils/numbers.js';
 import { courseOf, gatesPassed, notedAhead } from '../places/nearby.js';
 import { believedFix } from '../track/track.js';
 
-/** `trail` is where the rider has just been. `told` lists `{ kind, lat, lon, rearmM }`, until they have left each. */
+/** `trail` is where the rider has just been. `told` lists `{ kind, lat, lon, sameM, rearmM }`, until they have left each. */
 export const createAhead = () => ({ trail: [], told: [] });
-
-const ANY_NOTE = 'any note';
 
 function extendTrail(trail, position) {
   if (trail.length > 0 && haversineM(trail.at(-1), position) < AHEAD.trailStepM) return trail;
@@ -36,15 +34,12 @@ const notedCandidates = (nearby, course, leadM) =>
     cue: { sound: 'notedAhead', category, text, aheadM: roundTo(aheadM, 0), placeId: id },
   }));
 
-const wasTold = (told, { kind, cue, position, sameM }) =>
-  told.some((entry) => {
-    const isSameKind = entry.kind === kind || (entry.kind === ANY_NOTE && cue.sound === 'notedAhead');
-    return isSameKind && haversineM(entry, position) <= sameM;
-  });
+const wasTold = (told, { kind, position }) =>
+  told.some((entry) => entry.kind === kind && haversineM(entry, position) <= entry.sameM);
 
-const withTold = (told, kind, { lat, lon }, aheadM) => [
+const withTold = (told, { kind, position: { lat, lon }, sameM, aheadM }) => [
   ...told.slice(1 - AHEAD.maxTold),
-  { kind, lat, lon, rearmM: Math.round(aheadM + AHEAD.rearmM) },
+  { kind, lat, lon, sameM, rearmM: Math.round(aheadM + AHEAD.rearmM) },
 ];
 
 function onFix(before, position, { speedMps }, { places, units }) {
@@ -57,7 +52,7 @@ function onFix(before, position, { speedMps }, { places, units }) {
     const candidates = [...slopeCandidates(places, course, leadM), ...notedCandidates(places, course, leadM)];
     for (const candidate of candidates.sort((a, b) => a.aheadM - b.aheadM)) {
       if (wasTold(told, candidate)) continue;
-      told = withTold(told, candidate.kind, candidate.position, candidate.aheadM);
+      told = withTold(told, candidate);
       if (!candidate.isSilent) cues.push({ ...candidate.cue, units });
     }
   }
@@ -69,7 +64,13 @@ export function stepAhead({ ahead, gps, track }, event, view, settings) {
   const quiet = (next) => ({ ahead: next, sounds: [] });
   if (view.phase === 'idle') return quiet(ahead);
   if (event.type === 'observation' && gps.position) {
-    return quiet({ ...ahead, told: withTold(ahead.told, ANY_NOTE, gps.position, AHEAD.rearmM) });
+    const noted = {
+      kind: event.category,
+      position: gps.position,
+      sameM: AHEAD.inSightM,
+      aheadM: AHEAD.inSightM,
+    };
+    return quiet({ ...ahead, told: withTold(ahead.told, noted) });
   }
   if (event.type !== 'fix') return quiet(ahead);
   // After a pause or a bus, the old trail says nothing of where the rider is heading.

@@ -1,13 +1,17 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSize } from '../../components/layout/useSize';
 import GradeLegend from '../../components/map/GradeLegend';
 import RouteMap from '../../components/map/RouteMap';
+import { placeMarksOf, slopeStrokes } from '../../components/map/strokes';
 import AppText from '../../components/text/AppText';
 import Icon from '../../components/text/Icon';
 import { useLook } from '../../context/LookContext';
+import { useNearbyPlaces } from '../../store/places';
 import { usePrefs } from '../../store/prefs';
 import { selectNewestRuns, selectRider, useRecorder } from '../../store/recorder';
 import { BROWSER_LIMITS } from '../browserLimits';
+import { useAskAboutPlace } from '../usePlaceActions';
 
 const LEGENDS = { inLine: <GradeLegend />, stacked: <GradeLegend isStacked /> };
 // The legend in one line, beside the zoom buttons.
@@ -53,6 +57,12 @@ export default function LiveMap({ insets }) {
   const pins = useRecorder((recorder) => recorder.pins ?? undefined);
   const newestRuns = useRecorder(selectNewestRuns);
   const rider = useRecorder(selectRider);
+  const places = useNearbyPlaces();
+  const remembered = useMemo(
+    () => ({ strokes: slopeStrokes(places), placeMarks: placeMarksOf(places) }),
+    [places],
+  );
+  const askAboutPlace = useAskAboutPlace();
   const [size, onLayout] = useSize();
   const legend = size?.width < IN_LINE_FROM_WIDTH ? LEGENDS.stacked : LEGENDS.inLine;
   return (
@@ -63,6 +73,8 @@ export default function LiveMap({ insets }) {
           label="Live map"
           legend={tripId ? legend : null}
           style={styles.fill}
+          onPressPlace={askAboutPlace}
+          {...remembered}
           {...{ runs, newestRuns, pins, rider, units, mapStyle, insets }}
         />
       ) : (

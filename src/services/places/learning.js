@@ -1,6 +1,7 @@
 // Keeps the memory of places in step with the saved trips. What is left to do is read from the database each time,
 // and each trip is one transaction, so the work survives a kill and needs no call from whatever changed a trip.
-import { LEARNING_SLICE_MS, POOL, SAME_SLOPE_M, WAYS } from '../../config/places';
+import { POOL, SAME_SLOPE_M, WAYS } from '../../config/places';
+import { runWithPauses } from '../../logic/files/slices';
 import { forgetTrip, hillsMet, learnTrip, traceTrip } from '../../logic/places/memory';
 import { landmarksOf, LANDMARK_M } from '../../logic/places/steps';
 import { middleOf } from '../../logic/places/way';
@@ -10,7 +11,7 @@ import { onRecordsChange, read, writeQuietly } from '../database/database';
 import { deleteRow, insertRow } from '../database/rows';
 import { readCountedRows } from '../database/tripRows';
 import { logError } from '../log';
-import { letScreenDraw } from '../transfer/task';
+import { createPause } from '../transfer/task';
 import * as storage from './storage';
 
 export const IS_UNLEARNED = `state = 'saved' AND NOT isDemo
@@ -19,28 +20,16 @@ export const IS_UNLEARNED = `state = 'saved' AND NOT isDemo
 
 const enqueue = createQueue();
 const changes = createListeners();
-let drewT = 0;
 
-async function shareTime() {
-  if (Math.abs(Date.now() - drewT) < LEARNING_SLICE_MS) return;
-  await letScreenDraw();
-  drewT = Date.now();
-}
-
-async function inSlices(steps) {
-  for (;;) {
-    const { done, value } = steps.next();
-    if (done) return value;
-    await shareTime();
-  }
-}
+const inSlices = (work) => runWithPauses(work, createPause());
 
 export async function readPoints(tripId) {
   const points = [];
+  const pause = createPause();
   for (let page = { next: 0, hasMore: true }; page?.hasMore;) {
     page = await read((db) => readCountedRows(db, tripId, 'points', page.next));
     for (const point of page?.rows ?? []) points.push(point);
-    await shareTime();
+    await pause();
   }
   return points;
 }
@@ -53,7 +42,7 @@ async function readKnown(db, spans, positions, reachM) {
 
 async function learn({ id, startedAt, correction }) {
   const points = await readPoints(id);
-  const [landmarks, reachM] = [landmarksOf(points), LANDMARK_M + WAYS.matchM];
+  const [landmarks, reachM] = [landmarksOf(points), LANDMARK_M + WAYS.stayM];
   const { nearWays, key, nextWayId } = await read(async (db) => ({
     nearWays: await storage.readWayShapesNear(db, landmarks, reachM),
     ...(await db.getFirstAsync(
@@ -145,7 +134,10 @@ export function learnPlaces() {
   waitingRun ??= enqueue(async () => {
     waitingRun = null;
     let count = 0;
-    for (; await doNext(); count++) changes.tell({ isDone: false });
+    for (const pause = createPause(); await doNext(); count++) {
+      changes.tell({ isDone: false });
+      await pause();
+    }
     if (hasForgotten) await writeQuietly(dropStrandedMarks);
     hasForgotten = false;
     if (count > 0) changes.tell({ isDone: true });

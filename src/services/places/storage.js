@@ -20,7 +20,7 @@ export const inBoxes = (table) => `${table}.rowid IN (
 export const IN_IDS = 'id IN (SELECT value FROM json_each(?))';
 
 // One text crosses from SQLite far faster than thousands of rows.
-async function readJson(db, element, from, values) {
+export async function readJson(db, element, from, values) {
   const { list } = await db.getFirstAsync(`SELECT group_concat(${element}) AS list FROM ${from}`, values);
   return JSON.parse(`[${list ?? ''}]`);
 }
@@ -57,12 +57,13 @@ const deleteRows = (db, table, ids) =>
 function wayValues(way) {
   const { lat, lon } = middleOf(way);
   const [corners, visits, passes] = [way.corners, way.visits, way.passes].map((part) => JSON.stringify(part));
-  return [way.id, lat, lon, corners, visits, way.bands, passes];
+  const trips = way.visits.reduce((sum, count) => sum + count) / way.visits.length;
+  return [way.id, lat, lon, trips, corners, visits, way.bands, passes];
 }
 
 export async function storeChanges(db, { changedWays, removedWayIds, addedHills, removedHills }) {
   await deleteRows(db, 'ways', [...removedWayIds, ...changedWays.map(({ id }) => id)]);
-  const wayColumns = ['id', 'lat', 'lon', 'corners', 'visits', 'bands', 'passes'];
+  const wayColumns = ['id', 'lat', 'lon', 'trips', 'corners', 'visits', 'bands', 'passes'];
   await insertValues(db, 'ways', wayColumns, changedWays.map(wayValues));
   await deleteRows(
     db,
