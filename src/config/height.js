@@ -51,10 +51,12 @@ export const CROSS_CHECK = {
   gpsSettleSec: 60,
   hillM: 8,
   hillZ: 3.5,
-  // Jolts are counted, and the count fades. One is a door; more are a sealed phone being squeezed.
-  joltMemorySec: 200,
-  squeezedJolts: 1.4,
-  calmJolts: 0.25,
+  // One sudden step may be a door. More are a sealed phone being squeezed.
+  leakSecPerM: 10,
+  maxLeakSec: 90,
+  stepMemorySec: 200,
+  squeezedSteps: 1.4,
+  calmSteps: 0.25,
 };
 
 export const DATUM = { learnSec: 120, followSec: 1200 };

@@ -12,12 +12,13 @@ export const createAltimeter = (noise = createNoise()) => ({
   noise,
   levelM: 0,
   isJolted: false,
+  stepM: 0,
   sec: 0,
   bin: EMPTY_BIN,
 });
 
 export function stepAltimeter(before, place, reading) {
-  const { level, levelM, joltM, sec } = stepLevel(before.level, place, reading);
+  const { level, levelM, joltM, stepM, sec } = stepLevel(before.level, place, reading);
   const totalSec = before.sec + sec;
   const { bin } = before;
   return {
@@ -25,6 +26,7 @@ export function stepAltimeter(before, place, reading) {
     noise: noteJolt(before.noise, joltM, sec),
     levelM,
     isJolted: joltM > 0,
+    stepM,
     sec: totalSec,
     bin: {
       count: bin.count + 1,

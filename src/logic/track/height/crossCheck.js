@@ -1,5 +1,5 @@
 // Decides whether the barometer can be believed. A sound one is ten times as steady as GPS, so it wins any
-// disagreement unless it misbehaves: it has frozen, it ignores a hill that GPS is sure of, or it keeps jolting.
+// disagreement unless it misbehaves: it has frozen, it ignores a hill that GPS is sure of, or it moves in steps.
 import { CROSS_CHECK } from '../../../config/height.js';
 import { blend } from '../maths.js';
 import { errorOf } from './noise.js';
@@ -10,8 +10,9 @@ export const createCrossCheck = () => ({
   // Where the barometer has been standing, for how long, and the mean of GPS in that time.
   still: null,
   isNumb: false,
-  jolts: 0,
-  wasJolted: false,
+  // A fading count of its sudden steps, and how long the last one may go on leaking away.
+  steps: 0,
+  leakSec: 0,
   isSqueezed: false,
 });
 
@@ -31,19 +32,19 @@ function checkResponse({ still, isNumb }, { altM, barometerM }, gps, sec) {
 
 /** Takes a move's height while the barometer is giving readings, and both altimeters after that move. */
 export function stepCrossCheck(check, height, { gps, barometer }, sec) {
-  const isNewJolt = barometer.isJolted && !check.wasJolted;
-  const jolts = check.jolts * Math.exp(-sec / CROSS_CHECK.joltMemorySec) + (isNewJolt ? 1 : 0);
+  const { stepM } = barometer;
+  const steps = check.steps * Math.exp(-sec / CROSS_CHECK.stepMemorySec) + (stepM > 0 ? 1 : 0);
   const { still, isNumb } = checkResponse(check, height, gps, sec);
   return {
     lastM: height.barometerM,
     frozenSec: height.barometerM === check.lastM ? check.frozenSec + sec : 0,
     still,
     isNumb,
-    jolts,
-    wasJolted: barometer.isJolted,
-    isSqueezed: jolts > (check.isSqueezed ? CROSS_CHECK.calmJolts : CROSS_CHECK.squeezedJolts),
+    steps,
+    leakSec: Math.max(check.leakSec - sec, Math.min(CROSS_CHECK.maxLeakSec, CROSS_CHECK.leakSecPerM * stepM)),
+    isSqueezed: steps > (check.isSqueezed ? CROSS_CHECK.calmSteps : CROSS_CHECK.squeezedSteps),
   };
 }
 
-export const isBarometerSound = ({ frozenSec, isNumb, isSqueezed }) =>
-  frozenSec < CROSS_CHECK.frozenSec && !isNumb && !isSqueezed;
+export const isBarometerSound = ({ frozenSec, isNumb, leakSec, isSqueezed }) =>
+  frozenSec < CROSS_CHECK.frozenSec && !isNumb && leakSec === 0 && !isSqueezed;

@@ -64,8 +64,15 @@ function follow(before, reading, step) {
   const groundM = LEVEL.maxSlope * runM;
   const noiseM = LEVEL.scatters * level.scatterM;
   const limitM = groundM + Math.max(LEVEL.minJoltM[reading.source], noiseM);
-  if (Math.abs(surpriseM) > limitM)
-    return { level: coast(level, reading, step), levelM: expectedM, joltM: limitM };
+  if (Math.abs(surpriseM) > limitM) {
+    const coasted = coast(level, reading, step);
+    return {
+      level: coasted,
+      levelM: expectedM,
+      joltM: limitM,
+      stepM: Math.abs(coasted.offsetM - level.offsetM),
+    };
+  }
   const joltM = Math.abs(surpriseM) > groundM + noiseM ? Math.abs(surpriseM) : 0;
   return { level: adopt(level, { ...step, surpriseM }), levelM: expectedM + surpriseM, joltM };
 }
@@ -73,16 +80,19 @@ function follow(before, reading, step) {
 export const expectedLevelM = ({ smoothM, slope, alongM: fromM }, alongM) =>
   smoothM + slope * clamp(alongM - fromM, 0, LEVEL.slopeM);
 
-/** Gives the level at a move, the size of any jolt, and the seconds in which it could drift. */
+/** Gives the level at a move, the size of any jolt and of any step that stayed, and the seconds in which it could drift. */
 export function stepLevel(before, { t, kind, alongM }, reading) {
   const runM = Math.max(0, alongM - before.alongM);
   const sec = before.origin === null || kind === 'start' ? 0 : secondsBetween(before, { t });
   const expectedM = expectedLevelM(before, alongM);
   const isJoined = kind === 'move' && reading.origin === before.origin;
-  const { level, levelM, joltM } = isJoined
-    ? follow(before, reading, { sec, runM, expectedM })
-    : rejoin(before, reading, expectedM);
-  return { levelM, joltM, sec, level: { ...level, t, alongM, origin: reading.origin } };
+  const {
+    level,
+    levelM,
+    joltM,
+    stepM = 0,
+  } = isJoined ? follow(before, reading, { sec, runM, expectedM }) : rejoin(before, reading, expectedM);
+  return { levelM, joltM, stepM, sec, level: { ...level, t, alongM, origin: reading.origin } };
 }
 
 /** Forgets the last reading, so that the next one is taken up without a step. */

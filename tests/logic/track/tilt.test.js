@@ -1,0 +1,209 @@
+import { clamp } from '../../../src/utils/numbers.js';
+import { createRandom } from '../../support/random.js';
+import { go, PHONES, rest } from '../../support/rides.js';
+import { MOUNTED_DEVICE, MOUNTS, simulateMountedRide, SURFACES } from '../../support/tiltRides.js';
+import { expectNear, recordEvents, soundNames } from './recordRide.js';
+
+const way = (metres, gradePct = 0, mps = 1.3, turnDeg = 0) => go(metres, mps, { gradePct, turnDeg });
+// It ends 100 m along, after about 80 s.
+const LEAD_IN = [rest(2), way(100)];
+const RAMP = [way(12, 8, 1), way(25)];
+const RAMPS = [...LEAD_IN, ...RAMP, way(12, -8, 1), way(25)];
+
+const simulate = (legs, options) =>
+  simulateMountedRide(legs, { phone: PHONES.android, barometer: true, ...options });
+
+function recordMounted(legs, options = {}) {
+  const { events, stateAt } = simulate(legs, options);
+  const ride = recordEvents(events, { device: MOUNTED_DEVICE, ...options });
+  return { ...ride, chimesAtM: ride.sounds.map(({ t }) => stateAt(t).distanceM) };
+}
+
+/** From 0 to 1, between two values. */
+const progress = (value, from, to) => clamp((value - from) / (to - from), 0, 1);
+const sourcesOf = ({ views }) =>
+  views.map(({ gradeSource }) => gradeSource).filter((source, i, all) => source && source !== all[i - 1]);
+
+describe('ramps of 12 m chime on the ramp, each its own way', () => {
+  const { flatSideways, ...usualMounts } = MOUNTS;
+  test.each([
+    ...Object.entries(usualMounts).map(([name, mount], i) => [
+      `on a mount that is ${name}`,
+      { mount, seed: i + 1 },
+    ]),
+    ['on cobbles', { surface: SURFACES.cobbles }],
+    ['on GPS alone', { phone: PHONES.iphone, barometer: false }],
+  ])('%s', (_, options) => {
+    const ride = recordMounted(RAMPS, options);
+    expect(soundNames(ride)).toEqual(['climb', 'descent']);
+    expectNear(ride.chimesAtM[0], 108, 5);
+    expectNear(ride.chimesAtM[1], 145, 5);
+    expectNear(ride.maxGradePct, 8, 2.2);
+  });
+});
+
+test('the live grade, the chime and the stored points agree on a ramp, and say that they are from tilt', () => {
+  const ride = recordMounted([...LEAD_IN, way(25, 9, 1), way(30)], { surface: SURFACES.perfect });
+  const liveMaxPct = ride.views.reduce((max, { gradePct }) => Math.max(max, gradePct), 0);
+  [liveMaxPct, ride.maxGradePct].forEach((pct) => expectNear(pct, 9, 0.7));
+  expectNear(ride.sounds[0].gradePct, 7.7, 1.7);
+  expectNear(ride.ascentM, 2.25, 0.5);
+  expect(sourcesOf(ride).at(-1)).toBe('tilt');
+  expect(ride.points.at(-1).heightSource).toBe('tilt');
+});
+
+test.each([
+  ['on a device whose phone is not mounted', { device: { type: 'scooter' } }],
+  ['where the altitude accuracy is over 10 m', { vary: () => ({ altAccuracyM: 11 }) }],
+])('tilt changes nothing %s', (_, options) => {
+  const { events } = simulate(RAMPS, options);
+  const record = (list) => recordEvents(list, { device: MOUNTED_DEVICE, ...options });
+  const [withTilt, without] = [events, events.filter(({ type }) => type !== 'tilt')].map(record);
+  expect([withTilt.points, withTilt.views, withTilt.sounds]).toEqual([without.points, without.views, []]);
+});
+
+test('a flat phone that lies sideways learns from one hill which edge is ahead', () => {
+  const legs = [...LEAD_IN, way(120, 8), way(100), way(12, -8, 1), way(20)];
+  expect(soundNames(recordMounted(legs, { mount: MOUNTS.flatSideways }))).toEqual(['climb', 'descent']);
+});
+
+describe('no false chime, and a ramp afterwards still chimes', () => {
+  const inHand = createRandom(3);
+  const pickedUp = ({ sec }) => {
+    if (sec > 85 && sec < 100) return { leanDeg: 25 * Math.sin(1.3 * sec), spinDeg: 15 * inHand.normal() };
+    return { leanDeg: sec < 100 ? 0 : 5 };
+  };
+  const reclines = (degrees, fromSec, toSec) => ({
+    posture: ({ sec }) => ({ leanDeg: degrees * progress(sec, fromSec, toSec) }),
+  });
+  const sprints = [rest(8), way(60, 0, 3.5), rest(8), way(60, 0, 3.5), rest(8), way(50)];
+
+  test.each([
+    ['a seat that reclines at a rest', [rest(20), way(110)], reclines(12, 86, 93)],
+    ['a seat that comes up at a rest', [rest(20), way(110)], reclines(-5, 86, 93)],
+    ['a seat that reclines far while riding', [way(160)], reclines(25, 85, 95)],
+    ['a phone that is picked up and put back', [way(160)], { posture: pickedUp }],
+    ['hard braking, felt briefly', sprints, { fusionSec: 1 }],
+    ['hard braking, not felt', sprints, { fusionSec: 60 }],
+    [
+      'kerbs',
+      [way(100)],
+      {
+        posture: ({ distanceM: m }) => ({
+          bumpPct: m > 100 && m < 190 && m % 20 < 1 ? 18 * Math.sign(m - 150) : 0,
+        }),
+      },
+    ],
+    ['a dropped kerb', [way(2, -12), way(10), way(2, 12), way(40)], {}],
+    [
+      'cambers, with the phone turned to the side',
+      [way(130)],
+      {
+        mount: MOUNTS.turned,
+        posture: ({ distanceM: m }) => ({ camberPct: m > 100 && m < 200 ? 7 * Math.sign(m - 150) : 0 }),
+      },
+    ],
+  ])('%s', (_, legs, options) => {
+    const ride = recordMounted([...LEAD_IN, ...legs, ...RAMP], options);
+    const rampAtM = legs.reduce((sum, { metres = 0 }) => sum + metres, 100);
+    expect(soundNames(ride)).toEqual(['climb']);
+    expectNear(ride.chimesAtM[0], rampAtM + 8, 6);
+    expect(ride.ascentM + ride.descentM).toBeLessThan(3);
+    expect(ride.maxGradePct).toBeLessThan(10);
+  });
+});
+
+test('a slope that the barometer refutes is taken out of the figures', () => {
+  const ride = recordMounted([...LEAD_IN, way(150)], {
+    posture: ({ sec }) => ({ leanDeg: sec > 85 ? 5 : 0 }),
+  });
+  expect(ride.maxGradePct).toBeLessThan(3);
+  expect(ride.ascentM).toBe(0);
+});
+
+describe('never the wrong direction', () => {
+  const reversingBetween = (fromM, toM) => ({
+    posture: ({ distanceM }) => ({ isReversing: distanceM > fromM + 0.3 && distanceM < toM }),
+  });
+
+  test('turning round and backing down a ramp', () => {
+    const legs = [...LEAD_IN, rest(6), way(3, 0, 0.6), way(15, -8, 0.6), way(3, 0, 0.6), rest(6), way(30)];
+    expect(soundNames(recordMounted(legs, reversingBetween(100, 121)))).not.toContain('climb');
+  });
+
+  test('backing up along the way that was come, and onto a slope', () => {
+    const legs = [...LEAD_IN, rest(4), way(10, 0, 1, 180), way(20, 8, 1), way(10, 0, 1)];
+    expect(soundNames(recordMounted(legs, reversingBetween(100, 150)))).not.toContain('descent');
+  });
+
+  const turningOnSlope = (degrees) => ({
+    posture: ({ sec, distanceM }) => {
+      const angle = (Math.PI * degrees * progress(sec, 114, 120)) / 180;
+      return Math.abs(distanceM - 140) < 1
+        ? { groundPct: 8 * Math.cos(angle), camberPct: 8 * Math.sin(angle) }
+        : {};
+    },
+  });
+
+  test.each([
+    [360, 8, ['climb']],
+    [180, -8, ['climb', 'descent']],
+  ])('turning by %d° on the spot on a slope', (degrees, gradePct, expected) => {
+    const legs = [...LEAD_IN, way(40, 8), rest(14), way(40, gradePct, 1.3, degrees), way(50)];
+    expect(soundNames(recordMounted(legs, turningOnSlope(degrees)))).toEqual(expected);
+  });
+
+  test('a ride that begins on a hill', () => {
+    expect(soundNames(recordMounted([rest(2), way(120, -8), way(120)]))).toEqual(['descent']);
+  });
+});
+
+describe('falling back', () => {
+  const HILL = [...LEAD_IN, way(150, 8), way(80)];
+
+  test('a sensor that stops on a hill leaves no step and no second chime', () => {
+    const ride = recordMounted(HILL, { posture: ({ sec }) => (sec > 120 && sec < 215 ? null : {}) });
+    expect(soundNames(ride)).toEqual(['climb']);
+    expect(sourcesOf(ride).slice(-3)).toEqual(['tilt', 'barometer', 'tilt']);
+    expectNear(ride.ascentM, 12, 1.2);
+    ride.points.slice(1).forEach((point, i) => expectNear(point.levelM, ride.points[i].levelM, 1));
+  });
+
+  test('a phone in a bag is never trusted', () => {
+    const random = createRandom(2);
+    const [lean, spin] = [random.wander(8, 15), random.wander(8, 15)];
+    const ride = recordMounted(HILL, { posture: () => ({ leanDeg: lean(0.2), spinDeg: spin(0.2) }) });
+    expect(soundNames(ride)).toEqual(['climb']);
+    expect(sourcesOf(ride)).not.toContain('tilt');
+  });
+});
+
+test('a pause does not make it learn again', () => {
+  const { events } = simulate([...LEAD_IN, rest(20), way(25), ...RAMP]);
+  const pauseAt = events.findIndex(({ t }) => t > events[0].t + 90_000);
+  events.splice(pauseAt, 40, { type: 'break', t: events[pauseAt].t });
+  expect(soundNames(recordEvents(events, { device: MOUNTED_DEVICE }))).toEqual(['climb']);
+});
+
+test('late batches of fixes are matched to their tilt by time', () => {
+  const arrivalT = ({ type, t }) => (type === 'fix' ? Math.ceil(t / 15_000) * 15_000 + 1 : t);
+  const batched = simulate(RAMPS).events.sort((a, b) => arrivalT(a) - arrivalT(b));
+  expect(soundNames(recordEvents(batched, { device: MOUNTED_DEVICE }))).toEqual(['climb', 'descent']);
+});
+
+test('readings that are no direction are ignored, and the state survives JSON unchanged', () => {
+  const { events } = simulate([...LEAD_IN, rest(10), ...RAMP], { mount: MOUNTS.flat });
+  const odd = [
+    {},
+    { x: 0, y: 0, z: 0 },
+    { x: NaN, y: 0, z: 1 },
+    { x: null, y: 0, z: 1 },
+    { x: 0, y: '0', z: 9.8 },
+  ];
+  const mixed = events.flatMap((event, i) =>
+    event.type === 'fix' ? [{ type: 'tilt', t: event.t, ...odd[i % odd.length] }, event] : [event],
+  );
+  const carry = (track) => JSON.parse(JSON.stringify(track));
+  const clean = recordEvents(events, { device: MOUNTED_DEVICE });
+  expect(recordEvents(mixed, { device: MOUNTED_DEVICE, carry })).toEqual(clean);
+});
