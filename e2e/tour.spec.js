@@ -1,5 +1,6 @@
 import { test } from './support/app.js';
 import { withNoRecords, withRecords } from './support/tour/keeping.js';
+import { restoring } from './support/tour/restoring.js';
 import { aTrip, firstRun } from './support/tour/riding.js';
 import { PHONE_SIZES, walkTour } from './support/tour/walk.js';
 
@@ -8,6 +9,7 @@ const CHAPTERS = {
   'a trip with a monitor': aTrip,
   'with no records': withNoRecords,
   'with records': withRecords,
+  'restoring a backup': restoring,
 };
 
 test.describe.configure({ mode: 'parallel' });

@@ -6,6 +6,7 @@ import { countPausedStretch, restoreLocationAccess } from '../../services/record
 import { useShownMonitor } from '../../store/power';
 import { useLocationTrouble } from '../../store/recorder';
 import { useOpenSettings } from '../useOpenSettings';
+import { useAskAboutPlace } from '../usePlaceActions';
 import { LOCATION_TROUBLES } from './locationTroubles';
 import { useMonitorTrouble } from './useMessage';
 
@@ -32,6 +33,7 @@ function useRemedies() {
 /** The `{ label, onPress }` of a message's one button, if it has one. */
 export function useMessageAction(message, { onEditObservation }) {
   const dialogs = useDialogs();
+  const askAboutPlace = useAskAboutPlace();
   const remedy = useRemedies()[message?.offer];
   if (!message) return undefined;
   const { title, help, offer } = message;
@@ -51,6 +53,7 @@ export function useMessageAction(message, { onEditObservation }) {
   return {
     count: { label: 'Count', kind: 'gold', onPress: countPausedStretch },
     editObservation: { label: 'Edit', onPress: onEditObservation },
+    silence: { label: 'Silence', onPress: () => askAboutPlace(message.placeId) },
     keepScreenOn: { label: 'More', onPress: offerScreenOn },
   }[offer];
 }
