@@ -55,8 +55,11 @@ describe('a barometer that misbehaves is set aside', () => {
     expect(ride.views.at(-1).gradeSource).toBe('barometer');
   });
 
-  test('a sound one outlasts a GPS altitude that slides 25 m in the first minute', () => {
-    const vary = (fix, { sec }) => ({ altM: fix.altM + 25 * Math.exp(-sec / 20) });
+  test.each([
+    ['slides 25 m in the first minute', (sec) => 25 * Math.exp(-sec / 20)],
+    ['jumps by 30 m and stays there', (sec) => (sec > 200 ? 30 : 0)],
+  ])('a sound one outlasts a GPS altitude that %s', (_, errorMAt) => {
+    const vary = (fix, { sec }) => ({ altM: fix.altM + errorMAt(sec) });
     const ride = recordRide([slope(500, 0)], { phone: PHONES.iphone, barometer: true, vary });
     expect(ride).toMatchObject({ sounds: [], ascentM: 0, descentM: 0 });
     expect(ride.views.at(-1).gradeSource).toBe('barometer');

@@ -18,15 +18,17 @@ export const createCrossCheck = () => ({
 
 function checkResponse({ still, isNumb }, { altM, barometerM }, gps, sec) {
   const hasMoved = still !== null && Math.abs(barometerM - still.barometerM) > CROSS_CHECK.stillM;
-  if (still === null || hasMoved || gps.sec < CROSS_CHECK.gpsSettleSec) {
+  // What GPS does while it settles, during a rest or in one step is no hill.
+  const isGpsUnsettled = gps.sec < CROSS_CHECK.gpsSettleSec || sec === 0 || gps.isJolted;
+  if (still === null || hasMoved || isGpsUnsettled) {
     return { still: { barometerM, gpsM: altM, sec: 0 }, isNumb: isNumb && !hasMoved };
   }
   const hillM = Math.max(CROSS_CHECK.hillM, CROSS_CHECK.hillZ * errorOf(gps.noise, 'gps'));
   const stillSec = still.sec + sec;
-  const gpsM = sec > 0 ? blend(still.gpsM, altM, sec / stillSec) : still.gpsM;
+  const gpsM = blend(still.gpsM, altM, sec / stillSec);
   return {
     still: { barometerM: still.barometerM, gpsM, sec: stillSec },
-    isNumb: isNumb || (!gps.isJolted && Math.abs(altM - still.gpsM) > hillM),
+    isNumb: isNumb || Math.abs(altM - still.gpsM) > hillM,
   };
 }
 

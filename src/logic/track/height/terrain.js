@@ -101,8 +101,8 @@ export function stepTerrain(terrain, move, alongM, steepPct) {
     };
   }
   const { next, source, slope, hasNewNode } = withHeight(terrain, move, alongM, steepPct);
-  const hasLostTilt = terrain.gradeSource === 'tilt';
-  if (!slope && !hasNewNode && !hasLostTilt) return { terrain: next, sounds: [] };
+  const wasFromTilt = terrain.gradeSource === 'tilt';
+  if (!slope && !hasNewNode && !wasFromTilt) return { terrain: next, sounds: [] };
 
   const { best, steep } = slope ?? slopeBehind(next, steepPct);
   const place = { t: move.t, alongM, steep, best, isHeld: slope !== null };
