@@ -1,4 +1,3 @@
-import { heatLines } from '../logic/activity/heat';
 import { mondayOf } from '../logic/records/tripWeeks';
 import { compareNames } from '../utils/names';
 import { read, write } from './database/database';
@@ -94,22 +93,3 @@ export async function deleteTrips(ids) {
 }
 
 export const deleteTrip = (id) => deleteTrips([id]);
-
-// A demo ride is set somewhere else, so it shows on the activity map only until there is a real trip.
-const IS_MAPPED =
-  "outline <> '' AND isDemo = NOT EXISTS (SELECT 1 FROM trips WHERE state = 'saved' AND NOT isDemo)";
-
-/** The trips that match a filter as `{ heat, tripCount, distanceM, isDemo }`. */
-export async function getActivity(filter) {
-  const { where, values } = whereOf(filter);
-  // One joined string crosses from SQLite far faster than thousands of rows. No outline holds a comma.
-  const { joined, distanceM, isDemo } = await read((db) =>
-    db.getFirstAsync(
-      `SELECT group_concat(outline) AS joined, total(distanceM) AS distanceM, max(isDemo) AS isDemo
-       FROM trips WHERE ${where} AND ${IS_MAPPED}`,
-      values,
-    ),
-  );
-  const outlines = joined?.split(',') ?? [];
-  return { heat: heatLines(outlines), tripCount: outlines.length, distanceM, isDemo: Boolean(isDemo) };
-}

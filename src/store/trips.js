@@ -1,4 +1,4 @@
-import { getActivity, getTrip, listTrips, listTripsByWeek } from '../services/trips';
+import { getTrip, listTrips, listTripsByWeek } from '../services/trips';
 import { getTripTotal, getWeekDistances, hasRealTrip } from '../services/tripTotals';
 import { defineQuery } from './queries';
 
@@ -6,6 +6,5 @@ export const useTrips = defineQuery('trips', listTrips);
 export const useTripsByWeek = defineQuery('tripsByWeek', listTripsByWeek);
 export const useTripTotal = defineQuery('tripTotal', getTripTotal);
 export const useTrip = defineQuery('trip', getTrip);
-export const useActivity = defineQuery('activity', getActivity);
 export const useWeekDistances = defineQuery('weekDistances', getWeekDistances);
 export const useHasRealTrip = defineQuery('hasRealTrip', hasRealTrip);

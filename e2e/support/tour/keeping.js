@@ -122,6 +122,13 @@ async function devices({ page, stopAt }) {
   await stopAt('Devices', 'overdue');
   await press(page, startingWith(CHAIR));
   await stopAt('Device detail', 'Harbour Mobility');
+  await press(page, /overdue since/);
+  await stopAt('Due date question', 'You set this date');
+  await press(page, 'Not yet');
+  await press(page, 'Add service record');
+  await press(page, 'Save');
+  await stopAt('Service record question', 'Is this the service that was due?');
+  await press(page, 'No, it is still due');
   await press(page, 'Edit device');
   await stopAt('Edit device', 'Nominal voltage');
   await press(page, 'Back');
