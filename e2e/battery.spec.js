@@ -29,7 +29,7 @@ test('half a year of an ageing pack shows on the Battery page and on the PDF’s
   const summary = await printPdf(page);
   expect(summary.pages).toHaveLength(1);
   for (const words of [
-    'Quickie Q500 M · Serial SN 40417',
+    'Quickie Q500 M · Serial number SN 40417',
     'Fitted 20 Aug 2024',
     '22 months',
     SAG_TREND,

@@ -3,6 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { parseISO } from 'date-fns/parseISO';
 import { RANGE_MIN_TRIP_AH, RANGE_MIN_TRIP_M } from '../../config/monitor.js';
+import { floorTo } from '../../utils/numbers.js';
 import { DASH, UNIT_SYSTEMS, figureText, heightFigure } from '../../utils/units.js';
 import { countText, numberText } from '../files/wording.js';
 import { sumOf } from '../reports/totals.js';
@@ -16,10 +17,11 @@ export function ageFigure(fittedDay, day) {
   return { value: String(days), unit: days === 1 ? 'day' : 'days' };
 }
 
+// Rounded down, since the Ah may be only a lower bound.
 const largeFigure = (number, unit) =>
   number === null
     ? { value: DASH, unit: '' }
-    : { value: number < 100 ? number.toFixed(1) : numberText(Math.round(number)), unit };
+    : { value: number < 100 ? floorTo(number, 1).toFixed(1) : numberText(floorTo(number, 0)), unit };
 
 export function riddenFigure(months, units) {
   const { longM, long } = UNIT_SYSTEMS[units];

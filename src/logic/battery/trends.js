@@ -50,7 +50,8 @@ const kindsIn = ({ longM, long }) => [
 function comparisonText(first, latest, { isProportional, decimals, unit }) {
   const [firstText, when] = [figureText(figure(first.value, decimals, unit)), monthText(first.month)];
   const changePct = Math.round(100 * (latest.value / first.value - 1));
-  if (!isProportional || !Number.isFinite(changePct) || changePct === 0) return `${firstText} in ${when}`;
+  if (!isProportional || !Number.isFinite(changePct) || changePct === 0)
+    return `against ${firstText} in ${when}`;
   return `${Math.abs(changePct)}% ${changePct > 0 ? 'more' : 'less'} than ${firstText} in ${when}`;
 }
 

@@ -1,4 +1,6 @@
-const ALARM_NAMES = { 1: 'Low voltage', 2: 'High voltage', 4: 'Low charge', 128: 'Midpoint voltage' };
+export const LOW_CHARGE_ALARM = 'Low charge';
+
+const ALARM_NAMES = { 1: 'Low voltage', 2: 'High voltage', 4: LOW_CHARGE_ALARM, 128: 'Midpoint voltage' };
 const NAMED_BITS = Object.keys(ALARM_NAMES).map(Number);
 const NAMED_MASK = NAMED_BITS.reduce((mask, bit) => mask | bit);
 const UNNAMED = 256;

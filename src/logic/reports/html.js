@@ -7,7 +7,7 @@ import { filledTables, subtitleText } from './report.js';
 import { textStep } from './steps.js';
 import { writeTablePages } from './tablePages.js';
 
-const CHART = { width: 320, height: 92, fontSize: 10 };
+const CHART = { width: 320, height: 108, fontSize: 10 };
 
 function chartHtml(trend) {
   const { grid, firstLevel, line, dots, labels } = plotTrend(trend, CHART);

@@ -1,17 +1,15 @@
 import { DEVICE_TYPES, UNASSIGNED_NAME } from '../../config/devices.js';
 import { periodText } from '../../utils/dates.js';
+import { makeText } from '../records/device.js';
 import { summarySection } from './summary.js';
 import { sectionTables } from './tables.js';
 
 const CAUTION =
   'From the rider’s own records, made with a support tool that is not a medical device or a safety system. Figures may be inaccurate.';
 
-const joined = (parts, separator) => parts.filter(Boolean).join(separator);
+const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
-const deviceText = ({ type, make, model, serial }) =>
-  joined([DEVICE_TYPES[type], joined([make, model], ' '), serial && `Serial ${serial}`], ' · ');
-
-export const subtitleText = (report) => joined([report.deviceText, periodText(report)], ' · ');
+export const subtitleText = (report) => joined(report.deviceText, periodText(report));
 
 /** The tables with rows in them, which are all that people are shown. */
 export const filledTables = ({ sections }) =>
@@ -26,7 +24,7 @@ export function buildReport(definition, { summary, rows }, { units, today }) {
   const context = { ...definition, units, today };
   return {
     title: device?.name ?? UNASSIGNED_NAME,
-    deviceText: device && deviceText(device),
+    deviceText: device && joined(DEVICE_TYPES[device.type], makeText(device)),
     fromDay: definition.fromDay,
     toDay: definition.toDay,
     madeDay: today,

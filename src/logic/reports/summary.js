@@ -1,5 +1,4 @@
 // The report's first page. Each section is `{ title, summary, totals, trends, lines, notes }`.
-import { SERVICE_CATEGORIES } from '../../config/devices.js';
 import { OBSERVATION_CATEGORIES } from '../../config/recording.js';
 import { REPORT_SECTIONS } from '../../config/reports.js';
 import { dayText } from '../../utils/dates.js';
@@ -14,10 +13,8 @@ import {
   voltsFigure,
 } from '../monitor/figures.js';
 import { batteryText } from '../records/device.js';
-import { openDueDates } from '../records/due.js';
+import { dueText, openDueDates } from '../records/due.js';
 import { largestOf, lowestOf, sumOf, total } from './totals.js';
-
-const DUE_WORDS = { overdue: 'overdue since', due: 'due', planned: 'next due' };
 
 const count = (label, number) => total(label, figure(number, 0, ''), number);
 
@@ -86,10 +83,7 @@ function batterySection({ device, months, fittedDay, monthsSinceFitted }, { unit
 function serviceSection({ serviceRecords: all }, { fromDay, toDay, today }) {
   const records = all.filter(({ day }) => day >= fromDay && day <= toDay);
   const cost = sumOf(records, 'cost');
-  const due = openDueDates(all, today).map(
-    ({ category, nextDueDay, status }) =>
-      `${SERVICE_CATEGORIES[category]} ${DUE_WORDS[status]} ${dayText(nextDueDay)}.`,
-  );
+  const due = openDueDates(all, today).map((dueDate) => `${dueText(dueDate)}.`);
   return {
     totals:
       records.length > 0

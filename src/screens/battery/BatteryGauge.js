@@ -7,6 +7,7 @@ import AppText from '../../components/text/AppText';
 import Figure from '../../components/text/Figure';
 import Icon from '../../components/text/Icon';
 import { RANGE_RESERVE_PCT } from '../../config/monitor';
+import { useLook } from '../../context/LookContext';
 import { ampHoursFigure, chargeFigure } from '../../logic/monitor/figures';
 import { wayBackLine } from '../../logic/monitor/gauge';
 import { useShownMonitor } from '../../store/power';
@@ -18,18 +19,27 @@ const IN_RESERVE = { value: 'In reserve', unit: '' };
 
 function GaugeAtRest({ monitor, onOpen }) {
   const { socPct, isInReserve, warning, ink, barTone, range } = useGauge(monitor);
+  // Record never scrolls, so on a small phone the card must leave room for Start.
+  const { isCrowded, isLow } = useLook();
+  const [large, small] = isCrowded || isLow ? ['figure', 'figureTiny'] : ['figureMid', 'figureSmall'];
   return (
     <Card style={styles.card}>
       <View style={styles.figures}>
-        <Figure label="Charge" variant="figureMid" tone={ink} {...chargeFigure(socPct)} />
+        <Figure label="Charge" variant={large} tone={ink} {...chargeFigure(socPct)} />
         {isInReserve && (
-          <Figure label="Range" tone={ink} {...IN_RESERVE} note={`The last ${RANGE_RESERVE_PCT}%`} />
+          <Figure
+            label="Range"
+            variant={small}
+            tone={ink}
+            {...IN_RESERVE}
+            note={`The last ${RANGE_RESERVE_PCT}%`}
+          />
         )}
         {!isInReserve && range && (
           <Figure
             label={range.isKnown ? 'Range, about' : 'Range'}
             note={range.needs}
-            variant={range.needs ? 'figureSmall' : 'figureMid'}
+            variant={range.needs ? small : large}
             tone={ink}
             {...range.figure}
           />
@@ -41,9 +51,11 @@ function GaugeAtRest({ monitor, onOpen }) {
           <PowerAndVoltage />
         </GaugeStatus>
         <Tappable aria-label="Battery page" onPress={() => onOpen(monitor.deviceId)} style={styles.link}>
-          <AppText variant="note" tone="accentInk" style={{ flexShrink: 0 }}>
-            Battery
-          </AppText>
+          {!isCrowded && (
+            <AppText variant="note" tone="accentInk" style={{ flexShrink: 0 }}>
+              Battery
+            </AppText>
+          )}
           <Icon name="chevron-forward" size={16} tone="accentInk" />
         </Tappable>
       </View>
@@ -92,16 +104,21 @@ export default function BatteryGauge({ isCompact = false, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: 14, paddingBottom: 0 },
+  card: { gap: 4, paddingHorizontal: 14, paddingTop: 12, paddingBottom: 4 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: 12,
-    paddingBottom: 6,
+    columnGap: 8,
   },
-  footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
-  link: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    paddingVertical: 4,
+  },
+  link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
   compactCard: { gap: 7, paddingHorizontal: 14, paddingVertical: 10 },
   inlineFigures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
   last: { marginLeft: 'auto' },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import InlineFigure from '../../components/battery/InlineFigure';
-import AppText from '../../components/text/AppText';
 import Badge from '../../components/text/Badge';
+import { LOW_CHARGE_ALARM } from '../../logic/monitor/alarms';
 import { powerFigure, voltsFigure } from '../../logic/monitor/figures';
 import { useRecorder, useRecorderView } from '../../store/recorder';
 import LinkStatus from '../equipment/LinkStatus';
@@ -21,21 +21,24 @@ export default function GaugeStatus({ monitor: { isStandIn, isDemo }, warning, c
   const { monitor, alarms } = useRecorderView('monitor', 'alarms');
   // A live reading's age is not shown, and changes twice a second.
   const ageSec = useRecorder(({ view }) => (view.monitor === 'stale' ? view.ageSec : null));
-  // A green badge beside a warning would say that all is well.
-  const showsLink = monitor !== 'receiving' || !(warning || alarms.length > 0);
+  const isLive = monitor === 'receiving';
+  const madeUp = (isDemo && 'Demo data') || (isStandIn && 'Stand-in');
+  const warnings = [
+    ...(warning ? [{ label: 'Battery low', tone: warning.tone, icon: 'battery-dead' }] : []),
+    ...alarms
+      .filter((alarm) => !warning || alarm !== LOW_CHARGE_ALARM)
+      .map((label) => ({ label, tone: 'danger', icon: 'alert-circle' })),
+  ];
+  // A green badge beside a warning would say that all is well, and made-up figures are not live.
+  const showsLink = !isLive || (warnings.length === 0 && !madeUp);
   return (
     <View style={styles.line}>
-      {warning && <Badge tone={warning.tone} icon="battery-dead" label="Battery low" />}
-      {alarms.map((alarm) => (
-        <Badge key={alarm} tone="danger" icon="alert-circle" label={alarm} />
+      {warnings.map((badge) => (
+        <Badge key={badge.label} {...badge} />
       ))}
       {showsLink && <LinkStatus monitor={monitor} ageSec={ageSec} />}
+      {madeUp && <Badge tone="info" label={madeUp} />}
       {children}
-      {(isStandIn || isDemo) && (
-        <AppText variant="note" tone="inkSoft">
-          {isDemo ? 'Demo data' : 'Stand-in'}
-        </AppText>
-      )}
     </View>
   );
 }
@@ -46,7 +49,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 10,
+    columnGap: 8,
     rowGap: 4,
   },
 });

@@ -18,7 +18,7 @@ test('a trend sets its latest month beside the first that showed it', () => {
     'imperial',
   );
   expect([figureText(sag.latest), sag.comparison]).toEqual(['0.90 V', '50% more than 0.60 V in Jul 2026']);
-  expect([figureText(use.latest), use.comparison]).toEqual(['2.41 Ah/mi', '2.41 Ah/mi in Jun 2026']);
+  expect([figureText(use.latest), use.comparison]).toEqual(['2.41 Ah/mi', 'against 2.41 Ah/mi in Jun 2026']);
 });
 
 test('with thin data there is no chart, and the trend says what it needs', () => {

@@ -72,6 +72,7 @@ test('a trip’s use survives a locked screen and a restart, and the key is stor
   resetRadio();
   keychain.isLocked = true;
   await startFeed();
+  await control('resume');
   await broadcast(5, { consumedAh: -3.5 });
   await control('stop');
   const schema = (await rowsOf('sqlite_master')).filter(({ type }) => type === 'table');
