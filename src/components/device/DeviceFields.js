@@ -8,7 +8,7 @@ import TextField from '../forms/TextField';
 import Card from '../layout/Card';
 
 /** The fields of a form that follows `deviceFormSchema`. */
-export default function DeviceFields({ control, units = 'metric' }) {
+export default function DeviceFields({ control, units }) {
   const { field: type } = useController({ control, name: 'type' });
   const { field: chemistry } = useController({ control, name: 'batteryChemistry' });
   const { defaultValues } = useFormState({ control });
