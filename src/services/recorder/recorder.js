@@ -79,10 +79,13 @@ async function takeBatch(entries) {
     if (belongs(entry)) sounds.push(...takeEvent(session, entry.event, settings));
     if (isAmendment(entry.event)) await replaySession(session).catch((error) => logError('a replay', error));
   }
+  const wasScreenOn = session.progress.state.isScreenOn;
   sounds.push(...followScreen(settings));
   followClock(settings);
   await commitIfDue(session, now());
-  changes.tell(snapshot());
+  // Tilt comes five times a second, and shows only with the next fix.
+  const isOnlyTilt = entries.length > 0 && entries.every(({ event }) => event.type === 'tilt');
+  if (!isOnlyTilt || wasScreenOn !== session.progress.state.isScreenOn) changes.tell(snapshot());
   return sounds;
 }
 

@@ -85,3 +85,14 @@ test('a rider who unlocks during a slow commit is left with the screen on', asyn
   await Promise.all([...deliveries, app.pauseTrip()]);
   expect(await app.view()).toMatchObject({ isScreenOn: true, phase: 'paused' });
 });
+
+test('tilt tells the screen nothing, so it causes no redraw', async () => {
+  const app = await startRiding(START_T);
+  const { onRecorderChange, record } = require('../../../src/services/recorder/recorder');
+  const listener = jest.fn();
+  onRecorderChange(listener);
+  await record([{ type: 'tilt', t: START_T + 200, x: 0, y: 0.6, z: 0.8 }]);
+  expect(listener).not.toHaveBeenCalled();
+  await app.deliver(fixes.slice(1, 2));
+  expect(listener).toHaveBeenCalled();
+});
