@@ -91,6 +91,23 @@ describe('a stretch with no heights', () => {
   });
 });
 
+test('poor GPS that finds the way down but loses the way up in its noise gives a dash for the ascent', () => {
+  const point = (i) => ({
+    lat: 0,
+    lon: i / 1000,
+    segment: 0,
+    altM: 100 - 10 * i,
+    levelM: -10 * i,
+    heightSource: 'gps',
+    heightErrorM: 8,
+  });
+  const figures = finishHeightFigures(
+    [0, 1, 2, 3, 4].map(point).reduce(stepHeightFigures, createHeightFigures()),
+  );
+  expect(figures.ascentM).toBeNull();
+  expectNear(figures.descentM, 37, 3);
+});
+
 describe('the figures follow from the stored points', () => {
   const figuresOf = (points) => finishHeightFigures(points.reduce(stepHeightFigures, createHeightFigures()));
   const HILLS = [slope(100, 0), slope(200, 4), slope(80, 0), slope(100, -7), slope(60, 0)];

@@ -57,11 +57,11 @@ export function stepHeightFigures(figures, point) {
 /** A slope that was found is always told. "Flat" is told only where most of the way was measured. */
 export function finishHeightFigures({ climb, maxGradePct, distanceM, blindM, coarseM, hasHiddenSlope }) {
   const isMostlySeen = distanceM > 0 && !hasHiddenSlope && blindM <= FIGURES.maxBlindShare * distanceM;
-  const { ascentM, descentM } = climb;
-  const hasClimb = ascentM + descentM > 0 || (isMostlySeen && coarseM <= FIGURES.maxCoarseShare * distanceM);
+  const isFinelySeen = isMostlySeen && coarseM <= FIGURES.maxCoarseShare * distanceM;
+  const told = (metres) => (metres > 0 || isFinelySeen ? metres : null);
   return {
-    ascentM: hasClimb ? ascentM : null,
-    descentM: hasClimb ? descentM : null,
+    ascentM: told(climb.ascentM),
+    descentM: told(climb.descentM),
     maxGradePct: isMostlySeen || maxGradePct >= CLIMB.slopePct ? maxGradePct : null,
   };
 }

@@ -1,5 +1,5 @@
 // The pitch over the last few metres, from which a mounted phone's live grade and chime are read.
-import { RECENT } from '../../../../config/height.js';
+import { INCLINE, RECENT } from '../../../../config/height.js';
 import { roundTo } from '../../../../utils/numbers.js';
 import { blend } from '../../maths.js';
 
@@ -67,7 +67,7 @@ export function isSteepNow({ cells, short, earlierPct, wanderPct }, zeroPct, ste
     grades.every((pct) => pct >= RECENT.gentlestShare * steepPct) &&
     othersPct >= RECENT.othersShare * steepPct;
   // A ramp has a grade. A seat that is reclining goes on getting steeper.
-  const isSteepening = grades.at(-1) - gradePct > RECENT.maxSteepeningPct;
+  const isSteepening = grades.at(-1) > Math.min(gradePct + RECENT.maxSteepeningPct, INCLINE.maxGradePct);
   // On a slope just under the threshold, noise crosses it again and again.
   const standsOut = gradePct - Math.max(0, along(earlierPct)) >= RECENT.onsetZ * wanderPct;
   return isThroughout && !isSteepening && (standsOut || along(earlierPct) >= steepPct);
