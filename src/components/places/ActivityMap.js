@@ -50,7 +50,11 @@ export default function ActivityMap({ layer, lines, places, mapStyle, ...map }) 
   const isDark = look.isDark || (hasStreetMap && mapStyle === 'satellite');
   const { height } = useWindowDimensions();
   const drawn = useMemo(() => drawLayer(layer, lines, { colors, isDark }), [layer, lines, colors, isDark]);
-  const placeMarks = useMemo(() => placeMarksOf(places), [places]);
+  // A mark would hide the colour of its slope.
+  const placeMarks = useMemo(
+    () => placeMarksOf(places.filter(({ line, status }) => !line || status)),
+    [places],
+  );
   return (
     <FramedMap
       label={LABELS[layer]}

@@ -5,7 +5,7 @@ import { POOL } from '../../config/places.js';
 import { runAtOnce } from '../files/slices.js';
 import { hillsAlong, judgeAgain, liesAlong, withoutRepeats } from './hills.js';
 import { createMatcher } from './match.js';
-import { bandsOf, passOver, poolPasses } from './pool.js';
+import { bandsOf, passesOver, poolPasses } from './pool.js';
 import { stepsOf, unbrokenStretches } from './steps.js';
 import { addVisits, rangesByWay, trimWay } from './way.js';
 
@@ -69,8 +69,8 @@ export function* learnTrip(known, { origin, stretches, steps: allSteps, newWays,
   const changedWays = [];
   for (const [id, wayRanges] of ranges) {
     const way = ground.ways.get(id);
-    const passes = ridden.flatMap(
-      ({ span, steps }) => (span[0] === id && passOver(span, steps, { key, t })) || [],
+    const passes = ridden.flatMap(({ span, steps }) =>
+      span[0] === id ? passesOver(span, steps, { key, t }) : [],
     );
     changedWays.push(
       ground.change(way, addVisits([...way.visits], wayRanges, 1), [...passes, ...way.passes.kept]),

@@ -21,35 +21,53 @@ function spread(steps, count) {
   });
 }
 
-/** What a trip's steps along a span say of its heights, or null if nothing. */
-export function passOver([, fromNode, toNode], steps, { key, t }) {
-  const measured = steps.filter(({ riseM }) => riseM !== null);
-  if (measured.length === 0) return null;
-  const meanOf = (field) =>
-    measured.reduce((sum, { variances }) => sum + variances[field], 0) / measured.length;
+/** What a trip's steps along a span say of its heights: one pass for each source that they came from. */
+export function passesOver([, fromNode, toNode], steps, { key, t }) {
+  const count = Math.abs(toNode - fromNode) + 1;
   const direction = toNode < fromNode ? -1 : 1;
-  const rises = spread(steps, Math.abs(toNode - fromNode) + 1).map((riseM) =>
-    riseM === null ? null : roundTo(100 * direction * riseM, 0),
+  const nodes = spread(steps, count).map((riseM, i) =>
+    riseM === null
+      ? null
+      : {
+          ...steps[Math.floor(((i + 0.5) * steps.length) / count)].quality,
+          cm: roundTo(100 * direction * riseM, 0),
+        },
   );
-  return {
-    key,
-    t,
-    fromNode: Math.min(fromNode, toNode),
-    rises: direction < 0 ? rises.reverse() : rises,
-    stepM2: roundTo(meanOf('stepM2'), 4),
-    farM2: roundTo(meanOf('farM2'), 3),
-  };
+  if (direction < 0) nodes.reverse();
+  return [...new Set(nodes.filter(Boolean).map(({ source }) => source))].map((source) => {
+    const isOwn = (node) => node !== null && node.source === source;
+    const own = nodes.filter(isOwn);
+    const meanOf = (field) => roundTo(own.reduce((sum, node) => sum + node[field], 0) / own.length, 4);
+    const first = nodes.findIndex(isOwn);
+    return {
+      ...{ key, t, fromNode: Math.min(fromNode, toNode) + first },
+      rises: nodes.slice(first, nodes.findLastIndex(isOwn) + 1).map((node) => (isOwn(node) ? node.cm : null)),
+      stepM2: meanOf('stepM2'),
+      farM2: meanOf('farM2'),
+    };
+  });
 }
 
 /** The variance of a rise over `count` nodes: it builds up, until the error has wandered as far as it goes. */
 export const varianceOver = ({ stepM2, farM2 }, count) => Math.min(count * stepM2, farM2);
+
+// Some error belongs to the place, such as a windy corner's, and no number of passes averages it away.
+const pooledVariance = (sum, field) =>
+  Math.max(sum[field] / sum.weight ** 2, Math.min(sum.newest[field] / 2, POOL.least[field]));
 
 /**
  * Gives each node's `{ riseM, stepM2, farM2 }` or null, and the passes that still count anywhere.
  * A pass fades by the weight of those after it, so many poor ones do not push out one good one.
  */
 export function poolPasses(passes, nodeCount) {
-  const sums = Array.from({ length: nodeCount }, () => ({ later: 0, weight: 0, cm: 0, stepM2: 0, farM2: 0 }));
+  const sums = Array.from({ length: nodeCount }, () => ({
+    newest: null,
+    later: 0,
+    weight: 0,
+    cm: 0,
+    stepM2: 0,
+    farM2: 0,
+  }));
   const kept = [...passes]
     .sort((a, b) => b.t - a.t)
     .filter((pass) => {
@@ -60,6 +78,7 @@ export function poolPasses(passes, nodeCount) {
         const laterPasses = sum.later / fullWeight;
         if (cm === null || laterPasses >= POOL.maxPasses) return;
         const weight = fullWeight * POOL.fade ** laterPasses;
+        sum.newest ??= pass;
         sum.later += fullWeight;
         sum.weight += weight;
         sum.cm += weight * cm;
@@ -69,10 +88,14 @@ export function poolPasses(passes, nodeCount) {
       });
       return counts;
     });
-  const ground = sums.map(({ weight, cm, stepM2, farM2 }) =>
-    weight === 0
+  const ground = sums.map((sum) =>
+    sum.weight === 0
       ? null
-      : { riseM: cm / weight / 100, stepM2: stepM2 / weight ** 2, farM2: farM2 / weight ** 2 },
+      : {
+          riseM: sum.cm / sum.weight / 100,
+          stepM2: pooledVariance(sum, 'stepM2'),
+          farM2: pooledVariance(sum, 'farM2'),
+        },
   );
   return { ground, kept };
 }

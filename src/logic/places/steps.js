@@ -5,13 +5,14 @@ import { offsetFrom, positionAt } from '../../utils/geo.js';
 
 const USUAL_MPS = 1.4;
 
-/** The variances, in m², that a height gathers in one step and over a long stretch. Null where it has no worth. */
-function variancesOf({ heightSource, heightErrorM, speedMps }) {
+/** A height's source, and the variances, in m², that it gathers in one step and over a long stretch. Null where it has no worth. */
+function qualityOf({ heightSource, heightErrorM, speedMps }) {
   if (heightSource && heightErrorM == null) return null;
-  const { minM, buildSec } = HEIGHT_ERRORS[heightSource] ?? HEIGHT_ERRORS.gps;
+  const { minM, buildSec, stepM } = HEIGHT_ERRORS[heightSource] ?? HEIGHT_ERRORS.gps;
   const farM2 = Math.max(minM, heightErrorM ?? UNKNOWN_HEIGHT_ERROR_M) ** 2;
+  if (stepM) return { source: heightSource, stepM2: stepM ** 2, farM2 };
   const stepSec = NODE_M / Math.max(MOVING_MPS, speedMps || USUAL_MPS);
-  return { stepM2: farM2 * Math.min(1, stepSec / buildSec), farM2 };
+  return { source: heightSource, stepM2: farM2 * Math.min(1, stepSec / buildSec), farM2 };
 }
 
 // Only changes in height are used, so the offset that each day's altitude has does not matter.
@@ -27,8 +28,8 @@ function postsAlong(points, origin) {
   for (let i = 1; i < points.length; i++) {
     const to = offsetFrom(origin, points[i]);
     const lengthM = Math.hypot(to.x - from.x, to.y - from.y);
-    const variances = variancesOf(points[i]);
-    const riseM = variances && lengthM <= WAYS.maxHeightStepM ? riseBetween(points[i - 1], points[i]) : null;
+    const quality = qualityOf(points[i]);
+    const riseM = quality && lengthM <= WAYS.maxHeightStepM ? riseBetween(points[i - 1], points[i]) : null;
     for (; dueM < lengthM; dueM += NODE_M) {
       const share = dueM / lengthM;
       posts.push({
@@ -36,7 +37,7 @@ function postsAlong(points, origin) {
         y: from.y + share * (to.y - from.y),
         heightM: heightM + share * (riseM ?? 0),
         blindM: blindM + (riseM === null ? dueM : 0),
-        variances,
+        quality,
       });
     }
     dueM -= lengthM;
@@ -52,14 +53,14 @@ function stepsBetween(posts) {
     const from = posts[i];
     const [behind, beyond] = [posts[i - 1] ?? from, posts[i + 2] ?? to];
     const reachM = Math.hypot(beyond.x - behind.x, beyond.y - behind.y) || 1;
-    const hasRise = to.variances && to.blindM - from.blindM < NODE_M / 2;
+    const hasRise = to.quality && to.blindM - from.blindM < NODE_M / 2;
     return {
       x: (from.x + to.x) / 2,
       y: (from.y + to.y) / 2,
       eastward: (beyond.x - behind.x) / reachM,
       northward: (beyond.y - behind.y) / reachM,
       riseM: hasRise ? to.heightM - from.heightM : null,
-      variances: to.variances,
+      quality: to.quality,
     };
   });
 }

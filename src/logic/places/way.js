@@ -94,6 +94,8 @@ export function rangesByWay(spans) {
   return ranges;
 }
 
+export const meanVisits = ({ visits }) => visits.reduce((sum, count) => sum + count) / visits.length;
+
 export function addVisits(visits, ranges, change) {
   for (const [fromNode, toNode] of ranges)
     for (let node = fromNode; node <= toNode; node++) visits[node] += change;

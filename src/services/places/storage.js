@@ -1,7 +1,7 @@
 // The memory's rows. Positions are found through SQLite's own indexes, since the phones' builds have no R*Tree.
 import { NODE_M, SLOPES, WAYS } from '../../config/places';
 import { boxAround, wrappedBoxes } from '../../logic/places/places';
-import { middleOf } from '../../logic/places/way';
+import { meanVisits, middleOf } from '../../logic/places/way';
 import { insertValues } from '../database/rows';
 
 // How far a way and a hill can reach from the position that they are indexed by.
@@ -57,8 +57,7 @@ const deleteRows = (db, table, ids) =>
 function wayValues(way) {
   const { lat, lon } = middleOf(way);
   const [corners, visits, passes] = [way.corners, way.visits, way.passes].map((part) => JSON.stringify(part));
-  const trips = way.visits.reduce((sum, count) => sum + count) / way.visits.length;
-  return [way.id, lat, lon, trips, corners, visits, way.bands, passes];
+  return [way.id, lat, lon, meanVisits(way), corners, visits, way.bands, passes];
 }
 
 export async function storeChanges(db, { changedWays, removedWayIds, addedHills, removedHills }) {
