@@ -1,5 +1,5 @@
 // How far one press moves a time in milliseconds, or a place on a route with no times in metres.
-export const MOVE_STEPS = { time: [10_000, 60_000, 600_000], distance: [10, 100, 1000] };
+export const MOVE_STEPS = { time: [10_000, 60_000, 600_000, 3_600_000], distance: [10, 100, 1000] };
 
 // Speed is judged over this long, so that a metre of noise is not a burst of speed.
 export const LEG_MS = 15_000;

@@ -2,6 +2,7 @@ import { button, choose, openApp, openTab, press } from '../app.js';
 import { audioFile, importAudio } from '../audio.js';
 import { importFiles, openTransfer, seedLibrary } from '../library.js';
 import { whileDatabaseFails, whileFilesAreSlow } from './mishaps.js';
+import { activityMap } from './places.js';
 import { CHAIR, LIBRARY, LONG_NAMES, UNREADABLE_FILE } from './records.js';
 
 const startingWith = (text) => new RegExp(`^${text}`);
@@ -104,8 +105,7 @@ async function trips({ page, stopAt }) {
   await press(page, 'Discard changes');
   await press(page, 'Back');
 
-  await press(page, 'Activity map');
-  await stopAt('Activity map', 'Rarely');
+  await activityMap({ page, stopAt });
   await press(page, 'Filter');
   await setDay(page, 'First day', '2026-08-02');
   await setDay(page, 'Last day', '2026-08-01');

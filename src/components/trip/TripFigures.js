@@ -12,7 +12,7 @@ export default function TripFigures({ trip, units }) {
     { label: 'Moving time', ...durationFigure(trip.movingSec) },
     { label: 'Max grade', ...gradeFigure(trip.maxGradePct) },
     { label: 'Avg speed', ...speedFigure(averageSpeedMps(trip), units) },
-    { label: 'Max speed', ...speedFigure(trip.maxSpeedMps, units) },
+    { label: 'Max speed', ...speedFigure(trip.segments > 0 ? trip.maxSpeedMps : null, units) },
     { label: 'Ascent', ...heightFigure(trip.ascentM, units) },
     { label: 'Descent', ...heightFigure(trip.descentM, units) },
   ];

@@ -5,6 +5,11 @@ import { distanceFigure, figureText } from '../../utils/units';
 import ListRow from '../controls/ListRow';
 import TripListSection from './TripListSection';
 
+function iconOf(gradePct) {
+  if (gradePct === null) return 'analytics-outline';
+  return gradePct < 0 ? 'trending-down' : 'trending-up';
+}
+
 export default function TripSteepStretches({ trip, units, onShow }) {
   const stretches = useMemo(() => steepStretches(trip), [trip]);
 
@@ -17,7 +22,7 @@ export default function TripSteepStretches({ trip, units, onShow }) {
     return (
       <ListRow
         key={id}
-        icon={gradePct < 0 ? 'trending-down' : 'trending-up'}
+        icon={iconOf(gradePct)}
         {...words}
         aria-label={`Show on the map: ${words.title}, ${words.detail}`}
         onPress={() => onShow({ title: 'Steep stretch', text: words.title, detail: words.detail, positions })}

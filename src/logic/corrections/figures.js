@@ -20,15 +20,15 @@ function* measure(points) {
   return { ...figures, ...finishHeightFigures(heights) };
 }
 
-function shareOf(saved, kept, all) {
-  if (saved === null || kept === all) return saved;
-  if (kept == null) return null;
-  return all > 0 ? saved * Math.min(1, kept / all) : Math.min(saved, kept);
-}
+const shareOf = (saved, kept, all) => (all > 0 ? saved * Math.min(1, kept / all) : Math.min(saved, kept));
+const peakOf = (saved, kept) => Math.min(saved, kept);
 
-function peakOf(saved, kept, all) {
-  if (saved === null || kept === all) return saved;
-  return kept == null ? null : Math.min(saved, kept);
+function follow(rule, saved, kept = null, all = null) {
+  if (kept === all) return saved;
+  if (kept === null) return null;
+  // What is left out may have been all that kept a figure from being measured.
+  if (saved === null) return all === null ? kept : null;
+  return rule(saved, kept, all);
 }
 
 /** The duration of a timed trip, less what is left out. Its pauses never were part of it. */
@@ -43,8 +43,8 @@ export function* routeFiguresOf(recording, { leftOut, counted, points }) {
   const all = yield* measure(ruler.points);
   const kept = yield* measure(points);
   const figures = { startedAt: kept.startedAt ?? null, endedAt: kept.endedAt ?? null };
-  for (const name of TOTALS) figures[name] = shareOf(whole[name], kept[name], all[name]);
-  for (const name of PEAKS) figures[name] = peakOf(whole[name], kept[name], all[name]);
+  for (const name of TOTALS) figures[name] = follow(shareOf, whole[name], kept[name], all[name]);
+  for (const name of PEAKS) figures[name] = follow(peakOf, whole[name], kept[name], all[name]);
   if (ruler.kind === 'time') {
     figures.startedAt = counted[0].from;
     figures.endedAt = counted.at(-1).to;

@@ -11,7 +11,9 @@ const durationText = (seconds) => figureText(durationFigure(seconds));
 function spellText(ms) {
   if (ms < MINUTE_MS) return `${Math.floor(ms / 1000)} s`;
   const minutes = Math.round(ms / MINUTE_MS);
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  return [minutes >= 60 && `${Math.floor(minutes / 60)} h`, minutes % 60 > 0 && `${minutes % 60} min`]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** A value on the trip's ruler: a time of day, with seconds if `step` is that fine, or a distance along the route. */
@@ -21,9 +23,12 @@ export function rulerText({ ruler, trip }, value, units, step = MINUTE_MS) {
   return timeText(value, trip.utcOffsetMin) + (step < MINUTE_MS ? seconds : '');
 }
 
-export function stepChoices({ kind }, units) {
+export function stepChoices({ kind, from, to }, units) {
   const labelOf = (step) => (kind === 'time' ? spellText(step) : figureText(heightFigure(step, units)));
-  return MOVE_STEPS[kind].map((value) => ({ value, label: labelOf(value) }));
+  // The two finest are always offered, and a coarser one only on a trip that has room for it.
+  return MOVE_STEPS[kind]
+    .filter((step, i) => i < 2 || 2 * step < to - from)
+    .map((value) => ({ value, label: labelOf(value) }));
 }
 
 export function stretchWords(recording, { from, to, distanceM, topMps }, units) {

@@ -50,6 +50,14 @@ test('leaving out the only hill takes its ascent, its grade and its colour', () 
   expect(sketch.runs.filter(({ band }) => band > 0)).toEqual([]);
 });
 
+test('a flat ride gets its height figures once the long part with no heights is left out', () => {
+  const vary = (fix, { sec }) => (sec > 200 ? { altM: null, altAccuracyM: null } : {});
+  const blind = open(recordTrip([...FLAT, go(900, 1.6)], { vary, barometer: false }));
+  expect(blind.whole).toMatchObject({ ascentM: null, maxGradePct: null });
+  const { fields } = correct(blind, [{ from: START_T + 200_000, to: blind.ruler.to }]);
+  expect(fields).toMatchObject({ ascentM: 0, maxGradePct: 0 });
+});
+
 test('leaving out a rest changes the duration and nothing that was ridden', () => {
   const { fields } = correct(recording, [{ from: START_T + 900_000, to: recording.ruler.to }]);
   const { distanceM, movingSec, ascentM, maxSpeedMps, maxGradePct } = recording.whole;

@@ -35,6 +35,11 @@ test('a new rider records a trip through a locked screen, saves it, and opens ev
   expect(screen.getByLabelText(/^Distance: (0.30 km|0.1[89] mi)/)).toBeTruthy();
 
   await visit('Edit title and notes', /^Edit/);
+  await visit('Edit observation 1', 'Edit observation');
+  await press('Correct this trip');
+  await press('Start later');
+  await press('Save changes');
+  expect(screen.getByText('Part of this trip is left out.')).toBeTruthy();
   await press('Add to report');
   await visit('Preview', /report/i);
   await press('Back');
