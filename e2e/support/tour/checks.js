@@ -15,8 +15,12 @@ export async function axeFaults(page, theme) {
     'target-size': { enabled: true },
     'color-contrast-enhanced': { enabled: theme === 'highContrast' },
   };
+  // It would otherwise load all of axe into the page again, twice for each run.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   // Its other mode opens a second page for each run, for frames that this app does not have.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ rules, resultTypes: ['violations'] });
+  const axe = new AxeBuilder({ page, axeSource })
+    .setLegacyMode()
+    .options({ rules, resultTypes: ['violations'] });
   const { violations } = await axe.analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }

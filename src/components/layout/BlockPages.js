@@ -27,6 +27,7 @@ function TurnButton({ number, count, onPress }) {
       onPress={onPress}
       style={[styles.turn, frame, isLow && styles.row]}
     >
+      {isLow && <AppText variant="status">More</AppText>}
       <Icon name="chevron-forward" size={26} tone="accentInk" />
       <AppText variant="tab" tone="inkSoft">{`${number}/${count}`}</AppText>
     </Tappable>

@@ -120,7 +120,8 @@ export function chooseMessage(facts) {
     facts.isMovingWhilePaused && MOVING_WHILE_PAUSED,
     // These are over in seconds, and of no use later. A lasting warning comes back after them.
     cueMessage(cues.filter(({ tone }) => tone === 'warning')),
-    isRecording && notCountingMessage(facts),
+    // A forgotten trip is usually indoors, where the signal is not the point.
+    isRecording && !restingSinceT && notCountingMessage(facts),
     facts.isCountFresh && count,
     facts.isObservationFresh && OBSERVATION_ADDED,
     isOpen && batteryWarning && { icon: 'battery-dead', ...batteryWarning },

@@ -42,7 +42,9 @@ export default function RecordScreen({ navigation }) {
     <>
       <RecordLayout
         renderMap={(covered) => (
-          <MapWithMessage {...covered} addedId={addedId} onEditObservation={editObservation} />
+          <FaultBoundary part="map" style={{ padding: 12, paddingTop: covered.coveredTop }}>
+            <MapWithMessage {...covered} addedId={addedId} onEditObservation={editObservation} />
+          </FaultBoundary>
         )}
         top={<TopRow />}
         renderFigures={(room) => (

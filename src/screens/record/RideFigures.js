@@ -13,6 +13,10 @@ import Gauge from './Gauge';
 const GAP = 12;
 const MIN_CELL_WIDTH = 80;
 
+// No figure is set larger than these would be, so that the numbers of a row match.
+const USUAL_SPEED = { value: '00.0', unit: 'km/h' };
+const USUAL_TIME = { value: '00:00' };
+
 const GRADE_SOURCES = { gps: 'by GPS', barometer: 'by barometer', tilt: 'by tilt' };
 
 // Each figure reads its own fields, so that a monitor frame redraws only the power.
@@ -72,12 +76,10 @@ function groupsFor(isLarge, hasMonitor) {
     {
       figures: [Speed, Distance],
       variant: isLarge ? 'figureLarge' : 'figure',
-      usual: { value: '00.0', unit: 'km/h' },
     },
     {
       figures: hasMonitor ? [Elapsed, Grade, Power] : [Elapsed, Grade],
       variant: isLarge ? largeRest : 'figureSmall',
-      usual: { value: '00:00' },
     },
   ];
 }
@@ -87,6 +89,7 @@ function rowsOf({ figures, ...look }, maxColumns) {
   return Array.from({ length: Math.ceil(figures.length / columns) }, (_, i) => ({
     figures: figures.slice(i * columns, (i + 1) * columns),
     columns,
+    usual: columns < 3 ? USUAL_SPEED : USUAL_TIME,
     ...look,
   }));
 }

@@ -99,6 +99,8 @@ function SaveForm({ trip, devices, onSaved }) {
   }
 
   const notices = <StopNotices keepsRest={keepsRest} onKeepsRest={(keeps) => setValue('keepsRest', keeps)} />;
+  const hasDeviceChoice = !trip.isDemo && devices.length > 0;
+  const title = <TextField control={control} name="title" label="Title" selectTextOnFocus />;
   const column = [styles.column, isLow && styles.share];
   return (
     <Sheet
@@ -111,11 +113,11 @@ function SaveForm({ trip, devices, onSaved }) {
         <View style={column}>
           {!isLow && notices}
           <TripSoFar endsAtRest={!keepsRest} />
-          <TextField control={control} name="title" label="Title" selectTextOnFocus />
+          {hasDeviceChoice && title}
         </View>
         <View style={column}>
           {isLow && notices}
-          {!trip.isDemo && devices.length > 0 && (
+          {hasDeviceChoice ? (
             <>
               <FormField
                 as={ChoiceGroup}
@@ -126,6 +128,8 @@ function SaveForm({ trip, devices, onSaved }) {
               />
               <OtherDeviceNotice deviceId={deviceId} />
             </>
+          ) : (
+            title
           )}
         </View>
       </View>

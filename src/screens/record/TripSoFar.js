@@ -1,5 +1,6 @@
 import Card from '../../components/layout/Card';
 import FigureGrid from '../../components/text/FigureGrid';
+import { useLook } from '../../context/LookContext';
 import { ampHoursFigure } from '../../logic/monitor/figures';
 import { usePrefs } from '../../store/prefs';
 import { useRecorderView } from '../../store/recorder';
@@ -8,6 +9,7 @@ import FaultBoundary from './FaultBoundary';
 
 function Figures({ endsAtRest }) {
   const { units } = usePrefs();
+  const { isCrowded, isLow } = useLook();
   const view = useRecorderView(
     'distanceM',
     'elapsedSec',
@@ -20,7 +22,10 @@ function Figures({ endsAtRest }) {
   const figures = [
     { label: 'Distance', ...distanceFigure(view.distanceM, units) },
     { label: 'Elapsed', ...durationFigure(elapsedSec) },
-    view.tripAh !== null && { label: 'Trip use', ...ampHoursFigure(view.tripAh, view.isTripAhPartial) },
+    // A second row would push the sheet's choices out of sight.
+    view.tripAh !== null &&
+      !isCrowded &&
+      !isLow && { label: 'Trip use', ...ampHoursFigure(view.tripAh, view.isTripAhPartial) },
   ].filter(Boolean);
   return (
     <Card style={{ paddingVertical: 12 }}>

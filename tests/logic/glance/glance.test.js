@@ -30,6 +30,7 @@ test.each([
     'The trip is not being stored',
   ],
   ['a poor signal in a vehicle', { gps: 'weak', notCounting: 'vehicle' }, 'In a vehicle: not counting'],
+  ['a long rest indoors', { gps: 'weak', restingSinceT: 1 }, 'Your trip is still open'],
   ['standing still', { notCounting: 'still' }, undefined],
   ['a lost signal in a pause', { phase: 'paused', gps: 'lost' }, undefined],
   [

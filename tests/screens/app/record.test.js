@@ -3,6 +3,10 @@ import { closeApp, openOnRecord } from '../../support/wholeApp';
 
 jest.mock('../../../src/screens/record/LiveMap', () => mockBreakable('LiveMap'));
 jest.mock('../../../src/screens/record/RideFigures', () => mockBreakable('RideFigures'));
+jest.mock('../../../src/store/power', () => ({
+  ...jest.requireActual('../../../src/store/power'),
+  useShownMonitor: () => ({ isLinked: true, trouble: null }),
+}));
 
 function mockBreakable(name) {
   return function Breakable() {
@@ -38,4 +42,16 @@ test('a trip is paused and saved although the map and the figures fail to draw',
   await app.press('Stop');
   await app.press('Save');
   expect(app.screen.getByRole('heading', { name: /ride$/ })).toBeTruthy();
+});
+
+test('only an iPhone is told that it cannot hear the monitor while locked', async () => {
+  const app = await openOnRecord();
+  const isTold = () => app.screen.queryByText('No battery readings while locked') !== null;
+  const isIphone = require('react-native').Platform.OS === 'ios';
+  expect(isTold()).toBe(isIphone);
+  if (!isIphone) return;
+  await app.press('More');
+  await app.press('Keep screen on');
+  expect(isTold()).toBe(false);
+  expect(await require('../../../src/services/prefs').getPrefs()).toMatchObject({ keepScreenOn: true });
 });
