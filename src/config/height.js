@@ -127,10 +127,10 @@ export const ZERO = {
   levelSigma: 2.2,
   minLevelSigma: 0.7,
   levelPct: 2.5,
-  conflictZ: 2,
+  conflictZ: 2.5,
   maxSigma: 2.4,
   slopePct: 4,
-  contradictionPct: 3.5,
+  contradictionPct: 3.3,
 };
 
 export const REVERSING = {

@@ -24,8 +24,9 @@ const inDoubt = (state, doubtM, forwardMps) => ({
   forwardMps: Math.max(state.doubtM > 0 ? state.forwardMps : 0, forwardMps),
 });
 
-function followCourse(state, { lat, lon }, gradePct) {
-  if (!state.anchor) return { ...state, anchor: { lat, lon } };
+function followCourse(state, { kind, lat, lon }, gradePct) {
+  // The position drifts during a rest, in any direction.
+  if (!state.anchor || kind === 'start') return { ...state, anchor: { lat, lon } };
   const { x, y } = offsetFrom(state.anchor, { lat, lon });
   const lengthM = Math.hypot(x, y);
   if (lengthM < REVERSING.chordM) return state;

@@ -35,10 +35,12 @@ function weigh({ runM, gainM, levelM, byLevelPct, errorM }) {
 }
 
 /** A ride that began on a hill takes the hill for level, and the level for a slope. Only the heights can hint at it. */
-function isContradicted({ pct, byHeightPct }, meanPct, wasContradicted) {
+function isContradicted({ pct, byHeightPct }, { meanPct, levelM }, wasContradicted) {
   const gradePct = meanPct - pct;
   const againstPct = Math.sign(gradePct) * (byHeightPct - pct);
-  return Math.abs(gradePct) > ZERO.slopePct && againstPct > (wasContradicted ? 0 : ZERO.contradictionPct);
+  // The longer the even stretch, the less likely that it was all one steep hill.
+  const limitPct = ZERO.contradictionPct * Math.max(1, levelM / ZERO.levelM) * (wasContradicted ? 0.5 : 1);
+  return Math.abs(gradePct) > ZERO.slopePct && againstPct > limitPct;
 }
 
 /** `meanPct` is the pitch over the last few metres, and `riseM` what the measured height did along `runM`. */
@@ -57,5 +59,10 @@ export function stepZero(zero, pitchPct, meanPct, { runM, riseM, errorM }) {
   };
   const estimate = weigh(sums);
   const { pct, sigma } = estimate;
-  return { ...sums, pct, sigma, isContradicted: isContradicted(estimate, meanPct, zero.isContradicted) };
+  return {
+    ...sums,
+    pct,
+    sigma,
+    isContradicted: isContradicted(estimate, { meanPct, levelM }, zero.isContradicted),
+  };
 }
