@@ -7,7 +7,7 @@ import { landmarksOf, LANDMARK_M } from '../../logic/places/steps';
 import { middleOf } from '../../logic/places/way';
 import { createListeners } from '../../utils/listeners';
 import { createQueue } from '../../utils/queue';
-import { onRecordsChange, read, writeQuietly } from '../database/database';
+import { onRecordsChange, read, write, writeQuietly } from '../database/database';
 import { deleteRow, insertRow } from '../database/rows';
 import { readCountedRows } from '../database/tripRows';
 import { logError } from '../log';
@@ -138,7 +138,8 @@ export function learnPlaces() {
       changes.tell({ isDone: false });
       await pause();
     }
-    if (hasForgotten) await writeQuietly(dropStrandedMarks);
+    // Unlike a quiet write, this also clears what was deleted out of the database's log.
+    if (hasForgotten) await write(dropStrandedMarks);
     hasForgotten = false;
     if (count > 0) changes.tell({ isDone: true });
   }).catch((error) => logError('updating places', error));
