@@ -39,10 +39,10 @@ function decode(decoder, bytes, isLast) {
 }
 
 /** A source's text, a piece at a time. `onRead` is told the fraction read so far, and is awaited. */
-export async function* readText(source, onRead) {
+export async function* readText(source, onRead, chunkBytes = READ_CHUNK_BYTES) {
   const decoder = new TextDecoder(source.encoding, { fatal: true });
-  for (let from = 0; from < source.size; from += READ_CHUNK_BYTES) {
-    const to = Math.min(source.size, from + READ_CHUNK_BYTES);
+  for (let from = 0; from < source.size; from += chunkBytes) {
+    const to = Math.min(source.size, from + chunkBytes);
     yield decode(decoder, await source.readBytes(from, to - from), to === source.size);
     await onRead(to / source.size);
   }
