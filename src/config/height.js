@@ -98,7 +98,7 @@ export const PITCH = {
   maxCamberPct: { leaning: 7.5, flat: 5 },
   camberM: 6,
   firstRollM: 50,
-  levelRollM: 150,
+  usualRollM: 150,
 };
 
 export const RECENT = {
@@ -122,11 +122,11 @@ export const RECENT = {
 export const ZERO = {
   memoryM: 800,
   errorMemoryM: 150,
-  // The mean grade of this much way is taken to be 0 within `levelSigma`.
-  levelM: 100,
-  levelSigma: 2.2,
-  minLevelSigma: 0.7,
-  levelPct: 2.5,
+  // The mean grade of this much way is taken to be 0 within `flatGroundSigma`.
+  flatGroundM: 100,
+  flatGroundSigma: 2.2,
+  minFlatGroundSigma: 0.7,
+  flatGroundPct: 2.5,
   conflictZ: 2.5,
   maxSigma: 2.4,
   slopePct: 4,

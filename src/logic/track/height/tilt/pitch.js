@@ -13,7 +13,7 @@ export const createPitch = () => ({
   pct: null,
   rollPct: 0,
   // The roll on level ground, the way that it was learned on, and how far the last few metres depart from it.
-  levelRollPct: 0,
+  usualRollPct: 0,
   rolledM: 0,
   camberPct: 0,
   // How long the pitch has been awaited since it was interrupted, or null. Meanwhile `pct` is the last good one.
@@ -38,11 +38,11 @@ function isExplained(pct, { meanPct, zeroPct, camberPct }) {
 
 function withRoll(before, rollPct, runM) {
   const isLearning = before.rolledM < PITCH.firstRollM || Math.abs(before.camberPct) < PITCH.slackPct;
-  const levelRunM = isLearning ? runM : 0;
-  const rolledM = Math.min(PITCH.levelRollM, before.rolledM + levelRunM);
-  const levelRollPct = rolledM > 0 ? blend(before.levelRollPct, rollPct, levelRunM / rolledM) : rollPct;
-  const camberPct = blend(before.camberPct, rollPct - levelRollPct, runM / PITCH.camberM);
-  return { rolledM, levelRollPct, camberPct };
+  const learningM = isLearning ? runM : 0;
+  const rolledM = Math.min(PITCH.usualRollM, before.rolledM + learningM);
+  const usualRollPct = rolledM > 0 ? blend(before.usualRollPct, rollPct, learningM / rolledM) : rollPct;
+  const camberPct = blend(before.camberPct, rollPct - usualRollPct, runM / PITCH.camberM);
+  return { rolledM, usualRollPct, camberPct };
 }
 
 /** `meanPct` is the pitch over the last few metres and `zeroPct` that of level ground, where they are known. */

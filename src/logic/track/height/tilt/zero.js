@@ -8,8 +8,8 @@ export const createZero = () => ({
   runM: 0,
   gainM: 0,
   // the part of it that looked level and the mean pitch along that,
-  levelM: 0,
-  byLevelPct: 0,
+  flatGroundM: 0,
+  byFlatGroundPct: 0,
   // and the error of the measured height.
   errorM: 0,
   pct: null,
@@ -19,27 +19,31 @@ export const createZero = () => ({
 
 export const isZeroKnown = ({ sigma }) => sigma !== null && sigma <= ZERO.maxSigma;
 
-function weigh({ runM, gainM, levelM, byLevelPct, errorM }) {
+function weigh({ runM, gainM, flatGroundM, byFlatGroundPct, errorM }) {
   const byHeightPct = (100 * gainM) / runM;
   const heightVariance = ((100 * errorM) / runM) ** 2;
   // Where the heights rule it out, the way was not level.
-  const conflict = Math.max(0, (byLevelPct - byHeightPct) ** 2 - ZERO.conflictZ ** 2 * heightVariance);
-  const levelVariance =
-    Math.max(ZERO.minLevelSigma ** 2, (ZERO.levelSigma ** 2 * ZERO.levelM) / Math.max(1, levelM)) + conflict;
-  const heightShare = levelVariance / (levelVariance + heightVariance);
+  const conflict = Math.max(0, (byFlatGroundPct - byHeightPct) ** 2 - ZERO.conflictZ ** 2 * heightVariance);
+  const flatGroundVariance =
+    Math.max(
+      ZERO.minFlatGroundSigma ** 2,
+      (ZERO.flatGroundSigma ** 2 * ZERO.flatGroundM) / Math.max(1, flatGroundM),
+    ) + conflict;
+  const heightShare = flatGroundVariance / (flatGroundVariance + heightVariance);
   return {
     byHeightPct,
-    pct: byLevelPct + heightShare * (byHeightPct - byLevelPct),
+    pct: byFlatGroundPct + heightShare * (byHeightPct - byFlatGroundPct),
     sigma: Math.sqrt(heightShare * heightVariance),
   };
 }
 
 /** A ride that began on a hill takes the hill for level, and the level for a slope. Only the heights can hint at it. */
-function isContradicted({ pct, byHeightPct }, { meanPct, levelM }, wasContradicted) {
+function isContradicted({ pct, byHeightPct }, { meanPct, flatGroundM }, wasContradicted) {
   const gradePct = meanPct - pct;
   const againstPct = Math.sign(gradePct) * (byHeightPct - pct);
   // The longer the even stretch, the less likely that it was all one steep hill.
-  const limitPct = ZERO.contradictionPct * Math.max(1, levelM / ZERO.levelM) * (wasContradicted ? 0.5 : 1);
+  const limitPct =
+    ZERO.contradictionPct * Math.max(1, flatGroundM / ZERO.flatGroundM) * (wasContradicted ? 0.5 : 1);
   return Math.abs(gradePct) > ZERO.slopePct && againstPct > limitPct;
 }
 
@@ -47,14 +51,15 @@ function isContradicted({ pct, byHeightPct }, { meanPct, levelM }, wasContradict
 export function stepZero(zero, pitchPct, meanPct, { runM, riseM, errorM }) {
   if (runM === 0 && zero.runM === 0) return zero;
   const keep = Math.exp(-runM / ZERO.memoryM);
-  const looksLevel = !isZeroKnown(zero) || Math.abs(meanPct - zero.pct) < ZERO.levelPct + zero.sigma;
-  const levelRunM = looksLevel ? runM : 0;
-  const levelM = keep * zero.levelM + levelRunM;
+  const looksFlat = !isZeroKnown(zero) || Math.abs(meanPct - zero.pct) < ZERO.flatGroundPct + zero.sigma;
+  const flatRunM = looksFlat ? runM : 0;
+  const flatGroundM = keep * zero.flatGroundM + flatRunM;
   const sums = {
     runM: keep * zero.runM + runM,
     gainM: keep * zero.gainM + (pitchPct * runM) / 100 - riseM,
-    levelM,
-    byLevelPct: levelRunM > 0 ? blend(zero.byLevelPct, pitchPct, levelRunM / levelM) : zero.byLevelPct,
+    flatGroundM,
+    byFlatGroundPct:
+      flatRunM > 0 ? blend(zero.byFlatGroundPct, pitchPct, flatRunM / flatGroundM) : zero.byFlatGroundPct,
     errorM: Math.max(errorM, blend(zero.errorM, errorM, runM / ZERO.errorMemoryM)),
   };
   const estimate = weigh(sums);
@@ -63,6 +68,6 @@ export function stepZero(zero, pitchPct, meanPct, { runM, riseM, errorM }) {
     ...sums,
     pct,
     sigma,
-    isContradicted: isContradicted(estimate, { meanPct, levelM }, zero.isContradicted),
+    isContradicted: isContradicted(estimate, { meanPct, flatGroundM }, zero.isContradicted),
   };
 }
