@@ -11,7 +11,7 @@ import { usePrefs } from '../../store/prefs';
 import { useBarometerAccess, useCanSenseTilt } from '../../store/sensors';
 import { useOpenSettings } from '../useOpenSettings';
 
-// How far up a slope each source chimes, on the simulated rides of docs/dev/accuracy.md.
+// How far up a slope each source chimes, on the simulated rides of docs/dev/track-height.md.
 const CHIMES_AFTER_M = { tilt: 10, barometer: 50, gps: 200 };
 
 function mountLimit(canSenseTilt) {
