@@ -180,7 +180,7 @@ export const GRADE = {
   clearZ: { gps: 3.1, barometer: 3.6, tilt: 3.6 },
   // A stored grade's window is widened while it agrees with the shorter ones within `agreeZ`, down to `fineSigma`.
   fineSigma: 0.5,
-  agreeZ: 2.3,
+  agreeZ: 3,
   cautionZ: 4,
   shrinkZ: 2.4,
   maxFlatSigma: 1.5,
