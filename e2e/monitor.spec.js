@@ -91,6 +91,7 @@ test('acceptance 8: a count from -1.0 to -3.5 Ah is a trip of 2.5 Ah', async ({ 
 test('the link and a trip’s use outlast a restart', async ({ page }) => {
   await openLinked(page);
   await startTrip(page);
+  await ride(page, { metres: 30 });
   await tellStandIn(page, 'Silent');
   await skipAhead(page, HALF_AN_HOUR_SEC);
   await page.reload();

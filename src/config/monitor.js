@@ -46,6 +46,9 @@ export const CHARGER_CERTAIN_MS = 30_000;
 export const CHARGEABLE_PAUSE_MS = 60_000;
 export const CHARGEABLE_REST_MS = 30 * 60_000;
 
+// Less riding than this takes less than a step of the counter, so a charger can hide nothing that would show.
+export const NOTICEABLE_RIDE_M = 50;
+
 // With less of the riding heard, the peak and the lowest voltage were more likely missed than caught.
 export const EXTREMES_MIN_HEARD_SHARE = 0.5;
 export const WHOLLY_HEARD_SHARE = 0.95;

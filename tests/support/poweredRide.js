@@ -4,6 +4,9 @@ import { positionAt } from '../../src/utils/geo.js';
 const HOME = { lat: 52.2, lon: 0.12 };
 const [CAPACITY_AH, MPS, LEVEL_AMPS, VOLTS] = [50, 2, 10, 25];
 
+// The track costs far more than the battery does, and is not what is tested.
+const FIX_EVERY_MS = 3000;
+
 // 0.8 Wh a metre uphill, and 0.3 saved downhill.
 const ampsOn = (gradePct) => LEVEL_AMPS + ((gradePct > 0 ? 0.8 : 0.3) * MPS * gradePct * 36) / VOLTS;
 
@@ -24,15 +27,16 @@ export function poweredRide(legs, { socPct = 80 } = {}) {
       chair.altM += (speedMps * gradePct) / 100;
       chair.consumedAh += amps / 3600;
       const { t, altM } = chair;
-      events.push({
-        type: 'fix',
-        t,
-        ...positionAt(HOME, chair),
-        altM,
-        speedMps,
-        accuracyM: 4,
-        altAccuracyM: 3,
-      });
+      if (t % FIX_EVERY_MS === 0)
+        events.push({
+          type: 'fix',
+          t,
+          ...positionAt(HOME, chair),
+          altM,
+          speedMps,
+          accuracyM: 4,
+          altAccuracyM: 3,
+        });
       const volts = VOLTS + 0.05 * amps;
       const reading = {
         ...{ volts, amps, watts: -volts * amps, alarmBits: 0, midpointDevPct: 0.5 },

@@ -55,10 +55,13 @@ function takeGoodFrame(link, t, { counter, reading }) {
   if (link.problem === 'key' && !isKeyProven(next)) return { link: next, reading: null };
   const latestCharges = isRepeat ? link.latestCharges : addCharge(link, t, reading.socPct);
   const knownSocPct = steadyCharge(latestCharges) ?? link.knownSocPct;
-  return { link: { ...next, problem: null, heardT: t, reading, latestCharges, knownSocPct }, reading };
+  return {
+    link: { ...next, problem: null, heardT: t, reading, latestCharges, knownSocPct },
+    reading: { ...reading, socPct: steadyCharge(latestCharges) ?? reading.socPct },
+  };
 }
 
-/** Takes a `readout` event. `reading` is set when the readout is a fresh, good one. */
+/** Takes a `readout` event. `reading` is set when the readout is a fresh, good one, and has the steady charge. */
 export function stepLink(link, { t, readout }) {
   switch (readout.result) {
     case 'reading':

@@ -3,6 +3,7 @@ import {
   CHARGEABLE_PAUSE_MS,
   CHARGEABLE_REST_MS,
   MAX_INTEGRATION_GAP_MS,
+  NOTICEABLE_RIDE_M,
   RECHARGE_GAP_MS,
   RESET_SLACK_AH,
 } from '../../config/monitor.js';
@@ -39,7 +40,8 @@ export function measureSpan(from, to, between) {
   const spanMs = Math.abs(to.t - from.t);
   const hours = spanMs / MS_PER_HOUR;
   const isGap = spanMs > MAX_INTEGRATION_GAP_MS;
-  const isRidingUnheard = isGap && (isTracked ? riddenM > 0 : spanMs - pausedMs > MAX_INTEGRATION_GAP_MS);
+  const isRidingUnheard =
+    isGap && (isTracked ? riddenM >= NOTICEABLE_RIDE_M : spanMs - pausedMs > MAX_INTEGRATION_GAP_MS);
 
   const meanAmps = meanOf(from.amps, to.amps);
   const explainedAh = isGap && pausedMs > 0 ? 0 : Math.max(0, meanAmps ?? 0) * hours;

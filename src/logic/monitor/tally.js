@@ -41,14 +41,10 @@ function chargerSinceT(from, t, amps, isRolling) {
 }
 
 function readingAt({ last: from, way }, t, reading, isRolling) {
-  const { volts, amps, watts, consumedAh, midpointDevPct, socPct = null, monitorId = null } = reading;
+  const { volts, amps, socPct = null, monitorId = null } = reading;
   return {
+    ...reading,
     t,
-    volts,
-    amps,
-    watts,
-    consumedAh,
-    midpointDevPct,
     socPct,
     monitorId,
     distanceM: way.distanceM,
@@ -73,8 +69,7 @@ function addFirstReading(tally, to, startedAt) {
 
 /** The charge where the riding ended, which a charger afterwards does not raise. */
 function endCharge(endSocPct, to, span, riddenM) {
-  if (isOnCharger(to)) return span.isRidingUnheard ? null : endSocPct;
-  if (to.socPct === null) return span.isRidingUnheard ? null : endSocPct;
+  if (isOnCharger(to) || to.socPct === null) return span.isRidingUnheard ? null : endSocPct;
   if (riddenM > 0 || span.isRidingUnheard) return to.socPct;
   return endSocPct === null ? null : Math.min(endSocPct, to.socPct);
 }

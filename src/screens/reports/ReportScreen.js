@@ -5,12 +5,23 @@ import Page from '../../components/layout/Page';
 import Notice from '../../components/text/Notice';
 import { useDialogs } from '../../context/DialogContext';
 import { buildReport } from '../../logic/reports/report';
-import { deleteReport, exportReport, saveReport } from '../../services/reports';
+import {
+  deleteReport,
+  exportReport,
+  findSavedReport,
+  readReportRows,
+  readReportSummary,
+  saveReport,
+} from '../../services/reports';
 import { usePrefs } from '../../store/prefs';
-import { useReportRows, useReportSummary, useSavedReportId } from '../../store/reports';
+import { defineQuery } from '../../store/queries';
 import { dayAt } from '../../utils/dates';
 import ExportButtons from '../transfer/ExportButtons';
 import ReportPreview from './ReportPreview';
+
+const useSavedReportId = defineQuery('savedReportId', findSavedReport);
+const useReportSummary = defineQuery('reportSummary', readReportSummary);
+const useReportRows = defineQuery('reportRows', readReportRows);
 
 const FORMATS = [
   { format: 'pdf', label: 'Export PDF', kind: 'gold' },

@@ -10,8 +10,11 @@ import Badge from '../../components/text/Badge';
 import { UNASSIGNED_NAME } from '../../config/devices';
 import { REPORT_SECTIONS } from '../../config/reports';
 import { coversRides, showsCoordinates } from '../../logic/reports/definition';
-import { useReports } from '../../store/reports';
+import { listReports } from '../../services/reports';
+import { defineQuery } from '../../store/queries';
 import { periodText } from '../../utils/dates';
+
+const useReports = defineQuery('reports', listReports);
 
 const NONE_YET = 'No saved reports yet. Make one for your own records, or to send to a technician.';
 

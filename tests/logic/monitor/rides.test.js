@@ -55,6 +55,7 @@ describe('a saved trip', () => {
     { metres: 720 },
     { metres: 360, isUnheard: true },
     { metres: 360 },
+    { sec: 20, amps: 0 },
     { sec: 300, amps: 12 },
   ]);
   const figuresOver = (...ranges) =>

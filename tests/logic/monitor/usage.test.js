@@ -138,6 +138,7 @@ describe('charge that comes in', () => {
     const isPartial = (...between) => ride(reading(0), moved(5), ...between).consumptionPartial;
     expect(isPartial(moved(700), tap('pause', 720), reading(725))).toBe(false);
     expect(isPartial(moved(700), tap('pause', 720), reading(900))).toBe(true);
+    expect(isPartial(moved(20), tap('pause', 720), reading(900))).toBe(false);
     expect(isPartial(moved(1500), reading(1505))).toBe(false);
     expect(isPartial(moved(2000), reading(2005))).toBe(true);
     expect(isPartial(moved(700), reading(720, { amps: 4 }))).toBe(true);

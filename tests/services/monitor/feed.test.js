@@ -64,7 +64,9 @@ test('a trip’s use survives a locked screen and a restart, and the key is stor
   await startFeed();
   await control('start', { id: 'trip', deviceId });
   await broadcast(5);
-  await wait(900);
+  await wait(10);
+  await control('tick');
+  await wait(890);
 
   // A new fake clock drops the dead app's timers.
   jest.useFakeTimers({ now: Date.now() });

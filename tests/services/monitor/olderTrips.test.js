@@ -6,7 +6,7 @@ const complete = (mayGoOn) => require('../../../src/services/monitor/olderTrips'
 const trips = () => database().read((db) => db.getAllAsync('SELECT * FROM trips ORDER BY startedAt, id'));
 
 const rest = { sec: 20, amps: -0.2 };
-const pluggedIn = poweredRide([{ metres: 500 }, { sec: 240, amps: 12 }]);
+const pluggedIn = poweredRide([{ metres: 500 }, rest, { sec: 240, amps: 12 }]);
 const heardAtRest = poweredRide([rest, { metres: 500, isUnheard: true }, rest]);
 
 /** Stores a ride with the figures that the first release gave it. */
