@@ -23,7 +23,8 @@ function whileVagueAtRest(motion, sample, course) {
   const mps = steadyMps(course);
   const { since, centre } = motion.rest;
   if (mps ? isClearOf(centre, course) : isFarFrom(centre, course)) return leaveRest(motion, sample, mps);
-  // One vague sample among good ones must not undo a start. Nor may a guess become the place that the rider sets off from.
+  // One vague sample among good ones must not undo a start.
+  // Nor may a guess become the place that the rider sets off from.
   const isStarting = motion.held.length > 0 && secondsBetween(motion.held.at(-1), sample) <= SPEED.sparseSec;
   const candidate = isStarting ? null : { held: [], proof: 0, last: { ...sample, ...roundPosition(since) } };
   const rest = mps ? motion.rest : recentred(motion.rest, sample, Math.min(sample.sec, OUTAGE.minSec));
@@ -39,9 +40,9 @@ function whileVagueAndRolling(motion, sample, course) {
 
 function judge(motion, sample, course) {
   if (!motion.last) return { motion: restAt(sample), moves: [] };
-  if (!motion.isRolling)
-    return course.isVague ? whileVagueAtRest(motion, sample, course) : whileResting(motion, sample);
-  if (course.isVague) return whileVagueAndRolling(motion, sample, course);
+  if (course.isVague && motion.isRolling) return whileVagueAndRolling(motion, sample, course);
+  if (course.isVague) return whileVagueAtRest(motion, sample, course);
+  if (!motion.isRolling) return whileResting(motion, sample);
   const hasStopped = hasSkipped(motion) && sample.speedMps < MOVING_MPS;
   return hasStopped ? stop(motion, sample) : whileRolling(motion, afterSkipped(motion, sample));
 }
@@ -56,8 +57,9 @@ export function stepMotion(motion, sample) {
 /** No later sample can confirm the last vague one, so it is judged alone. */
 export function finishMotion(motion) {
   const { course, rest } = motion;
-  if (motion.isRolling && hasSkipped(motion))
+  if (motion.isRolling && hasSkipped(motion)) {
     return roll(motion, [...motion.held, afterSkipped(motion, course.latest)]);
+  }
   const hasLeft = rest && course.isVague && isClearOf(rest.centre, course);
   return hasLeft ? leaveRest(motion, course.latest) : { motion, moves: [] };
 }
