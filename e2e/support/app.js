@@ -32,7 +32,7 @@ export async function openApp(page, { url = '/', ...options } = {}) {
   await prepareApp(page, options);
   await page.goto(url);
   // A trip that was left open puts a sheet over the tabs.
-  await expect(page.getByRole('tab', { name: 'Record', includeHidden: true })).toBeVisible();
+  await page.getByRole('tab', { name: 'Record', includeHidden: true }).waitFor();
 }
 
 // A little more than the app's own limits for a double tap.

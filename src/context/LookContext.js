@@ -4,11 +4,13 @@ import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, ThemeProvider, useTheme } from 'react-native-paper';
 import { PALETTES } from '../styles/palettes';
 import { useTextScale } from '../styles/textScale';
-import { LOW_BELOW_HEIGHT } from '../styles/tokens';
 import { clamp } from '../utils/numbers';
 
 // On a narrow screen, or in large text, icons beside words give up their room.
 const CROWDED = { belowWidth: 350, fromTextScale: 1.3 };
+
+// A phone lying flat.
+const LOW_BELOW_HEIGHT = 500;
 
 // An iPhone's text sizes go past 350%, where one word is wider than the screen.
 const MAX_TEXT_SCALE = 2;

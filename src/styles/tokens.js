@@ -5,9 +5,6 @@ export const TOUCH = { min: 48, main: 64, mainGap: 20 };
 export const PAGE_GUTTER = 20;
 export const PAGE_MAX_WIDTH = 760;
 
-// A phone lying flat.
-export const LOW_BELOW_HEIGHT = 500;
-
 // One ramp for every theme, by grade band. It is always drawn over its casing, which gives it its contrast.
 export const GRADE_CASING = { color: '#0A0A0F', extraWidth: 4 };
 export const GRADE_STROKES = [

@@ -5,7 +5,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 
 /** `tone` is accent, ok, info, warn or danger. */
-export default function Badge({ label, icon, tone = 'accent', isLarge = false }) {
+export default function Badge({ label, icon, tone = 'accent' }) {
   const { colors } = useLook();
   const ink = `${tone}Ink`;
   return (
@@ -16,16 +16,16 @@ export default function Badge({ label, icon, tone = 'accent', isLarge = false })
         alignSelf: 'flex-start',
         maxWidth: '100%',
         gap: 5,
-        paddingHorizontal: isLarge ? 12 : 8,
-        paddingVertical: isLarge ? 8 : 2,
-        borderRadius: isLarge ? RADII.tile : RADII.badge,
+        paddingHorizontal: 8,
+        paddingVertical: 2,
+        borderRadius: RADII.badge,
         borderWidth: 1,
         borderColor: colors[ink],
         backgroundColor: colors[`${tone}Tint`],
       }}
     >
-      {icon && <Icon name={icon} size={isLarge ? 20 : 15} tone={ink} />}
-      <AppText variant={isLarge ? 'status' : 'note'} tone={ink} style={{ fontFamily: 'Inter_700Bold' }}>
+      {icon && <Icon name={icon} size={15} tone={ink} />}
+      <AppText variant="note" tone={ink} style={{ fontFamily: 'Inter_700Bold' }}>
         {label}
       </AppText>
     </View>

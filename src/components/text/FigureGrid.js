@@ -5,8 +5,8 @@ import Figure from './Figure';
 
 const GAP = 12;
 
-/** Figures in as many of `columns` as the width and the rider's text size allow. `lastCell` is any view. */
-export default function FigureGrid({ figures, columns = 2, minCellWidth = 84, variant, lastCell }) {
+/** Figures in as many of `columns` as the width and the rider's text size allow. */
+export default function FigureGrid({ figures, columns = 2, minCellWidth = 84, variant }) {
   const { textScale } = useLook();
   const [size, onLayout] = useSize();
   const roomFor = size
@@ -25,7 +25,6 @@ export default function FigureGrid({ figures, columns = 2, minCellWidth = 84, va
           <Figure variant={variant} width={width} {...figure} />
         </View>
       ))}
-      {lastCell && <View style={{ flexGrow: 1, minWidth: cell.width, flexBasis: 0 }}>{lastCell}</View>}
     </View>
   );
 }
