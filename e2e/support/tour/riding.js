@@ -42,7 +42,7 @@ export async function firstRun({ page, stopAt, look }) {
 }
 
 async function linkMonitor({ page, stopAt }) {
-  await openEquipment(page, new RegExp(`^${LONG_NAMES.device}`));
+  await openEquipment(page, LONG_NAMES.device);
   await press(page, 'Set-up in VictronConnect');
   await page.getByRole('textbox', { name: 'Encryption Key' }).fill('1234');
   await stopAt('Monitor set-up, with an error', 'must have 32 characters');
