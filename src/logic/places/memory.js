@@ -58,11 +58,11 @@ export function* traceTrip(nearWays, points, nextWayId) {
     stretches.push(yield* matchSteps(steps.at(-1)));
   }
   const newWays = [...ways].filter(([id]) => id >= nextWayId);
-  return { origin, stretches, steps: steps.flat(), newWays, spans: stretches.flat().map(({ span }) => span) };
+  return { origin, stretches, steps, newWays, spans: stretches.flat().map(({ span }) => span) };
 }
 
 /** `key` is a number that `forgetTrip` will know the trip by, and `t` is its start. */
-export function* learnTrip(known, { origin, stretches, steps: allSteps, newWays, spans }, { key, t }) {
+export function* learnTrip(known, { origin, stretches, steps: stepsByStretch, newWays, spans }, { key, t }) {
   const ground = createGround([...known.ways, ...newWays]);
   const ridden = stretches.flat();
   const ranges = rangesByWay(spans);
@@ -88,11 +88,11 @@ export function* learnTrip(known, { origin, stretches, steps: allSteps, newWays,
     );
     yield;
   }
-  // A hill that the trip rode with both its approaches has just been looked for. One that it only met has not.
+  // A hill that the trip rode whole, approaches and all, has just been looked for. One that it only met has not.
   const removedHills = hillsMet(known.hills, spans);
-  const wasRidden = removedHills.length > 0 && liesAlong(allSteps, origin);
+  const tests = removedHills.length > 0 ? stepsByStretch.map((steps) => liesAlong(steps, origin)) : [];
   const judged = yield* judgeAll(
-    removedHills.filter((hill) => !wasRidden(hill)),
+    removedHills.filter((hill) => !tests.some((wasRidden) => wasRidden(hill))),
     ground,
   );
   const addedHills = withoutRepeats([...found, ...judged]);

@@ -1,11 +1,16 @@
 // The places around the rider, made ready so that a fix finds what lies ahead with one search.
 import RBush from 'rbush';
 import { AHEAD, NODE_M, SLOPES } from '../../config/places.js';
-import { haversineM, offsetFrom, positionAt, RADIANS } from '../../utils/geo.js';
+import { offsetFrom, positionAt, RADIANS } from '../../utils/geo.js';
+import { clamp } from '../../utils/numbers.js';
 import { memoryOf } from './memory.js';
 import { boxAround, notedPlaces, searchAround, slopePlaces } from './places.js';
 
 const MIN_ALIGNMENT = Math.cos(AHEAD.headingDeg * RADIANS);
+
+// The way to a slope is followed in straight legs, short enough for a corner.
+const NODES_PER_LEG = 4;
+const STRAIGHT_LEG_M = 60;
 
 function directionOf(from, to) {
   const { x, y } = offsetFrom(from, to);
@@ -13,42 +18,49 @@ function directionOf(from, to) {
   return { x: x / lengthM, y: y / lengthM };
 }
 
-/**
- * A gate is a spot, with a direction, from which a slope is `aheadM` away; on the slope that is negative.
- * They lie along the route that was ridden, and along the straight line into the slope.
- */
-function gatesOver(place, route, sound) {
+/** A route over a slope in one direction: its `nodes`, where the slope begins and ends, and the straight line in. */
+function approachOf(place, route, sound) {
   const isClimb = sound === 'climbAhead';
   const nodes = isClimb ? route.nodes : [...route.nodes].reverse();
-  const [entry, exit] = isClimb
+  const [first, last] = isClimb
     ? [route.from, route.to]
     : [route.to, route.from].map((i) => nodes.length - 1 - i);
-  const slope = { place, route, sound, entry: nodes[entry] };
-  const gates = [];
-  for (let i = Math.max(0, entry - SLOPES.approachNodes); i <= exit; i++) {
-    const direction = directionOf(nodes[Math.max(0, i - 2)], nodes[Math.max(i, 1)]);
-    gates.push({ slope, position: nodes[i], direction, aheadM: (entry - i) * NODE_M });
-  }
-  const into = directionOf(nodes[entry], nodes[Math.min(exit, entry + 6)]);
-  for (let aheadM = NODE_M; aheadM <= SLOPES.approachNodes * NODE_M; aheadM += NODE_M) {
-    const position = positionAt(nodes[entry], { x: -aheadM * into.x, y: -aheadM * into.y });
-    gates.push({ slope, position, direction: into, aheadM });
-  }
-  return gates;
+  const into = directionOf(nodes[first], nodes[Math.min(last, first + NODES_PER_LEG)]);
+  return { place, route, sound, nodes, first, last, into, entry: nodes[first] };
 }
 
-function slopeEntry(place, route) {
-  const reachM = ((route.to - route.from) / 2 + SLOPES.approachNodes + 1) * NODE_M;
-  let gates = null;
-  // Most slopes on the map are never come near.
-  const gatesOf = () =>
-    (gates ??= new RBush().load(
-      ['climbAhead', 'descentAhead']
-        .flatMap((sound) => gatesOver(place, route, sound))
-        .map((gate) => ({ ...gate, ...boxAround(gate.position, 0) })),
-    ));
-  return { ...boxAround(route.nodes[(route.from + route.to) >> 1], reachM), gatesOf };
+/** `aheadM` is how far the slope is from the leg's start, which on the slope is negative. */
+function legOf(approach, from, to, aheadM) {
+  const { x, y } = offsetFrom(from, to);
+  const box = boxAround(positionAt(from, { x: x / 2, y: y / 2 }), Math.hypot(x, y) / 2 + AHEAD.asideM);
+  return {
+    ...box,
+    approach,
+    position: from,
+    direction: directionOf(from, to),
+    lengthM: Math.hypot(x, y),
+    aheadM,
+  };
 }
+
+function legsOf(approach) {
+  const { nodes, first, last, entry, into } = approach;
+  const legs = [];
+  for (let to = last; to > Math.max(0, first - SLOPES.approachNodes); to -= NODES_PER_LEG) {
+    const from = Math.max(0, to - NODES_PER_LEG);
+    legs.push(legOf(approach, nodes[from], nodes[to], (first - from) * NODE_M));
+  }
+  const behind = (metres) => positionAt(entry, { x: -metres * into.x, y: -metres * into.y });
+  for (let aheadM = STRAIGHT_LEG_M; aheadM <= AHEAD.maxLeadM + STRAIGHT_LEG_M; aheadM += STRAIGHT_LEG_M) {
+    legs.push(legOf(approach, behind(aheadM), behind(aheadM - STRAIGHT_LEG_M), aheadM));
+  }
+  return legs;
+}
+
+const legsOver = (place) =>
+  place.routes.flatMap((route) =>
+    ['climbAhead', 'descentAhead'].flatMap((sound) => legsOf(approachOf(place, route, sound))),
+  );
 
 /** `{ places, notedIndex, slopeIndex }`, without what the rider has marked as gone. */
 export function nearbyPlaces({ hills, observations, marks }, steepPct) {
@@ -58,9 +70,7 @@ export function nearbyPlaces({ hills, observations, marks }, steepPct) {
   return {
     places: [...slopes, ...noted],
     notedIndex: new RBush().load(noted.map((place) => ({ ...boxAround(place.position, 0), place }))),
-    slopeIndex: new RBush().load(
-      slopes.flatMap((place) => place.routes.map((route) => slopeEntry(place, route))),
-    ),
+    slopeIndex: new RBush().load(slopes.flatMap(legsOver)),
   };
 }
 
@@ -80,25 +90,27 @@ function relativeTo({ position, direction }, target) {
 
 /** The noted places on a `course`, `{ position, direction }`, up to `leadM` ahead: `{ place, aheadM }`. */
 export function notedAhead({ notedIndex }, course, leadM) {
-  return searchAround(notedIndex, course.position, leadM + AHEAD.asideM).flatMap(({ place }) => {
+  const { position, direction } = course;
+  const middle = positionAt(position, { x: (direction.x * leadM) / 2, y: (direction.y * leadM) / 2 });
+  return searchAround(notedIndex, middle, Math.hypot(leadM / 2, AHEAD.asideM)).flatMap(({ place }) => {
     const { alongM, asideM } = relativeTo(course, place.position);
     const isAhead = alongM >= AHEAD.minM && alongM <= leadM && asideM <= Math.min(AHEAD.asideM, alongM);
     return isAhead ? { place, aheadM: alongM } : [];
   });
 }
 
-/** For each slope whose route the course follows, the nearest gate. */
-export function gatesPassed({ slopeIndex }, course) {
-  const { position, direction } = course;
+/** Each slope that a course leads to or is on, as `{ approach, aheadM }`, by the nearest of its legs. */
+export function slopesAhead({ slopeIndex }, { position, direction }) {
   const nearest = new Map();
-  for (const { gatesOf } of searchAround(slopeIndex, position, AHEAD.asideM)) {
-    for (const gate of searchAround(gatesOf(), position, AHEAD.asideM)) {
-      if (gate.direction.x * direction.x + gate.direction.y * direction.y < MIN_ALIGNMENT) continue;
-      const offM = haversineM(position, gate.position);
-      if (offM <= (nearest.get(gate.slope)?.offM ?? AHEAD.asideM)) nearest.set(gate.slope, { gate, offM });
-    }
+  for (const leg of searchAround(slopeIndex, position, 0)) {
+    if (leg.direction.x * direction.x + leg.direction.y * direction.y < MIN_ALIGNMENT) continue;
+    const { approach, lengthM, aheadM } = leg;
+    const { alongM, asideM } = relativeTo(leg, position);
+    const offM = Math.hypot(asideM, alongM - clamp(alongM, 0, lengthM));
+    if (offM <= (nearest.get(approach)?.offM ?? AHEAD.asideM))
+      nearest.set(approach, { approach, offM, aheadM: aheadM - alongM });
   }
-  return [...nearest.values()].map(({ gate }) => gate);
+  return [...nearest.values()];
 }
 
 export const courseOf = (from, position) => ({ position, direction: directionOf(from, position) });

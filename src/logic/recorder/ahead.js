@@ -2,7 +2,7 @@
 import { AHEAD, SAME_NOTE_M, SAME_SLOPE_M } from '../../config/places.js';
 import { haversineM } from '../../utils/geo.js';
 import { clamp, roundTo } from '../../utils/numbers.js';
-import { courseOf, gatesPassed, notedAhead } from '../places/nearby.js';
+import { courseOf, notedAhead, slopesAhead } from '../places/nearby.js';
 import { believedFix } from '../track/track.js';
 
 /** `trail` is where the rider has just been. `told` lists `{ kind, lat, lon, sameM, rearmM }`, until they have left each. */
@@ -14,9 +14,9 @@ function extendTrail(trail, position) {
 }
 
 function slopeCandidates(nearby, course, leadM) {
-  const gates = gatesPassed(nearby, course);
-  const isOnSlope = (sound) => gates.some(({ slope, aheadM }) => slope.sound === sound && aheadM < 0);
-  return gates.flatMap(({ slope: { place, route, sound, entry }, aheadM }) => {
+  const slopes = slopesAhead(nearby, course);
+  const isOnSlope = (sound) => slopes.some(({ approach, aheadM }) => approach.sound === sound && aheadM < 0);
+  return slopes.flatMap(({ approach: { place, route, sound, entry }, aheadM }) => {
     // Poor heights leave the start of a slope in doubt, and early is better than late.
     if (aheadM < 0 || aheadM > leadM + Math.min(AHEAD.maxDoubtM, AHEAD.doubtPerErrorM * route.errorM))
       return [];

@@ -110,6 +110,13 @@ test('riding half of a known hill leaves it whole', () => {
   expect(slopes[0].lengthM).toBeGreaterThan(125);
 });
 
+test('a pause halfway up a known hill leaves it whole', () => {
+  const paused = passAlong(HILL, { seed: 9 }).map((point, i) => ({ ...point, segment: i < 46 ? 0 : 1 }));
+  expect(
+    slopesAfter(tripsAlong(HILL, 1), { t: 1, points: paused }).map(({ lengthM }) => lengthM > 125),
+  ).toEqual([true]);
+});
+
 test('the memory grows with the ground covered, and not with the passes', () => {
   const [once, often] = [1, 3 * POOL.maxPasses].map((count) => memoryOf(tripsAlong(HILL, count)));
   expect([often.ways.size, often.hills.length]).toEqual([once.ways.size, 1]);
