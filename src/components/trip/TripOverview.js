@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '../../context/LookContext';
 import { elevationChart, powerChart, speedChart } from '../../logic/charts/tripCharts';
@@ -54,6 +54,8 @@ export default function TripOverview({ trip, units, mapStyle, onCorrect, onEditO
   const { textScale } = useLook();
   const [size, onLayout] = useSize();
   const [shownPlace, setShownPlace] = useState(null);
+  // What lies below the first screenful is drawn afterwards, in slices, so that opening a long trip freezes nothing.
+  const isOpen = useDeferredValue(true, false);
   const isWide = size !== null && size.width >= TWO_COLUMNS_FROM_PX * textScale;
   const column = [styles.stack, isWide && { flex: 1 }];
   const observations = useMemo(
@@ -86,17 +88,19 @@ export default function TripOverview({ trip, units, mapStyle, onCorrect, onEditO
               </Card>
             </Section>
           ) : null}
-          <TripSteepStretches trip={trip} units={units} onShow={setShownPlace} />
-          <TripObservations
-            observations={observations}
-            utcOffsetMin={trip.utcOffsetMin}
-            onShow={setShownPlace}
-            onEdit={onEditObservation}
-          />
+          {isOpen && (
+            <>
+              <TripSteepStretches trip={trip} units={units} onShow={setShownPlace} />
+              <TripObservations
+                observations={observations}
+                utcOffsetMin={trip.utcOffsetMin}
+                onShow={setShownPlace}
+                onEdit={onEditObservation}
+              />
+            </>
+          )}
         </View>
-        <View style={column}>
-          <Charts trip={trip} units={units} />
-        </View>
+        <View style={column}>{isOpen && <Charts trip={trip} units={units} />}</View>
       </View>
       <AppText variant="note" tone="inkSoft">
         Charts show averages, so a brief peak looks lower. Speed, elevation and grade are estimates, and say

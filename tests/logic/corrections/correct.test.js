@@ -58,6 +58,18 @@ test('a flat ride gets its height figures once the long part with no heights is 
   expect(fields).toMatchObject({ ascentM: 0, maxGradePct: 0 });
 });
 
+test('a first-release trip, whose points have only an altitude, keeps the ascent of the part that is kept', () => {
+  const points = recording.ruler.points.map((point) => ({
+    ...point,
+    levelM: null,
+    heightSource: null,
+    heightErrorM: null,
+  }));
+  const old = open({ trip: { ...recording.whole, pauses: null }, points });
+  expectNear(correct(old, [seconds(321, 591)]).fields.ascentM, recording.whole.ascentM, 0.1);
+  expectNear(correct(old, [seconds(0, 187)]).fields.ascentM, 8, 1);
+});
+
 test('leaving out a rest changes the duration and nothing that was ridden', () => {
   const { fields } = correct(recording, [{ from: START_T + 900_000, to: recording.ruler.to }]);
   const { distanceM, movingSec, ascentM, maxSpeedMps, maxGradePct } = recording.whole;
