@@ -29,7 +29,6 @@ export const STALE_CUE_MS = 10_000;
 // A second tap this soon would only restart the lead-in.
 export const SAME_SOUND_GAP_MS = 700;
 
-// The background task's runtime ends 2 s after its last event, and takes a playing sound with it.
 export const LONGEST_SOUND_SEC = 1.7;
 export const LEAD_IN_SEC = 0.3;
 // Speech starts after the opening notes of its own sound, whose silent tail lasts as long as any sentence.

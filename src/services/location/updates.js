@@ -2,6 +2,7 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { createListeners } from '../../utils/listeners';
+import { isAppInFront } from '../appFront';
 import { logError } from '../log';
 
 const TASK = 'trip-recording';
@@ -27,6 +28,17 @@ const OPTIONS = {
 
 const deliveries = createListeners();
 
+// Android destroys a runtime that it started with no screen whenever no task is running 2 s after one has finished,
+// even while fixes keep coming. So the first task there stays unfinished until a screen or the trip's end takes over.
+let releaseRuntime;
+let runtimeReleased = new Promise((resolve) => (releaseRuntime = resolve));
+
+function holdRuntime() {
+  const released = runtimeReleased;
+  runtimeReleased = null;
+  return Platform.OS === 'android' && !isAppInFront() ? released : null;
+}
+
 export const recordsInBackground = true;
 
 /** Timers stand still on a locked Android phone, so work that falls due there must look at each delivery. */
@@ -34,21 +46,25 @@ export const onLocationDelivery = deliveries.listen;
 
 /** Call at module scope: the system unregisters a task that is not defined when its event comes. */
 export function receiveLocations(onLocations) {
-  defineTask(TASK, ({ data, error }) => {
+  defineTask(TASK, async ({ data, error }) => {
     // An iOS error comes with no locations, and must not end the trip.
     if (error) logError('location', error);
     deliveries.tell();
-    return onLocations(data?.locations ?? []);
+    await Promise.all([holdRuntime(), onLocations(data?.locations ?? [])]);
   });
 }
 
 /** Android allows this only while the app is in front. */
-export const startUpdates = () => Location.startLocationUpdatesAsync(TASK, OPTIONS);
+export function startUpdates() {
+  releaseRuntime();
+  return Location.startLocationUpdatesAsync(TASK, OPTIONS);
+}
 
 export const areUpdatesRunning = () => Location.hasStartedLocationUpdatesAsync(TASK);
 
 export async function stopUpdates() {
   if (await areUpdatesRunning()) await Location.stopLocationUpdatesAsync(TASK);
+  releaseRuntime();
 }
 
 /** Positions for the map before a trip. On iOS their altitude is on another datum, so they never join one. */
