@@ -64,9 +64,10 @@ test('a trip’s use survives a locked screen and a restart, and the key is stor
   await startFeed();
   await control('start', { id: 'trip', deviceId });
   await broadcast(5);
-  await wait(10);
+  // The last readings are stored with the next tick.
+  await wait(5);
   await control('tick');
-  await wait(890);
+  await wait(895);
 
   // A new fake clock drops the dead app's timers.
   jest.useFakeTimers({ now: Date.now() });
