@@ -31,7 +31,7 @@ async function stageFile(source, { onProgress, signal }) {
     return pause();
   }
   tell(0);
-  const stage = await createStage();
+  const stage = await createStage(pause);
   const file = { records: [], notices: [], exportedAt: null };
   for await (const entry of readFile(source, onRead)) {
     await pause();

@@ -21,6 +21,9 @@ export const IN_FILE = 'in file: ';
 // A trip's own row and its sketch cost about as much as this many points.
 const ROWS_PER_TRIP = 100;
 
+// Sketching is the slowest part of an import, so the screen gets a turn after this many rows.
+const ROWS_PER_SKETCH_STEP = 256;
+
 // Only a correction changes these. Other figures may have been worked out again by a later release.
 const ROUTE_FIELDS = ['startedAt', 'endedAt', 'distanceM', 'correction'];
 
@@ -52,7 +55,7 @@ async function hasOtherRoute(trip) {
  * Takes a file's trip entries in order. Once all are stored, `finish` gives the count of those `skipped`, and the
  * `staged` ones as `{ id, deviceId, folderId, isKnown, hasOtherRoute }`.
  */
-export async function createStage() {
+export async function createStage(pause) {
   const rows = await read((db) => db.getAllAsync('SELECT id FROM trips'));
   const knownIds = new Set(rows.map(({ id }) => id));
   const staged = new Map();
@@ -96,12 +99,16 @@ export async function createStage() {
     );
   }
 
-  function addRows({ type, rows }) {
+  async function addRows({ type, rows }) {
     const { id, trip, rowCounts } = current;
     const counted = countedRows(trip, type, rows, rowCounts[type]);
     rowCounts[type] += rows.length;
-    if (type === 'points') current.sketch = extendSketch(current.sketch, counted);
-    else current.power = addPower(current.power, counted, trip.startedAt);
+    for (let from = 0; from < counted.length; from += ROWS_PER_SKETCH_STEP) {
+      const slice = counted.slice(from, from + ROWS_PER_SKETCH_STEP);
+      if (type === 'points') current.sketch = extendSketch(current.sketch, slice);
+      else current.power = addPower(current.power, slice, trip.startedAt);
+      await pause();
+    }
     writes.push((db) => appendToTrip(db, id, { [type]: rows }));
   }
 
@@ -118,7 +125,7 @@ export async function createStage() {
     async add(entry) {
       if (entry.type === 'trip') await beginTrip(entry);
       else if (current && entry.record) addObservation(entry.record);
-      else if (current?.takesRows) addRows(entry);
+      else if (current?.takesRows) await addRows(entry);
       waitingRows += entry.rows?.length ?? ROWS_PER_TRIP;
       if (waitingRows >= ROWS_PER_TRANSACTION) await flush();
     },

@@ -1,3 +1,4 @@
+import { ROWS_PER_LINE } from '../../../config/files.js';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../../../config/recording.js';
 import { utcOffsetMinAt } from '../../../utils/dates.js';
 import { MAX_UTC_OFFSET_MIN } from '../recordSchemas.js';
@@ -11,9 +12,8 @@ import { withoutFalsePositions } from './falsePositions.js';
 import { clearFalseTimes } from './falseTimes.js';
 import { shareOutWaypoints } from './waypoints.js';
 
-// Each takes a slow phone well under a tenth of a second, to parse or to draw.
+// A slow phone parses this much in well under a tenth of a second.
 const BYTES_PER_READ = 16 * 1024;
-const POINTS_PER_ENTRY = 250;
 
 // Reading and parsing take longer than storing.
 const PARSED_FRACTION = 0.7;
@@ -89,7 +89,7 @@ function noticesOf({ misplaced, mistimed }, { positions, times, heights, leaps, 
 
 const rowsOf = ({ points, speedsMps }, from) =>
   points
-    .slice(from, from + POINTS_PER_ENTRY)
+    .slice(from, from + ROWS_PER_LINE)
     .map((point, i) => ({ ...point, speedMps: speedsMps[from + i], accuracyM: null, gradePct: null }));
 
 /** Each track or route becomes a trip. `originalId` names the trip that this app wrote it from, if any. */
@@ -113,7 +113,7 @@ export async function* readGpx(source, onRead) {
     for (const [i, observation] of observations[index].entries()) {
       yield { type: 'observation', record: { id: `${trip.id}-${i}`, ...observation } };
     }
-    for (let from = 0; from < route.points.length; from += POINTS_PER_ENTRY) {
+    for (let from = 0; from < route.points.length; from += ROWS_PER_LINE) {
       const storedFraction = (index + from / route.points.length) / routes.length;
       await onRead(PARSED_FRACTION + (1 - PARSED_FRACTION) * storedFraction);
       yield { type: 'points', rows: rowsOf(route, from) };
