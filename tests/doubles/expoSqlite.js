@@ -95,6 +95,7 @@ class NativeDatabase {
 export default {
   NativeDatabase,
   NativeStatement,
-  defaultDatabaseDirectory: '/documents/SQLite',
+  // One that exists in sql.js's own file system.
+  defaultDatabaseDirectory: '/tmp',
   ensureDatabasePathExistsAsync: async () => {},
 };

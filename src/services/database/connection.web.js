@@ -30,6 +30,8 @@ export async function openConnection() {
   return db;
 }
 
+export const rewriteFile = (db) => db.execAsync('VACUUM');
+
 // expo-sqlite keeps each file under a made-up name, behind a header that begins with its real path.
 const HEADER_BYTES = 4096;
 

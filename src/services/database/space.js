@@ -1,4 +1,5 @@
 // Gives back the room of what is deleted, and leaves none of it readable.
+import { rewriteFile } from './connection';
 
 const pragma = async (db, name) => (await db.getFirstAsync(`PRAGMA ${name}`))[name];
 
@@ -13,12 +14,15 @@ export async function eraseOnDelete(db) {
   await db.execAsync(`PRAGMA secure_delete = ${(await pragma(db, 'auto_vacuum')) ? 'FAST' : 'ON'}`);
 }
 
+/** Moves what is in the write-ahead log into the file itself. */
+export const emptyWriteAheadLog = (db) => db.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+
 /** After a transaction that may have deleted something. */
 export async function reclaimSpace(db) {
   const freePages = await pragma(db, 'freelist_count');
   if (freePages > 0 && freePages > WORTH_REWRITING_SHARE * (await pragma(db, 'page_count'))) {
-    await db.execAsync('VACUUM');
+    await rewriteFile(db);
   }
   // The write-ahead log still holds the pages as they were.
-  await db.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+  await emptyWriteAheadLog(db);
 }
