@@ -2,8 +2,10 @@ import { MAX_LOG_ENTRIES, MAX_LOG_MESSAGE_LENGTH } from '../config/log.js';
 
 // A library's message may repeat what it was given, and the log is made to be shared.
 const PRIVATE_PARTS = [
-  [/"[^"]*("|$)|“[^”]*(”|$)|\B'[^']*('|$)/g, '"…"'],
-  [/\b(file|content|blob):\S+|(\/[^\s/]+){2,}/g, '[file]'],
+  [/\B'[\w.]+'\B/g, '[word]'],
+  // Quoted text may hold quotes, and a path spaces, so all goes up to the arrow that Expo puts before a cause.
+  [/(["“]|\B')[^→]*/g, '[text]'],
+  [/(\b(file|content|blob):|(\/[^\s/]+){2})[^→]*/g, '[file]'],
   [/\b([0-9a-f]{2}:){5}[0-9a-f]{2}\b|[0-9a-f-]{16,}/gi, '[id]'],
   [/-?\d+[.,]\d{3,}/g, '[number]'],
 ];
@@ -14,7 +16,8 @@ const withoutPrivateParts = (text) =>
 function describe(error) {
   const code = error?.code ?? error?.errorCode;
   const words = [code, error?.message ?? error, error?.cause?.message].filter((part) => part != null);
-  return withoutPrivateParts([...new Set(words)].join(': ').slice(0, MAX_LOG_MESSAGE_LENGTH));
+  const parts = [...new Set(words)].map((part) => String(part).slice(0, MAX_LOG_MESSAGE_LENGTH));
+  return parts.map(withoutPrivateParts).join(': ').slice(0, MAX_LOG_MESSAGE_LENGTH);
 }
 
 /** The log with one more error. A repeat is counted, so that a fault which comes each second pushes out no other. */
