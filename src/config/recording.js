@@ -21,7 +21,7 @@ export const JOURNAL = {
 };
 
 // Raise it when the recorder's state changes shape or meaning. An open trip then replays its whole journal.
-export const CHECKPOINT_VERSION = 2;
+export const CHECKPOINT_VERSION = 3;
 
 export const CLOCK = {
   // The network corrects a phone's clock by less than this, which costs a fix or two at most.

@@ -22,3 +22,14 @@ export const amended = (event, amendments) =>
       events.flatMap((each) => (each.t > amendment.afterT ? EDITS[amendment.kind](each, amendment) : [each])),
     [event],
   );
+
+/** A replay plays nothing and looks up no places, so only the `live` state knows what the rider has been told. */
+export const withWhatWasTold = (replayed, live) => ({
+  ...replayed,
+  cues: {
+    ...replayed.cues,
+    batteryLevelsSounded: live.cues.batteryLevelsSounded,
+    hasWayBackSounded: live.cues.hasWayBackSounded,
+  },
+  ahead: live.ahead,
+});

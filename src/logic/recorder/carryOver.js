@@ -56,7 +56,9 @@ export function carryOverEvent({ firstReleaseParts, ...stored }) {
     points: [...stored.points, ...(attempt(() => newestPoints(part('track'))) ?? [])],
   };
   const monitorId = attempt(() => part('usage').tally.last.monitorId);
-  return { type: 'carryOver', ...rows, ...timesOf(rows, part), monitorId };
+  // The battery's use runs on through a short pause, until Stop.
+  const stoppedT = attempt(() => part('usage').stop.t);
+  return { type: 'carryOver', ...rows, ...timesOf(rows, part), monitorId, stoppedT };
 }
 
 // A rest has a point at each end, both with no speed.
@@ -70,12 +72,15 @@ function withMovingTime(points) {
   });
 }
 
-function usageEvents({ points, samples, monitorId, phase, sinceT }) {
+function usageEvents({ points, samples, monitorId, phase, sinceT, stoppedT }) {
   const gaps = gapsBetweenSegments(points).flatMap(({ fromT, toT }) => [
     { type: 'pause', t: fromT },
     { type: 'resume', t: toT },
   ]);
-  const end = phase === 'recording' ? [] : [{ type: phase === 'paused' ? 'pause' : 'stop', t: sinceT }];
+  const pause = { type: 'pause', t: sinceT };
+  const end = { recording: [], paused: [pause], stopped: [pause, { type: 'stop', t: stoppedT ?? sinceT }] }[
+    phase
+  ];
   const readings = samples.map(({ t, ...values }) => ({
     type: 'reading',
     t,

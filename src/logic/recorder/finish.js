@@ -3,7 +3,7 @@ import { createPowerSeries, extendSketch, finishSketch } from '../sketch/sketch.
 import { finishTrack } from '../track/track.js';
 import { heardDeviceIdOf } from './power.js';
 import { createRecorder } from './state.js';
-import { uncountedSpans } from './timeline.js';
+import { knownPauses } from './timeline.js';
 
 /** What to store for a stopped trip that is saved to `deviceId`: its figures, its last points and its sketch. */
 export function finishRecording(state, deviceId) {
@@ -25,7 +25,7 @@ export function finishRecording(state, deviceId) {
       movingSec: Math.min(elapsedSec, Math.round(totals.movingSec)),
     },
     points,
-    pauses: uncountedSpans(timeline),
+    pauses: knownPauses(timeline, trip.startedAt),
     keepsReadings,
     sketch: finishSketch(extendSketch(sketch, [...pointsSinceSketch, ...points]), powerSeries),
   };

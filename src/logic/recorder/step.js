@@ -51,7 +51,7 @@ export function stepRecorder(before, event, settings) {
   const view = viewRecorder(result.state, event.t);
   const isNewFix = event.type === 'fix' && result.state.gps !== before.gps;
   const state = isNewFix ? placeObservations(followRide(result.state, event.t), event, view) : result.state;
-  const rested = stepRest(state.rest, event, view);
+  const rested = stepRest(state, event, view);
   const cued = stepCues(state.cues, event, view, settings);
   const foretold = stepAhead(state, event, view, settings);
   return {

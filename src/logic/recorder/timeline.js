@@ -84,6 +84,20 @@ export const passPausesBefore = (timeline, t) => ({
   passedPauses: timeline.pauses.filter(({ fromT, toT }) => fromT < t && toT !== null && toT <= t).length,
 });
 
-/** Every stretch between a stopped trip's start and end that is not in its elapsed time, in order. */
-export const uncountedSpans = ({ pauses, silences }) =>
+const uncountedSpans = ({ pauses, silences }) =>
   [...pauses.filter(({ fromT, toT }) => toT > fromT), ...silences].sort((a, b) => a.fromT - b.fromT);
+
+/** The elapsed time as it stood at an earlier `t`. */
+export function elapsedMsUntil(timeline, t) {
+  const spansSince = uncountedSpans(timeline)
+    .filter(({ toT }) => toT > t)
+    .map(({ fromT, toT }) => ({ fromT: Math.max(fromT, t), toT }));
+  return Math.max(0, timeline.earlierMs - (timeline.sinceT - t) + totalMs(spansSince));
+}
+
+/** Every stretch of a stopped trip that is not in its elapsed time, in order. Null if a carried-over trip lacks some. */
+export function knownPauses(timeline, startedAt) {
+  const spans = uncountedSpans(timeline);
+  const unexplainedMs = timeline.sinceT - startedAt - timeline.earlierMs - totalMs(spans);
+  return unexplainedMs < 1000 ? spans : null;
+}

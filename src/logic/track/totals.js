@@ -7,6 +7,7 @@ export const createTotals = () => ({
   movingSec: 0,
   maxSpeedMps: 0,
   segments: 0,
+  lastT: null,
   heights: createHeightFigures(),
 });
 
@@ -16,6 +17,7 @@ export const addToTotals = (totals, previous, point) => ({
   movingSec: totals.movingSec + (previous ? point.movingSec - previous.movingSec : 0),
   maxSpeedMps: Math.max(totals.maxSpeedMps, point.speedMps),
   segments: totals.segments + (previous ? 0 : 1),
+  lastT: point.t,
   heights: stepHeightFigures(totals.heights, point),
 });
 
@@ -27,4 +29,7 @@ export const totalsOfPoints = (points) =>
     createTotals(),
   );
 
-export const figuresOf = ({ heights, ...figures }) => ({ ...figures, ...finishHeightFigures(heights) });
+export const figuresOf = ({ heights, lastT, ...figures }) => ({
+  ...figures,
+  ...finishHeightFigures(heights),
+});

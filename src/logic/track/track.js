@@ -137,5 +137,8 @@ export function viewTrack(track, t) {
 /** The newest fix that was taken for true, or null after a break. */
 export const believedFix = (track) => track.jumps.last;
 
+/** The time of the newest point that is final, or null. */
+export const lastFinalT = (track) => track.route.totals.lastT;
+
 /** The points that may still change, oldest first, for the live map. */
 export const unsettledPoints = (track) => track.route.points;

@@ -54,7 +54,8 @@ export const dismissPausedStretch = () => act('dismissPausedRide');
 /** It is placed where the rider was at `t`, which is now unless given. Gives its id. */
 export async function addObservation({ t, category, text }) {
   const id = newId();
-  await act('observation', { id, category, text, ...(t && { t }) });
+  // The clock may have come back from a leap while the note was typed.
+  await act('observation', { id, category, text, ...(t < now() && { t }) });
   return id;
 }
 

@@ -47,7 +47,7 @@ function withSession(job) {
 async function restartEvents() {
   if (!reopened || reopened.isSettled || !isAppInFront()) return [];
   reopened.isSettled = true;
-  const isSourceRunning = await areUpdatesRunning().catch(() => false);
+  const isSourceRunning = await areUpdatesRunning().catch((error) => void logError('location', error));
   return [{ type: 'restart', t: now(), isSourceRunning }];
 }
 
@@ -65,9 +65,10 @@ function followScreen(settings) {
 
 function followClock(settings) {
   const { trip, clock } = session.progress.state;
-  if (!trip) return;
+  if (!trip) return [];
   holdClock(now());
-  if (heldClock() !== clock) takeEvent(session, { type: 'clock', t: now(), clock: heldClock() }, settings);
+  if (heldClock() === clock) return [];
+  return takeEvent(session, { type: 'clock', t: now(), clock: heldClock() }, settings);
 }
 
 async function takeBatch(entries) {
@@ -77,11 +78,12 @@ async function takeBatch(entries) {
   const sounds = [];
   for (const entry of [...(await restartEvents()).map((event) => ({ event })), ...entries]) {
     if (belongs(entry)) sounds.push(...takeEvent(session, entry.event, settings));
-    if (isAmendment(entry.event)) await replaySession(session).catch((error) => logError('a replay', error));
+    // A change of the clock can be noticed just as the trip is closed.
+    if (isAmendment(entry.event) && session.progress.state.trip)
+      await replaySession(session).catch((error) => logError('a replay', error));
   }
   const wasScreenOn = session.progress.state.isScreenOn;
-  sounds.push(...followScreen(settings));
-  followClock(settings);
+  sounds.push(...followScreen(settings), ...followClock(settings));
   await commitIfDue(session, now());
   // Tilt comes five times a second, and shows only with the next fix.
   const isOnlyTilt = entries.length > 0 && entries.every(({ event }) => event.type === 'tilt');

@@ -42,9 +42,8 @@ export async function replayJournal({ count, unwritten }, untilT = Number.MAX_SA
   const settings = await getPrefs();
   const { ordinal: from, t: checkpointT, progress } = await findBase(journal, untilT);
   for await (const { events, ordinal } of journal.pagesFrom(from)) {
-    const due = events.filter(({ t }) => t <= untilT);
-    if (due.length === 0 && events.length > 0) break;
-    for (const event of due) advance(progress, event, settings);
+    // Every page is read, because a late fix may be on any of them.
+    for (const event of events) if (event.t <= untilT) advance(progress, event, settings);
     if (from === 0 && ordinal < count) replays.tell(ordinal / count);
   }
   return { progress, checkpointT };

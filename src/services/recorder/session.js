@@ -1,5 +1,6 @@
 // The open trip in memory, and how it gets to storage: each event to the journal, and now and then a checkpoint.
 import { JOURNAL } from '../../config/recording';
+import { withWhatWasTold } from '../../logic/recorder/amendments';
 import { needsCheckpoint, waitBeforeStoringMs } from '../../logic/recorder/commits';
 import { asJournaled } from '../../logic/recorder/journal';
 import { read, writeQuietly } from '../database/database';
@@ -51,7 +52,8 @@ export function takeEvent(session, raw, settings) {
 
 /** Reads the trip again after an amendment. */
 export async function replaySession(session) {
-  session.progress = (await replayJournal(session)).progress;
+  const { progress } = await replayJournal(session);
+  session.progress = { ...progress, state: withWhatWasTold(progress.state, session.progress.state) };
 }
 
 /** Inside a transaction: writes the oldest unwritten events as one row, and gives how many they were. */

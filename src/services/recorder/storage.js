@@ -88,7 +88,7 @@ export async function storeFinished(db, progress, finished, { title, deviceId })
   await storeSketch(db, id, sketch);
   await updateRow(db, 'trips', id, {
     ...Object.fromEntries(TRIP_FIGURES.map((column) => [column, figures[column] ?? null])),
-    pauses: JSON.stringify(pauses),
+    pauses: pauses && JSON.stringify(pauses),
     title,
     deviceId: await existingDeviceId(db, deviceId),
     state: 'saved',

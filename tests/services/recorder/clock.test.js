@@ -100,3 +100,11 @@ test('one stamp from the future costs no later fix', async () => {
   await app.deliver(fixes.slice(301));
   expectTenMinutes(await saveRide(app), 0);
 });
+
+test('an observation that was begun while the clock was a day ahead costs the trip no time', async () => {
+  const app = await startRiding(START_T);
+  await ride(app, fixes.slice(0, 220), (sec) => (sec >= 200 && sec < 209 ? DAY : 0));
+  await app.addObservation({ t: fixes[205].t + DAY, category: 'kerb', text: '' });
+  await app.deliver(fixes.slice(220));
+  expectTenMinutes(await saveRide(app));
+});

@@ -1,19 +1,23 @@
 import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
 import { positionAt } from '../../../src/utils/geo';
 import { disk } from '../../doubles/expoSqlite';
 import { storedItems } from '../../doubles/packages/@react-native-async-storage/async-storage';
 import { locator } from '../../doubles/packages/expo-location';
 import released from '../../fixtures/database-version-1.json';
+import inOtherPhases from '../../fixtures/open-trips-version-1/saved.json';
 import { freshInstall } from '../../support/phone';
 import { freezeClock, launchApp, saveRide } from '../../support/runningApp';
 
 const [savedTrip, openTrip] = released.trips;
 const { deviceId } = openTrip;
 
-function upgrade({ afterMs = 3_600_000, isInFront = true } = {}) {
+const fixture = (name) => readFileSync(`${__dirname}/../../fixtures/${name}`);
+
+function upgrade({ afterMs = 3_600_000, isInFront = true, closedAt = released.closedAt, file } = {}) {
   freshInstall();
-  freezeClock(released.closedAt + afterMs);
-  disk.startsWith = readFileSync(`${__dirname}/../../fixtures/database-version-1.db`);
+  freezeClock(closedAt + afterMs);
+  disk.startsWith = file ?? fixture('database-version-1.db');
   storedItems.set('prefs', JSON.stringify(released.prefs));
   locator.tasks.set('trip-recording', {});
   return launchApp({ isInFront });
@@ -50,6 +54,8 @@ test('its open trip comes back paused, and saves with the figures that it would 
     peakWatts,
     minVolts,
     consumptionPartial: 0,
+    // It had one, which that release did not keep.
+    pauses: null,
   });
   for (const [figure, slack] of Object.entries({
     distanceM: 1,
@@ -65,6 +71,16 @@ test('its open trip comes back paused, and saves with the figures that it would 
     { text: 'High on the left' },
   ]);
 });
+
+test.each(Object.entries(inOtherPhases.trips))(
+  'a trip that it left %s reopens and saves as it would have',
+  async (name, { closedAt, phase, saved }) => {
+    const app = upgrade({ closedAt, file: gunzipSync(fixture(`open-trips-version-1/${name}.db.gz`)) });
+    await app.reopenTrip();
+    expect((await app.view()).phase).toBe(phase);
+    expect(await saveRide(app)).toMatchObject({ ...saved, distanceM: expect.closeTo(saved.distanceM, -0.5) });
+  },
+);
 
 test('its open trip rides on in a new segment, also when a fix is the first thing to wake the new release', async () => {
   const app = upgrade({ afterMs: 1000, isInFront: false });

@@ -1,4 +1,4 @@
-import { PHONES, START_T, go, rest, simulateRide } from '../../support/rides';
+import { PHONES, START_T, drive, go, rest, simulateRide } from '../../support/rides';
 import { launchApp, saveRide, startRiding } from '../../support/runningApp';
 import { storedRows } from '../../support/storedTrips';
 
@@ -42,6 +42,35 @@ describe('Stop was forgotten', () => {
     await deliverAll(app, simulateRide([go(100, 2), rest(1200), go(100, 2), rest(60)]).events);
     expect((await app.view()).restingSinceT).toBeNull();
     expect((await saveRide(app)).elapsedSec).toBe(1360);
+  });
+
+  test('a bus home leaves none of its first metres, nor its speed', async () => {
+    const app = await startRiding(START_T);
+    const legs = [go(300, 1.5), rest(40), drive(3000, 11), rest(900)];
+    await deliverAll(app, simulateRide(legs, { phone: PHONES.iphone }).events);
+    const { distanceM, elapsedSecAtRest } = await app.view();
+    const trip = await saveRide(app);
+    expect(trip).toMatchObject({ distanceM: expect.closeTo(distanceM, -0.5), elapsedSec: elapsedSecAtRest });
+    expect(trip.maxSpeedMps).toBeLessThan(1.8);
+  });
+
+  test('fixes that come after Stop show that there was no rest', async () => {
+    const app = await startRiding(START_T);
+    const { events: ridden } = simulateRide([go(1100, 1)]);
+    await app.deliver(ridden.slice(0, 100));
+    await app.tick(ridden.at(-1).t);
+    await app.stopTrip();
+    await app.deliver(ridden.slice(100));
+    expect(await saveRide(app)).toMatchObject({ elapsedSec: 1100, distanceM: expect.closeTo(1100, -1) });
+  });
+
+  test('riding whose fixes came long after it is all kept', async () => {
+    const app = await startRiding(START_T);
+    const { events: ridden } = simulateRide([go(300, 1.5), rest(20)]);
+    await app.deliver(ridden.slice(0, 50));
+    for (let sec = 250; sec < 2700; sec += 6) await app.tick(START_T + 1000 * sec);
+    await app.deliver(ridden.slice(50));
+    expect((await saveRide(app)).distanceM).toBeCloseTo(300, -1);
   });
 });
 
@@ -91,6 +120,55 @@ describe('Resume was forgotten', () => {
       expect(times).toEqual([...new Set(times)].sort());
     },
   );
+
+  test('a warning about the way back that the counted stretch brings is heard, and once', async () => {
+    const app = await startRiding(START_T);
+    const sounds = sounded();
+    const { record } = require('../../../src/services/recorder/recorder');
+    // 10 Ah in all, a third of it left, and 1 Ah for each 700 m.
+    async function ride(stretch) {
+      for (const fix of stretch) {
+        const sec = (fix.t - START_T) / 1000;
+        const consumedAh = -6 - sec / 240;
+        const reading = { volts: 25, amps: -15 - (sec % 4), watts: 400, alarmBits: 0, midpointDevPct: 0 };
+        const charge = { consumedAh, socPct: 100 + 10 * consumedAh };
+        const readout = { result: 'reading', counter: sec, reading: { ...reading, ...charge } };
+        await app.deliver([fix]);
+        await record([{ type: 'readout', t: fix.t, readout }]);
+      }
+    }
+    const { events: ridden } = simulateRide([go(1080, 3)], { everySec: 3 });
+    await ride(ridden.slice(0, 10));
+    await app.pauseTrip();
+    await ride(ridden.slice(10, 110));
+    await app.resumeTrip();
+    await ride(ridden.slice(110, 113));
+    expect(sounds).not.toContain('wayBack');
+    await app.countPausedStretch();
+    await ride(ridden.slice(113));
+    expect(sounds.filter((sound) => sound === 'wayBack')).toHaveLength(1);
+  });
+
+  test('a place that was told after Resume is not told again once the stretch is counted', async () => {
+    const app = await startRiding(START_T);
+    const { events: ridden } = simulateRide([go(400, 2)]);
+    await deliverAll(app, ridden.slice(0, 181));
+    await app.addObservation({ category: 'kerb', text: '' });
+    await saveRide(app);
+    const nextDay = ridden.map((fix) => ({ ...fix, t: fix.t + 86_400_000 }));
+    jest.setSystemTime(nextDay[0].t);
+    await app.startTrip();
+    const sounds = sounded();
+    const told = () => sounds.filter((sound) => sound === 'notedAhead');
+    await app.pauseTrip();
+    await deliverAll(app, nextDay.slice(0, 100));
+    await app.resumeTrip();
+    let next = 100;
+    while (told().length === 0) await app.deliver([nextDay[next++]]);
+    await app.countPausedStretch();
+    await deliverAll(app, nextDay.slice(next), 1);
+    expect(told()).toHaveLength(1);
+  });
 });
 
 test('the save sheet’s draft and a corrected observation outlive a restart', async () => {
