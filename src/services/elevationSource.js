@@ -1,3 +1,5 @@
+import { logError } from './log';
+
 // An ElevationSource gives the ground's height at a position: `elevationAt({ lat, lon })` resolves to metres,
 // or to null where it has none. The app uses no hosted source, so grade comes from the phone's own altitude.
 
@@ -7,8 +9,9 @@ async function addElevation(fix, source) {
   try {
     const elevationM = await source.elevationAt({ lat: fix.lat, lon: fix.lon });
     return Number.isFinite(elevationM) ? { ...fix, elevationM } : fix;
-  } catch {
+  } catch (error) {
     // A failed lookup must not cost the trip a fix.
+    logError('looking up a height', error);
     return fix;
   }
 }

@@ -1,4 +1,6 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { logError } from '../services/log';
+import { causeOf } from '../utils/failure';
 
 const RECORDS = 'records';
 
@@ -17,7 +19,8 @@ export function defineQuery(name, load) {
     try {
       return { data: (await load(argument)) ?? null };
     } catch (error) {
-      return { error: { message: error.message } };
+      logError(`loading ${name}`, error);
+      return { error: { message: causeOf(error) } };
     }
   }
   const { endpoints } = queries.injectEndpoints({

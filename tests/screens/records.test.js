@@ -75,6 +75,21 @@ test('a failed save is shown and keeps what was typed', async () => {
   expect(await rowCounts()).toEqual({ devices: 1 });
 });
 
+test('a library’s failure reaches the rider in plain words, and the error log in its own', async () => {
+  const { Text } = require('react-native');
+  const Loaded = require('../../src/components/layout/Loaded').default;
+  const useBroken = require('../../src/store/queries').defineQuery('broken', async () => {
+    throw new Error("Call to function 'Sensor.read' has been rejected.");
+  });
+  await open(function Broken() {
+    return <Loaded query={useBroken()}>{() => <Text>Loaded</Text>}</Loaded>;
+  });
+  expect(screen.getByText(/The phone could not do that just now/)).toBeTruthy();
+  expect(JSON.stringify(await require('../../src/services/log').readLog())).toMatch(
+    /loading broken.*has been rejected/,
+  );
+});
+
 test('a service becomes overdue at midnight while the Devices tab stays open', async () => {
   // Loading the testing library resets the fake clock.
   testing();

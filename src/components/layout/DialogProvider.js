@@ -4,6 +4,7 @@ import { DialogContext } from '../../context/DialogContext';
 import { useLook } from '../../context/LookContext';
 import { SheetStack } from '../../context/SheetStack';
 import { TOUCH } from '../../styles/tokens';
+import { causeOf } from '../../utils/failure';
 import PillButton from '../controls/PillButton';
 import AppText from '../text/AppText';
 import FinalButtons from './FinalButtons';
@@ -49,7 +50,7 @@ export default function DialogProvider({ onFailure, children }) {
       tell,
       tellFailure(error) {
         onFailure?.(error);
-        return tell({ title: 'That did not work', text: error.message });
+        return tell({ title: 'That did not work', text: causeOf(error) });
       },
     };
   }, [onFailure]);
