@@ -112,7 +112,12 @@ export function chooseMessage(facts) {
   const isRecording = phase === 'recording';
   // Before Start the gauge comes first on the panel, and tells of low charge itself.
   const isOpen = phase !== 'idle';
-  const cues = facts.cues.filter(({ sound }) => isOpen || sound !== 'lowBattery');
+  const lowCharge = isOpen && batteryWarning && { icon: 'battery-dead', ...batteryWarning };
+  const isLowChargeNew = facts.cues.some(({ sound }) => sound === 'lowBattery');
+  // A slope or a place is news only to someone who is riding towards it.
+  const cues = facts.cues.filter(
+    ({ sound, isAboutTheWay }) => sound !== 'lowBattery' && (isRecording || !isAboutTheWay),
+  );
   const count = isRecording && uncountedM && countMessage(uncountedM, facts.units);
   const byImportance = [
     facts.isWriteFailing && NOT_STORED,
@@ -120,11 +125,12 @@ export function chooseMessage(facts) {
     facts.isMovingWhilePaused && MOVING_WHILE_PAUSED,
     // These are over in seconds, and of no use later. A lasting warning comes back after them.
     cueMessage(cues.filter(({ tone }) => tone === 'warning')),
+    isLowChargeNew && lowCharge,
     // A forgotten trip is usually indoors, where the signal is not the point.
     isRecording && !restingSinceT && notCountingMessage(facts),
     facts.isCountFresh && count,
     facts.isObservationFresh && OBSERVATION_ADDED,
-    isOpen && batteryWarning && { icon: 'battery-dead', ...batteryWarning },
+    lowCharge,
     monitorTrouble && monitorMessage(monitorTrouble),
     count,
     isRecording && facts.gps === 'waiting' && WAITING,

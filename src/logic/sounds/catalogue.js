@@ -12,7 +12,8 @@ import {
 // A sound cuts short one of the same or a lower rank, and is dropped while a higher one plays.
 const RANK = { ambient: 0, progress: 1, status: 2, ahead: 3, slope: 4, urgent: 5 };
 
-const AHEAD = { rank: RANK.ahead, tone: 'warning', waitsItsTurn: true, speechPref: 'speakAheadOn' };
+const THE_WAY = { tone: 'warning', isAboutTheWay: true };
+const AHEAD = { ...THE_WAY, rank: RANK.ahead, waitsItsTurn: true, speechPref: 'speakAheadOn' };
 const LOST = { label: 'Lost', tone: 'warning' };
 const FOUND = { label: 'Found', tone: 'success' };
 
@@ -26,7 +27,7 @@ export const SOUND_KINDS = {
     icon: 'trending-up',
     title: 'Slope chime',
     detail: 'Once for each steep stretch',
-    traits: { rank: RANK.slope, tone: 'warning', text: slopeText, example: { gradePct: 8 } },
+    traits: { ...THE_WAY, rank: RANK.slope, text: slopeText, example: { gradePct: 8 } },
     sounds: { climb: { label: 'Uphill' }, descent: { label: 'Downhill', icon: 'trending-down' } },
   },
   slopeAheadSoundsOn: {

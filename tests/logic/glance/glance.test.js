@@ -6,6 +6,7 @@ import { describeCue } from '../../../src/logic/sounds/catalogue.js';
 const RIDING = { phase: 'recording', gps: 'good', units: 'metric', cues: [] };
 const LOW = { batteryWarning: { title: 'Battery low: 19% left', tone: 'danger' } };
 const BELL = describeCue({ sound: 'bell' });
+const LOW_CUE = describeCue({ sound: 'lowBattery', socPct: 20 });
 const CLIMB = describeCue({ sound: 'climb', gradePct: 8 });
 const KERB = describeCue({
   sound: 'notedAhead',
@@ -31,6 +32,10 @@ test.each([
   ],
   ['a poor signal in a vehicle', { gps: 'weak', notCounting: 'vehicle' }, 'In a vehicle: not counting'],
   ['a long rest indoors', { gps: 'weak', restingSinceT: 1 }, 'Your trip is still open'],
+  ['a place ahead as the charge gets low', { ...LOW, cues: [LOW_CUE, KERB] }, 'You noted a kerb 30 m ahead'],
+  ['newly low charge and a weak signal', { ...LOW, gps: 'weak', cues: [LOW_CUE] }, 'Battery low: 19% left'],
+  ['a slope and a place, once the trip is saved', { phase: 'idle', cues: [CLIMB, KERB] }, undefined],
+  ['a place, in a pause', { phase: 'paused', cues: [KERB] }, undefined],
   ['standing still', { notCounting: 'still' }, undefined],
   ['a lost signal in a pause', { phase: 'paused', gps: 'lost' }, undefined],
   [
