@@ -64,7 +64,7 @@ function trendOf(months, kind) {
   const [first, latest] = [points[0], points.at(-1)];
   const trend = { title, meaning, points, latest: figure(latest?.value, decimals, unit), comparison: null };
   if (!latest) return { ...trend, basis: needs };
-  const latestText = `${monthText(latest.month)}, from ${countText(latest.rides, 'ride')}`;
+  const latestText = `The figure is for ${monthText(latest.month)}, from ${countText(latest.rides, 'ride')}`;
   if (latest === first) return { ...trend, basis: `${latestText}. A trend needs a second month.` };
   return {
     ...trend,

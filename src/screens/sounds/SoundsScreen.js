@@ -33,7 +33,9 @@ export default function SoundsScreen({ navigation }) {
         <PrefSwitch
           icon={soundsOn ? 'volume-high-outline' : 'volume-mute-outline'}
           title="Play sounds"
-          detail={soundsOn ? 'One tap on Record mutes them' : 'Off: only the bell and previews play'}
+          detail={
+            soundsOn ? 'The speaker button on Record mutes them' : 'Off: only the bell and previews play'
+          }
           name="soundsOn"
         />
         <PercentSlider

@@ -25,7 +25,7 @@ test('with thin data there is no chart, and the trend says what it needs', () =>
   const [sag, midpoint] = trendsOf([month('2026-07', 60)], 'metric');
   expect(sag).toMatchObject({
     comparison: null,
-    basis: 'Jul 2026, from 4 rides. A trend needs a second month.',
+    basis: 'The figure is for Jul 2026, from 4 rides. A trend needs a second month.',
   });
   expect(midpoint).toMatchObject({ comparison: null, basis: expect.stringContaining('midpoint wire') });
 });
