@@ -112,8 +112,9 @@ for (const [textScale, theme, layout] of [
   test(`at ${100 * textScale}% text every figure is whole, a button's turn away`, async ({ page }) => {
     await rideWithMonitor(page, { textScale, prefs: { theme, layout } });
     await skipAhead(page, 36_000);
-    await ride(page, { metres: 60, gradePct: 2 });
+    await ride(page, { metres: 120, gradePct: 2 });
     await expect(slot(page)).toContainText('Battery low');
+    await expect(page.getByText(/way back/i)).toBeAttached();
     for (const name of ['small', 'narrow', 'landscape', 'notchedLandscape']) {
       const pages = await pagesAt(page, SIZES[name], `${textScale} ${name}`);
       expect.soft(pages.flat(), name).toEqual(expect.arrayContaining(RIDE_FIGURES));

@@ -26,10 +26,10 @@ export function batteryWarning({ monitor, knownSocPct }) {
 }
 
 /** `{ text, isWarning }` for the line under the gauge while riding, or null. */
-export function wayBackLine({ wayBackPct, isNearlyHome, socPct }) {
+export function wayBackLine({ wayBackPct, isNearlyHome, socPct, isShort = false }) {
   if (isNearlyHome) return { text: 'Back near the start', isWarning: false };
   if (wayBackPct == null || socPct === null) return null;
-  const text = `The way back takes about ${wayBackPct}%`;
+  const text = `${isShort ? 'Way back' : 'The way back takes'} about ${wayBackPct}%`;
   if (wayBackPct > socPct) return { text: `${text}: more than is left`, isWarning: true };
   const isWarning = reachesReserve(socPct, wayBackPct);
   return { text: isWarning && !isInReserve(socPct) ? `${text}: into the reserve` : text, isWarning };

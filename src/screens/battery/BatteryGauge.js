@@ -7,7 +7,7 @@ import AppText from '../../components/text/AppText';
 import Figure from '../../components/text/Figure';
 import Icon from '../../components/text/Icon';
 import { RANGE_RESERVE_PCT } from '../../config/monitor';
-import { useLook } from '../../context/LookContext';
+import { TextScale, useLook } from '../../context/LookContext';
 import { ampHoursFigure, chargeFigure } from '../../logic/monitor/figures';
 import { wayBackLine } from '../../logic/monitor/gauge';
 import { useShownMonitor } from '../../store/power';
@@ -16,6 +16,9 @@ import GaugeStatus, { PowerAndVoltage } from './GaugeStatus';
 import { useGauge } from './useGauge';
 
 const IN_RESERVE = { value: 'In reserve', unit: '' };
+
+// The gauge cannot be split between pages, so its text grows only as far as its width can carry.
+const WIDTH_AT_USUAL_SIZE = 250;
 
 function GaugeAtRest({ monitor, onOpen }) {
   const { socPct, isInReserve, warning, ink, barTone, range } = useGauge(monitor);
@@ -71,7 +74,9 @@ function RidingGauge({ monitor }) {
     'wayBackPct',
     'isNearlyHome',
   );
-  const wayBack = wayBackLine({ ...way, socPct });
+  // On a small phone a higher card would push the message slot, which tells of low charge too, under the top row.
+  const { isCrowded } = useLook();
+  const wayBack = wayBackLine({ ...way, socPct, isShort: isCrowded });
   return (
     <Card style={styles.compactCard}>
       <View style={styles.inlineFigures}>
@@ -85,7 +90,7 @@ function RidingGauge({ monitor }) {
         </View>
       </View>
       <ChargeBar socPct={socPct} wayBackPct={way.wayBackPct} tone={barTone} />
-      <GaugeStatus monitor={monitor} warning={warning}>
+      <GaugeStatus monitor={monitor} warning={warning} namesWarning={!isCrowded}>
         {wayBack && (
           <AppText variant="note" tone={wayBack.isWarning ? 'warnInk' : 'inkSoft'}>
             {wayBack.text}
@@ -97,10 +102,14 @@ function RidingGauge({ monitor }) {
 }
 
 /** Reads its own figures, so that a monitor's frame redraws nothing else. `onOpen` gets the device's id. */
-export default function BatteryGauge({ isCompact = false, onOpen }) {
+export default function BatteryGauge({ width, isCompact = false, onOpen }) {
   const monitor = useShownMonitor();
   if (!monitor.isLinked) return null;
-  return isCompact ? <RidingGauge monitor={monitor} /> : <GaugeAtRest monitor={monitor} onOpen={onOpen} />;
+  return (
+    <TextScale max={Math.max(1, width / WIDTH_AT_USUAL_SIZE)}>
+      {isCompact ? <RidingGauge monitor={monitor} /> : <GaugeAtRest monitor={monitor} onOpen={onOpen} />}
+    </TextScale>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -8,6 +8,7 @@ import LinkStatus from '../equipment/LinkStatus';
 
 export function PowerAndVoltage() {
   const { watts, volts } = useRecorderView('watts', 'volts');
+  if (watts === null && volts === null) return null;
   return (
     <>
       <InlineFigure label="Power" variant="note" {...powerFigure(watts)} />
@@ -17,20 +18,25 @@ export function PowerAndVoltage() {
 }
 
 /** The line under the bar: the link's state, any warning, then its children. */
-export default function GaugeStatus({ monitor: { isStandIn, isDemo }, warning, children }) {
+export default function GaugeStatus({
+  monitor: { isStandIn, isDemo },
+  warning,
+  namesWarning = true,
+  children,
+}) {
   const { monitor, alarms } = useRecorderView('monitor', 'alarms');
   // A live reading's age is not shown, and changes twice a second.
   const ageSec = useRecorder(({ view }) => (view.monitor === 'stale' ? view.ageSec : null));
   const isLive = monitor === 'receiving';
   const madeUp = (isDemo && 'Demo data') || (isStandIn && 'Stand-in');
   const warnings = [
-    ...(warning ? [{ label: 'Battery low', tone: warning.tone, icon: 'battery-dead' }] : []),
+    ...(warning && namesWarning ? [{ label: 'Battery low', tone: warning.tone, icon: 'battery-dead' }] : []),
     ...alarms
       .filter((alarm) => !warning || alarm !== LOW_CHARGE_ALARM)
       .map((label) => ({ label, tone: 'danger', icon: 'alert-circle' })),
   ];
   // A green badge beside a warning would say that all is well, and made-up figures are not live.
-  const showsLink = !isLive || (warnings.length === 0 && !madeUp);
+  const showsLink = !isLive || (!warning && warnings.length === 0 && !madeUp);
   return (
     <View style={styles.line}>
       {warnings.map((badge) => (

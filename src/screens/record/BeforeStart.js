@@ -10,8 +10,8 @@ import { useLook } from '../../context/LookContext';
 import { startDemoTrip } from '../../services/recorder/controls';
 import { useShownMonitor } from '../../store/power';
 import { useHasRealTrip } from '../../store/trips';
+import BatteryGauge from '../battery/BatteryGauge';
 import { useDueService } from '../devices/useDueService';
-import Gauge from './Gauge';
 import WeekCard from './WeekCard';
 
 function DemoOffer() {
@@ -34,7 +34,7 @@ export default function BeforeStart({ room }) {
   const open = (screen) => (deviceId) => navigation.navigate(screen, { deviceId });
   return (
     <BlockPages maxHeight={room.height}>
-      {isLinked && <Gauge width={width} onOpen={open('Battery')} />}
+      {isLinked && <BatteryGauge width={width} onOpen={open('Battery')} />}
       {hasRealTrip && <WeekCard />}
       {dueDate && (
         <Tappable onPress={() => open('DeviceDetail')(dueDate.deviceId)} style={styles.due}>

@@ -8,7 +8,7 @@ import { useShownMonitor } from '../../store/power';
 import { usePrefs } from '../../store/prefs';
 import { useRecorderView } from '../../store/recorder';
 import { distanceFigure, durationFigure, signedGradeFigure, speedFigure } from '../../utils/units';
-import Gauge from './Gauge';
+import BatteryGauge from '../battery/BatteryGauge';
 
 const GAP = 12;
 const MIN_CELL_WIDTH = 80;
@@ -106,7 +106,7 @@ export default function RideFigures({ room }) {
       {rows.map((row, i) => (
         <Row key={i} {...row} />
       ))}
-      {isLinked && <Gauge isCompact width={width} />}
+      {isLinked && <BatteryGauge isCompact width={width} />}
     </BlockPages>
   );
 }
