@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Loaded from '../src/components/layout/Loaded';
 import { useLook } from '../src/context/LookContext';
-import { useFolderIndex } from '../src/store/folders';
+import { useFolderIndex } from '../src/store/queries';
 import DropTarget from './import/DropTarget';
 import { useImport } from './import/useImport';
 import LibraryScreen from './screens/LibraryScreen';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Loaded from '../../src/components/layout/Loaded';
 import AppText from '../../src/components/text/AppText';
 import { countText, numberText } from '../../src/logic/files/wording';
-import { useTrips } from '../../src/store/trips';
+import { useTrips } from '../../src/store/queries';
 import { PAGE_GUTTER } from '../../src/styles/tokens';
 import Pager from './Pager';
 import TripActions from './TripActions';

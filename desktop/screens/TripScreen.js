@@ -8,7 +8,7 @@ import TripTextFields from '../../src/components/trip/TripTextFields';
 import { tripTextSchema, tripTitle } from '../../src/logic/records/trip';
 import { editTrip } from '../../src/services/trips';
 import { usePrefs } from '../../src/store/prefs';
-import { useTrip } from '../../src/store/trips';
+import { useTrip } from '../../src/store/queries';
 import { PAGE_GUTTER } from '../../src/styles/tokens';
 import TripActions from '../library/TripActions';
 import FolderLabel from '../library/FolderLabel';

@@ -5,7 +5,7 @@ import Sheet from '../../src/components/layout/Sheet';
 import AppText from '../../src/components/text/AppText';
 import Disclaimer from '../../src/components/text/Disclaimer';
 import { THEME_CHOICES, UNIT_CHOICES } from '../../src/config/prefs';
-import PrefChoice from '../../src/screens/settings/PrefChoice';
+import { PrefChoice } from '../../src/screens/settings/PrefControls';
 import ExportButtons from '../../src/screens/transfer/ExportButtons';
 import { exportTrips } from '../../src/services/transfer/exportTrips';
 

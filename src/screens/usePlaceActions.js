@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useDialogs } from '../context/DialogContext';
 import { placeDetail, placeTitle } from '../logic/places/wording';
-import { markPlace } from '../services/places/marks';
 import { getNearbyPlaces } from '../services/places/nearby';
+import { markPlace } from '../services/places/storage';
 import { getPrefs } from '../services/prefs';
 
 const SILENCE = { value: 'silenced', label: 'Silence this place' };

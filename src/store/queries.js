@@ -1,5 +1,14 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { getBarometerAccess } from '../services/barometer';
+import { batteryEvents, listActiveDeviceRecords, serviceRecords } from '../services/deviceHistory';
+import { getDevice, listDevices } from '../services/devices';
+import { getFolderIndex } from '../services/folders';
 import { logError } from '../services/log';
+import { canSenseTilt } from '../services/tilt';
+import { getUnsavedTrips } from '../services/transfer/lastBackup';
+import { listTripChoices } from '../services/transfer/library';
+import { getTrip, listTrips, listTripsByWeek } from '../services/trips';
+import { getTripTotal, getWeekDistances, hasRealTrip } from '../services/tripTotals';
 import { causeOf } from '../utils/failure';
 
 const RECORDS = 'records';
@@ -29,3 +38,24 @@ export function defineQuery(name, load) {
   });
   return endpoints[name].useQuery;
 }
+
+export const useDevices = defineQuery('devices', listDevices);
+export const useDevice = defineQuery('device', getDevice);
+export const useBatteryEvents = defineQuery('batteryEvents', batteryEvents.list);
+export const useActiveDeviceRecords = defineQuery('activeDeviceRecords', listActiveDeviceRecords);
+export const useServiceRecords = defineQuery('serviceRecords', serviceRecords.list);
+
+export const useTrips = defineQuery('trips', listTrips);
+export const useTripsByWeek = defineQuery('tripsByWeek', listTripsByWeek);
+export const useTripTotal = defineQuery('tripTotal', getTripTotal);
+export const useTrip = defineQuery('trip', getTrip);
+export const useWeekDistances = defineQuery('weekDistances', getWeekDistances);
+export const useHasRealTrip = defineQuery('hasRealTrip', hasRealTrip);
+
+export const useFolderIndex = defineQuery('folderIndex', getFolderIndex);
+
+export const useTripChoices = defineQuery('tripChoices', listTripChoices);
+export const useUnsavedTrips = defineQuery('unsavedTrips', getUnsavedTrips);
+
+export const useBarometerAccess = defineQuery('barometerAccess', getBarometerAccess);
+export const useCanSenseTilt = defineQuery('canSenseTilt', canSenseTilt);

@@ -167,7 +167,7 @@ test('deleting the trips leaves nothing of the memory, nor of what the rider mar
   await storeRide('first', HILL, { observations: [kerb('kerb')] });
   await storeRide('second', HILL, { day: 1 });
   await learnPlaces();
-  const { markPlace } = require('../../src/services/places/marks');
+  const { markPlace } = require('../../src/services/places/storage');
   for (const layer of ['steep', 'noted']) await markPlace((await placesOn(layer))[0], 'silenced');
 
   await deleteTrips(['first']);

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { useLook } from '../../context/LookContext';
-import { groundMetresPerPixel } from '../../logic/map/camera';
-import { scaleBar } from '../../logic/map/scaleBar';
+import { groundMetresPerPixel, scaleBar } from '../../logic/map/camera';
 import AppText from '../text/AppText';
 
 const MAX_WIDTH = 84;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { OBSERVATION_CATEGORIES } from '../../config/recording';
 import { useLook } from '../../context/LookContext';
-import { placeDoubtText } from '../../logic/records/tripObservation';
+import { placeDoubtText } from '../../logic/records/trip';
 import { RADII } from '../../styles/tokens';
 import { timeText } from '../../utils/dates';
 import SquareButton from '../controls/SquareButton';

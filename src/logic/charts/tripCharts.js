@@ -1,11 +1,13 @@
-import {
-  MAX_SEC_IN_MINUTES,
-  MIN_ELEVATION_SPAN_M,
-  MIN_POWER_SPAN_W,
-  MIN_SPEED_SPAN_MPS,
-} from '../../config/charts.js';
 import { figureText, heightFigure, speedFigure, UNIT_SYSTEMS } from '../../utils/units.js';
 import { wattsFigure } from '../monitor/figures.js';
+
+// The least height of each chart's axis, so that sensor noise on a level, steady ride does not look like hills.
+const MIN_SPEED_SPAN_MPS = 0.5;
+const MIN_ELEVATION_SPAN_M = 10;
+const MIN_POWER_SPAN_W = 20;
+
+// A longer trip's power is charted in hours, not minutes.
+const MAX_SEC_IN_MINUTES = 2 * 3600;
 
 // A chart is `{ stretches, end, low, high, isFromZero, xUnit, yUnit, summary }` in the rider's units.
 // A stretch is a list of `{ x, y }` with no gap in it. A scale's `size` is its unit in the series' own unit.

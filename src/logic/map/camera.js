@@ -1,5 +1,6 @@
 import { METRES_PER_DEGREE, RADIANS, wrapLon } from '../../utils/geo.js';
 import { clamp } from '../../utils/numbers.js';
+import { UNIT_SYSTEMS } from '../../utils/units.js';
 
 // Maps are drawn in Mercator, as the phones' own are. A "plane" point is `{ x, y }` in metres at the equator,
 // east and south of an origin. A camera is `{ centre, scale }`: a position, and plane metres per pixel.
@@ -118,3 +119,17 @@ export const cameraOf = ({ latitude, longitude, longitudeDelta }, { width }) => 
 });
 
 export const groundMetresPerPixel = ({ centre, scale }) => scale / stretchAt(centre);
+
+function roundDown(number) {
+  const magnitude = 10 ** Math.floor(Math.log10(number));
+  return [5, 2, 1].find((digit) => digit * magnitude <= number) * magnitude;
+}
+
+/** The longest round distance that fits in `maxWidth` pixels, as `{ width, text }`. */
+export function scaleBar(metresPerPixel, maxWidth, units) {
+  const { longM, long, shortM, short } = UNIT_SYSTEMS[units];
+  const maxM = metresPerPixel * maxWidth;
+  const [unitM, unit] = maxM >= longM ? [longM, long] : [shortM, short];
+  const count = roundDown(maxM / unitM);
+  return { width: (count * unitM) / metresPerPixel, text: `${count} ${unit}` };
+}

@@ -3,8 +3,8 @@ import FormPage from '../../components/forms/FormPage';
 import TextField from '../../components/forms/TextField';
 import { deviceFormSchemaAmong, deviceFormValues } from '../../logic/records/device';
 import { addDevice, editDevice } from '../../services/devices';
-import { useDevices } from '../../store/devices';
 import { usePrefs } from '../../store/prefs';
+import { useDevices } from '../../store/queries';
 
 export default function DeviceFormScreen({ route }) {
   const device = route.params?.device;

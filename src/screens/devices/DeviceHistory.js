@@ -1,7 +1,7 @@
 import { batteryEventRow, serviceRecordRow } from '../../components/device/historyRows';
 import HistorySection from '../../components/device/HistorySection';
 import { hasBattery } from '../../logic/records/device';
-import { useBatteryEvents, useServiceRecords } from '../../store/devices';
+import { useBatteryEvents, useServiceRecords } from '../../store/queries';
 
 export default function DeviceHistory({ device, navigation }) {
   const deviceId = device.id;

@@ -2,7 +2,7 @@ import EmptyState from '../../components/layout/EmptyState';
 import Loaded from '../../components/layout/Loaded';
 import Page from '../../components/layout/Page';
 import AppText from '../../components/text/AppText';
-import { useDevices } from '../../store/devices';
+import { useDevices } from '../../store/queries';
 import DeviceCard from './DeviceCard';
 
 const NO_DEVICES = 'No devices yet. Add your chair or scooter to keep its battery and service history.';

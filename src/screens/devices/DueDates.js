@@ -6,7 +6,7 @@ import Icon from '../../components/text/Icon';
 import { useDialogs } from '../../context/DialogContext';
 import { dueText, openDueDates } from '../../logic/records/due';
 import { settleDueDate } from '../../services/deviceHistory';
-import { useServiceRecords } from '../../store/devices';
+import { useServiceRecords } from '../../store/queries';
 import { dayText } from '../../utils/dates';
 import { useToday } from './useToday';
 

@@ -12,7 +12,7 @@ import { OBSERVATION_CATEGORIES } from '../../config/recording';
 import { useLook } from '../../context/LookContext';
 import { linkTo } from '../../logic/handsFree';
 import { copyLink } from '../../services/handsFree';
-import PrefSwitch from '../settings/PrefSwitch';
+import { PrefSwitch } from '../settings/PrefControls';
 
 const TRIP_LINKS = [
   { path: 'start', icon: 'radio-button-on', title: 'Start a trip' },

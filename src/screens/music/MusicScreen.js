@@ -9,7 +9,7 @@ import Notice from '../../components/text/Notice';
 import { countText } from '../../logic/files/wording';
 import { importMusic } from '../../services/music/library';
 import { useTracks } from '../../store/music';
-import LowChargeStrip from '../battery/LowChargeStrip';
+import { useCoveredBatteryWarning, useShownMonitor } from '../../store/power';
 import NowPlaying from './NowPlaying';
 import TrackRow from './TrackRow';
 
@@ -30,6 +30,13 @@ function ImportOutcome({ addedCount, refused }) {
       ))}
     </>
   );
+}
+
+/** For a screen that covers the gauge. It shows only while the charge is low. */
+function LowChargeStrip() {
+  const { isLinked } = useShownMonitor();
+  const warning = useCoveredBatteryWarning();
+  return isLinked && warning ? <Notice icon="battery-dead" {...warning} /> : null;
 }
 
 export default function MusicScreen({ navigation }) {

@@ -7,12 +7,19 @@ import BlockPages, { useBlockWidth } from '../../components/layout/BlockPages';
 import AppText from '../../components/text/AppText';
 import Icon from '../../components/text/Icon';
 import { useLook } from '../../context/LookContext';
+import { openDueDates } from '../../logic/records/due';
 import { startDemoTrip } from '../../services/recorder/controls';
 import { useShownMonitor } from '../../store/power';
-import { useHasRealTrip } from '../../store/trips';
+import { useActiveDeviceRecords, useHasRealTrip } from '../../store/queries';
 import BatteryGauge from '../battery/BatteryGauge';
-import { useDueService } from '../devices/useDueService';
+import { useToday } from '../devices/useToday';
 import WeekCard from './WeekCard';
+
+/** The active device's services that are due or overdue, soonest first, as `openDueDates` gives them. */
+function useDueService() {
+  const { data: records = [] } = useActiveDeviceRecords();
+  return openDueDates(records, useToday()).filter(({ status }) => status !== 'planned');
+}
 
 function DemoOffer() {
   const { isLow } = useLook();

@@ -5,7 +5,7 @@ import { useCheckedForm } from '../../components/forms/useCheckedForm';
 import Sheet from '../../components/layout/Sheet';
 import ObservationFields from '../../components/trip/ObservationFields';
 import { useDialogs } from '../../context/DialogContext';
-import { observationSchema } from '../../logic/records/tripObservation';
+import { observationSchema } from '../../logic/records/trip';
 import { deleteObservation, editObservation } from '../../services/recorder/controls';
 import { useRecorder } from '../../store/recorder';
 

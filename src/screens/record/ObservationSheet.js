@@ -9,7 +9,7 @@ import { useSize } from '../../components/layout/useSize';
 import { OBSERVATION_CATEGORIES } from '../../config/recording';
 import { useDialogs } from '../../context/DialogContext';
 import { TextScale, useLook } from '../../context/LookContext';
-import { observationSchema } from '../../logic/records/tripObservation';
+import { observationSchema } from '../../logic/records/trip';
 import { addObservation } from '../../services/recorder/controls';
 import { useRecorder } from '../../store/recorder';
 import { TOUCH } from '../../styles/tokens';

@@ -21,7 +21,7 @@ import {
   resumeTrip,
   saveTrip,
 } from '../../services/recorder/controls';
-import { useDevices } from '../../store/devices';
+import { useDevices } from '../../store/queries';
 import { useRecorder } from '../../store/recorder';
 import { TOUCH } from '../../styles/tokens';
 import { OtherDeviceNotice, StopNotices } from './SaveNotices';

@@ -4,7 +4,7 @@ import { useSize } from '../../components/layout/useSize';
 import Figure from '../../components/text/Figure';
 import { useLook } from '../../context/LookContext';
 import { usePrefs } from '../../store/prefs';
-import { useWeekDistances } from '../../store/trips';
+import { useWeekDistances } from '../../store/queries';
 import { distanceFigure, figureText } from '../../utils/units';
 import { useToday } from '../devices/useToday';
 

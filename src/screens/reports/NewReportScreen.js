@@ -12,7 +12,7 @@ import { REPORT_SECTIONS } from '../../config/reports';
 import { ownerChoices } from '../../logic/records/device';
 import { coversRides, reportSchema, showsCoordinates } from '../../logic/reports/definition';
 import { periodsEndingOn } from '../../logic/reports/periods';
-import { useDevices } from '../../store/devices';
+import { useDevices } from '../../store/queries';
 import { dayAt } from '../../utils/dates';
 import PeriodFields from './PeriodFields';
 

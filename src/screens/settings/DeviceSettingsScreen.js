@@ -4,7 +4,7 @@ import EmptyState from '../../components/layout/EmptyState';
 import Loaded from '../../components/layout/Loaded';
 import Page from '../../components/layout/Page';
 import Section from '../../components/layout/Section';
-import { useDevices } from '../../store/devices';
+import { useDevices } from '../../store/queries';
 
 export default function DeviceSettingsScreen({ navigation }) {
   const query = useDevices();

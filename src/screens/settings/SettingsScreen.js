@@ -8,13 +8,11 @@ import Notice from '../../components/text/Notice';
 import { LAYOUT_CHOICES, MAP_STYLE_CHOICES, THEME_CHOICES, UNIT_CHOICES } from '../../config/prefs';
 import { keepOutOfCloudBackup } from '../../services/backup';
 import { startDemoTrip } from '../../services/recorder/controls';
-import { useDevices } from '../../store/devices';
 import { usePrefs } from '../../store/prefs';
-import { defineQuery } from '../../store/queries';
+import { defineQuery, useDevices } from '../../store/queries';
 import { BROWSER_LIMITS } from '../browserLimits';
-import BackupRow from '../transfer/BackupRow';
-import PrefChoice from './PrefChoice';
-import PrefSwitch from './PrefSwitch';
+import { useBackupState } from '../transfer/useBackupState';
+import { PrefChoice, PrefSwitch } from './PrefControls';
 
 const NO_STREET_MAP = 'This version has no street map, so routes are drawn on a plain grid in every style.';
 
@@ -40,6 +38,18 @@ function PrivacyNote() {
         On a phone, map tiles come from Apple or Google, who can see which area is shown.
       </AppText>
     </>
+  );
+}
+
+function BackupRow({ onPress }) {
+  const { lastBackupText, unsavedText } = useBackupState();
+  return (
+    <ListRow
+      icon="swap-vertical-outline"
+      title="Export and import"
+      detail={[lastBackupText, unsavedText].filter(Boolean).join(' · ')}
+      onPress={onPress}
+    />
   );
 }
 

@@ -9,7 +9,7 @@ import { deleteKeptRide, getKeptRide, shareKeptRide } from '../../services/recor
 import { shareErrorLog } from '../../services/troubleshooting';
 import { defineQuery } from '../../store/queries';
 import { dayText } from '../../utils/dates';
-import PrefSwitch from './PrefSwitch';
+import { PrefSwitch } from './PrefControls';
 
 const useKeptRide = defineQuery('keptRide', getKeptRide);
 

@@ -6,9 +6,8 @@ import Notice from '../../components/text/Notice';
 import { roughLength } from '../../logic/sounds/wording';
 import { askForBarometer } from '../../services/barometer';
 import { editDevice } from '../../services/devices';
-import { useDevices } from '../../store/devices';
 import { usePrefs } from '../../store/prefs';
-import { useBarometerAccess, useCanSenseTilt } from '../../store/sensors';
+import { useBarometerAccess, useCanSenseTilt, useDevices } from '../../store/queries';
 import { useOpenSettings } from '../useOpenSettings';
 
 // How far up a slope each source chimes, on the simulated rides of docs/dev/track-height.md.

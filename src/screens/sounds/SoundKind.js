@@ -3,7 +3,7 @@ import PillButton from '../../components/controls/PillButton';
 import { useLook } from '../../context/LookContext';
 import { SOUND_KINDS, SOUNDS } from '../../logic/sounds/catalogue';
 import { previewSound } from '../../services/audio/sounds';
-import PrefSwitch from '../settings/PrefSwitch';
+import { PrefSwitch } from '../settings/PrefControls';
 
 const PREVIEW_WIDTH = 124;
 

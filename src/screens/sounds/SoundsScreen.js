@@ -8,7 +8,7 @@ import { SOUND_KINDS } from '../../logic/sounds/catalogue';
 import { playVolumeSample } from '../../services/audio/sounds';
 import { changePrefs } from '../../services/prefs';
 import { usePrefs } from '../../store/prefs';
-import PrefSwitch from '../settings/PrefSwitch';
+import { PrefSwitch } from '../settings/PrefControls';
 import PercentSlider from './PercentSlider';
 import SlopeSources from './SlopeSources';
 import SoundKind from './SoundKind';

@@ -1,6 +1,7 @@
 import ButtonRow from '../../components/controls/ButtonRow';
 import PillButton from '../../components/controls/PillButton';
 import { useDialogs } from '../../context/DialogContext';
+import { exportTrips } from '../../services/transfer/exportTrips';
 import { useFileTask } from './useFileTask';
 
 /**
@@ -33,4 +34,13 @@ export default function ExportButtons({ formats, onExport, onExported, disabled 
       {sheet}
     </>
   );
+}
+
+const FORMATS = [
+  { format: 'export', label: 'Export file' },
+  { format: 'gpx', label: 'Export GPX' },
+];
+
+export function TripExportButtons({ tripId }) {
+  return <ExportButtons formats={FORMATS} onExport={(format, task) => exportTrips(format, [tripId], task)} />;
 }

@@ -10,7 +10,7 @@ import { countText } from '../../logic/files/wording';
 import { tripStartText, tripTitle } from '../../logic/records/trip';
 import { exportTrips } from '../../services/transfer/exportTrips';
 import { usePrefs } from '../../store/prefs';
-import { useTripChoices } from '../../store/transfer';
+import { useTripChoices } from '../../store/queries';
 import { distanceFigure, figureText } from '../../utils/units';
 import ExportButtons from './ExportButtons';
 

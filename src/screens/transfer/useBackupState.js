@@ -1,6 +1,6 @@
 import { countText } from '../../logic/files/wording';
 import { usePrefs } from '../../store/prefs';
-import { useUnsavedTrips } from '../../store/transfer';
+import { useUnsavedTrips } from '../../store/queries';
 import { dayAt, dayText } from '../../utils/dates';
 import { useToday } from '../devices/useToday';
 

@@ -15,8 +15,8 @@ import { countText } from '../../logic/files/wording';
 import { OTHER_DEVICE_NOTE } from '../../logic/monitor/messages';
 import { ownerChoices } from '../../logic/records/device';
 import { correctTrip } from '../../services/corrections';
-import { useDevices } from '../../store/devices';
 import { usePrefs } from '../../store/prefs';
+import { useDevices } from '../../store/queries';
 
 const ERASE = {
   title: 'Erase what is left out?',

@@ -6,8 +6,8 @@ import AppText from '../../components/text/AppText';
 import TripOverview from '../../components/trip/TripOverview';
 import { tripTitle } from '../../logic/records/trip';
 import { usePrefs } from '../../store/prefs';
-import { useTrip } from '../../store/trips';
-import TripExportButtons from '../transfer/TripExportButtons';
+import { useTrip } from '../../store/queries';
+import { TripExportButtons } from '../transfer/ExportButtons';
 import { useAskToDeleteTrip } from './useAskToDeleteTrip';
 
 // The title bar would cut a longer title short, so that goes in the page.

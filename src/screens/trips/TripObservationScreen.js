@@ -1,6 +1,6 @@
 import FormPage from '../../components/forms/FormPage';
 import ObservationFields from '../../components/trip/ObservationFields';
-import { observationSchema } from '../../logic/records/tripObservation';
+import { observationSchema } from '../../logic/records/trip';
 import { deleteObservation, editObservation } from '../../services/trips';
 
 export default function TripObservationScreen({ route }) {

@@ -9,7 +9,7 @@ import TripWeekList from '../../components/trip/TripWeekList';
 import { countText } from '../../logic/files/wording';
 import { isFiltering, periodChoices } from '../../logic/records/tripFilter';
 import { usePrefs } from '../../store/prefs';
-import { useTripsByWeek, useTripTotal } from '../../store/trips';
+import { useTripsByWeek, useTripTotal } from '../../store/queries';
 import { distanceFigure, figureText } from '../../utils/units';
 import { useToday } from '../devices/useToday';
 import BackupReminder from '../transfer/BackupReminder';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { deviceChoices, NO_FILTER } from '../../logic/records/tripFilter';
-import { useDevices } from '../../store/devices';
+import { useDevices } from '../../store/queries';
 
 /** The props of a TripFilterBar. A chosen device that has since been deleted drops out of the filter. */
 export function useTripFilter(initial = NO_FILTER) {

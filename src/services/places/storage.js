@@ -1,8 +1,11 @@
 // The memory's rows. Positions are found through SQLite's own indexes, since the phones' builds have no R*Tree.
 import { NODE_M, SLOPES, WAYS } from '../../config/places';
-import { boxAround, wrappedBoxes } from '../../logic/places/places';
+import { boxAround, markOf, wrappedBoxes } from '../../logic/places/places';
 import { meanVisits, middleOf } from '../../logic/places/way';
-import { insertValues } from '../database/rows';
+import { now } from '../clock';
+import { write } from '../database/database';
+import { deleteRow, insertRow, insertValues } from '../database/rows';
+import { newId } from '../ids';
 
 // How far a way and a hill can reach from the position that they are indexed by.
 export const WAY_REACH_M = ((WAYS.maxNodes + WAYS.maxStrayNodes) * NODE_M) / 2;
@@ -84,3 +87,10 @@ export const readNoted = (db, where, values) =>
   );
 
 export const readMarks = (db) => db.getAllAsync('SELECT * FROM placeMarks ORDER BY markedAt DESC');
+
+/** Sets a place's `status` to 'silenced' or 'gone', or with null takes that back. */
+export const markPlace = (place, status) =>
+  write(async (db) => {
+    for (const id of place.markIds) await deleteRow(db, 'placeMarks', id);
+    if (status) await insertRow(db, 'placeMarks', { id: newId(), ...markOf(place, status, now()) });
+  });

@@ -6,11 +6,11 @@ import {
   isSameView,
   pannedCentre,
   regionOf,
+  scaleBar,
   toPixel,
   withPinsNearby,
   zoomOf,
 } from '../../../src/logic/map/camera';
-import { scaleBar } from '../../../src/logic/map/scaleBar';
 import { positionAt } from '../../../src/utils/geo';
 
 const FRAME = { width: 400, height: 300, top: 50 };

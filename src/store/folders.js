@@ -1,4 +1,0 @@
-import { getFolderIndex } from '../services/folders';
-import { defineQuery } from './queries';
-
-export const useFolderIndex = defineQuery('folderIndex', getFolderIndex);
