@@ -4,6 +4,7 @@ import Page from '../components/layout/Page';
 import AppText from '../components/text/AppText';
 import Notice from '../components/text/Notice';
 import { shareDatabaseFile, shareErrorLog } from '../services/troubleshooting';
+import { causeOf } from '../utils/failure';
 
 export default function StartFailureScreen({ error, onRetry }) {
   return (
@@ -11,7 +12,7 @@ export default function StartFailureScreen({ error, onRetry }) {
       title="Your records did not open"
       footer={<PillButton isMain kind="gold" label="Try again" onPress={onRetry} />}
     >
-      <Notice tone="danger" text={error.message} announces />
+      <Notice tone="danger" text={causeOf(error)} announces />
       <AppText tone="inkSoft">
         Nothing has been changed or deleted. If storage is full, free some space and try again. Do not
         reinstall the app: that would erase your trips.
