@@ -10,6 +10,9 @@ test.each([
   ['Unexpected token in "Kerb by my door', 'Kerb'],
   ['There is already a device called “Mum’s chair”.', 'Mum'],
   ['Cannot read file:///cache/To%20the%20clinic.gpx', 'clinic'],
+  ['Cannot read file:///cache/To the clinic.gpx', 'clinic'],
+  ['Unexpected end: "{"text":"Kerb by my door"}" is not valid JSON', 'Kerb'],
+  ["Cannot open 'Mum's house.gpx' for reading", 'house'],
 ])('"%s" is logged without its private part', (message, secret) => {
   const text = logText('App', logOf(new Error(message)));
   expect(text).toContain(message.split(' ')[0]);
@@ -21,6 +24,13 @@ test('a library’s own words are kept from behind the plain ones', () => {
     cause: new Error('Error code 10: disk I/O error'),
   });
   expect(logText('App', logOf(error))).toContain('Error code 10');
+});
+
+test('the cause that Expo gives after a quoted name is kept', () => {
+  const message = `Call to function 'A.run' with "Kerb\nby my door" has been rejected.\n→ Caused by: disk I/O error`;
+  expect(logOf(new Error(message))[0].message).toBe(
+    'Call to function [word] with [text]→ Caused by: disk I/O error',
+  );
 });
 
 test('it is bounded, and a fault that repeats takes one entry', () => {
