@@ -79,8 +79,8 @@ export const AHEAD = {
   asideM: 16,
   headingDeg: 50,
   // The course is taken over about 10 m, so that GPS error does not swing it.
-  trailStepM: 3,
-  trailLength: 4,
+  courseStepM: 3,
+  courseSteps: 4,
   // A slope is told earlier by this much for each metre of error in its rise.
   doubtPerErrorM: 6,
   maxDoubtM: 20,

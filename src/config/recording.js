@@ -50,7 +50,7 @@ export const COUNTABLE_PAUSE = {
   leadMs: 15_000,
 };
 
-export const TRAIL = {
+export const WHEREABOUTS = {
   // At least five minutes, which is the time to type a note while riding on.
   spots: 100,
   stepMs: 3000,

@@ -5,12 +5,12 @@ import { clamp, roundTo } from '../../utils/numbers.js';
 import { courseOf, notedAhead, slopesAhead } from '../places/nearby.js';
 import { believedFix } from '../track/track.js';
 
-/** `trail` is where the rider has just been. `told` lists `{ kind, lat, lon, sameM, rearmM }`, until they have left each. */
-export const createAhead = () => ({ trail: [], told: [] });
+/** The last `steps` give the course. `told` lists `{ kind, lat, lon, sameM, rearmM }`, until the rider has left each. */
+export const createAhead = () => ({ steps: [], told: [] });
 
-function extendTrail(trail, position) {
-  if (trail.length > 0 && haversineM(trail.at(-1), position) < AHEAD.trailStepM) return trail;
-  return [...trail.slice(1 - AHEAD.trailLength), position];
+function withStep(steps, position) {
+  if (steps.length > 0 && haversineM(steps.at(-1), position) < AHEAD.courseStepM) return steps;
+  return [...steps.slice(1 - AHEAD.courseSteps), position];
 }
 
 function slopeCandidates(nearby, course, leadM) {
@@ -43,11 +43,11 @@ const withTold = (told, { kind, position: { lat, lon }, sameM, aheadM }) => [
 ];
 
 function onFix(before, position, { speedMps }, { places, units }) {
-  const trail = extendTrail(before.trail, position);
+  const steps = withStep(before.steps, position);
   let told = before.told.filter((entry) => haversineM(entry, position) <= entry.rearmM);
   const cues = [];
-  if (places && trail.length === AHEAD.trailLength) {
-    const course = courseOf(trail[0], position);
+  if (places && steps.length === AHEAD.courseSteps) {
+    const course = courseOf(steps[0], position);
     const leadM = clamp(AHEAD.leadSec * speedMps, AHEAD.minLeadM, AHEAD.maxLeadM);
     const candidates = [...slopeCandidates(places, course, leadM), ...notedCandidates(places, course, leadM)];
     for (const candidate of candidates.sort((a, b) => a.aheadM - b.aheadM)) {
@@ -56,7 +56,7 @@ function onFix(before, position, { speedMps }, { places, units }) {
       if (!candidate.isSilent) cues.push({ ...candidate.cue, units });
     }
   }
-  return { ahead: { trail, told }, cues };
+  return { ahead: { steps, told }, cues };
 }
 
 /** Takes the recorder's state after an event, and its view. `settings.places` is from `nearbyPlaces`, or missing. */
@@ -73,9 +73,9 @@ export function stepAhead({ ahead, gps, track }, event, view, settings) {
     return quiet({ ...ahead, told: withTold(ahead.told, noted) });
   }
   if (event.type !== 'fix') return quiet(ahead);
-  // After a pause or a bus, the old trail says nothing of where the rider is heading.
+  // After a pause or a bus, the old steps say nothing of where the rider is heading.
   if (view.phase !== 'recording' || view.notCounting === 'vehicle') {
-    return quiet(ahead.trail.length === 0 ? ahead : { ...ahead, trail: [] });
+    return quiet(ahead.steps.length === 0 ? ahead : { ...ahead, steps: [] });
   }
   const fix = believedFix(track);
   if (fix?.t !== event.t || view.notCounting || !view.speedMps) return quiet(ahead);

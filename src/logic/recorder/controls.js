@@ -25,7 +25,7 @@ export function onStart(state, { t, id, deviceId = null, device = null, utcOffse
       sketch: createSketch(),
       pointsSinceSketch: [],
       powerSeries: createPowerSeries(),
-      trail: [],
+      whereabouts: [],
       observations: [],
     },
   };

@@ -20,7 +20,7 @@ export const createRecorder = () => ({
   sketch: null,
   pointsSinceSketch: null,
   powerSeries: null,
-  trail: null,
+  whereabouts: null,
   observations: null,
   pausedRide: null,
   rest: null,
