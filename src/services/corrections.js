@@ -4,7 +4,7 @@ import { correctionOf, sampleRunsIn } from '../logic/corrections/stored';
 import { runWithPauses } from '../logic/files/slices';
 import { read, write } from './database/database';
 import { updateRow } from './database/rows';
-import { keepOnlyRows, readRows, storeSketch } from './database/tripRows';
+import { keepOnlyRows, readAllRows, storeSketch } from './database/tripRows';
 import { clearOutbox } from './files/outbox';
 import { createPause } from './transfer/task';
 
@@ -17,16 +17,9 @@ const TRIP = `
 
 const runSteps = (work) => runWithPauses(work, createPause());
 
-async function readAllRows(tripId, type) {
-  const rows = [];
-  const pause = createPause();
-  for (let hasMore = true; hasMore;) {
-    const found = await read((db) => readRows(db, tripId, type, rows.length));
-    if (!found) throw new Error(GONE);
-    rows.push(...found.rows);
-    hasMore = found.hasMore;
-    await pause();
-  }
+async function rowsOf(tripId, type) {
+  const rows = await readAllRows(tripId, type, { pause: createPause() });
+  if (!rows) throw new Error(GONE);
   return rows;
 }
 
@@ -34,7 +27,7 @@ async function readAllRows(tripId, type) {
 export async function readRecording(tripId) {
   const trip = await read((db) => db.getFirstAsync(TRIP, [tripId]));
   if (!trip) throw new Error(GONE);
-  const points = await readAllRows(tripId, 'points');
+  const points = await rowsOf(tripId, 'points');
   const observations = await read((db) =>
     db.getAllAsync('SELECT * FROM observations WHERE tripId = ?', [tripId]),
   );
@@ -54,7 +47,7 @@ async function erase(db, recording, { fields }, leftOut) {
 /** Stores the rider's `{ leftOut, deviceId }`. With `erases`, what is left out goes for good. */
 export async function correctTrip(opened, choice, { erases = false } = {}) {
   const { id } = opened.trip;
-  const recording = { ...opened, samples: await readAllRows(id, 'samples') };
+  const recording = { ...opened, samples: await rowsOf(id, 'samples') };
   const corrected = await runSteps(correctRecording(recording, choice));
   await write(async (db) => {
     const { changes } = await updateRow(db, 'trips', id, corrected.fields);

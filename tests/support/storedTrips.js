@@ -28,19 +28,11 @@ export function storeTrip(fields) {
 }
 
 /** Every trip's 'points' or 'samples', in the order of the trips' ids. */
-export const storedRows = (type) =>
-  database().read(async (db) => {
-    const { readRows } = require('../../src/services/database/tripRows');
-    const all = [];
-    for (const { id } of await db.getAllAsync('SELECT id FROM trips ORDER BY id')) {
-      for (let [first, hasMore] = [all.length, true]; hasMore;) {
-        const found = await readRows(db, id, type, all.length - first);
-        all.push(...found.rows);
-        hasMore = found.hasMore;
-      }
-    }
-    return all;
-  });
+export async function storedRows(type) {
+  const { readAllRows } = require('../../src/services/database/tripRows');
+  const trips = await database().read((db) => db.getAllAsync('SELECT id FROM trips ORDER BY id'));
+  return (await Promise.all(trips.map(({ id }) => readAllRows(id, type)))).flat();
+}
 
 /** The number of rows in each table that has any. */
 export const rowCounts = () =>

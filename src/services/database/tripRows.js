@@ -1,5 +1,6 @@
 import { ROWS_PER_LINE } from '../../config/files';
 import { countedRows } from '../../logic/corrections/stored';
+import { read } from './database';
 import { insertRow, insertValues, updateRow } from './rows';
 
 const ROW_TYPES = {
@@ -46,8 +47,7 @@ async function appendRows(db, tripId, type, rows) {
   await insertValues(db, table, ['tripSerial', 'ordinal', ...fields], valueLists);
 }
 
-/** A trip's next 'points' or 'samples' after the `skipped` ones, as `{ rows, hasMore }`. Null if the trip is gone. */
-export async function readRows(db, tripId, type, skipped) {
+async function readPage(db, tripId, type, skipped, onlyCounted) {
   const { table, fields } = ROW_TYPES[type];
   const found = await findRows(db, tripId, table);
   if (!found) return null;
@@ -55,16 +55,31 @@ export async function readRows(db, tripId, type, skipped) {
     `SELECT ${fields.join(', ')} FROM ${table} WHERE tripSerial = ? AND ordinal >= ? ORDER BY ordinal LIMIT ?`,
     [found.serial, skipped, ROWS_PER_LINE],
   );
-  return { rows, hasMore: skipped + rows.length < found.rowCount };
+  const trip = onlyCounted && (await db.getFirstAsync('SELECT correction FROM trips WHERE id = ?', [tripId]));
+  return { rows: trip ? countedRows(trip, type, rows, skipped) : rows, rowCount: found.rowCount };
 }
 
-/** The same without what the rider left out, as `{ rows, next, hasMore }`. `next` is the following `skipped`. */
-export async function readCountedRows(db, tripId, type, skipped) {
-  const found = await readRows(db, tripId, type, skipped);
-  if (!found) return null;
-  const trip = await db.getFirstAsync('SELECT correction FROM trips WHERE id = ?', [tripId]);
-  const { rows, hasMore } = found;
-  return { rows: countedRows(trip, type, rows, skipped), next: skipped + rows.length, hasMore };
+/**
+ * A trip's 'points' or 'samples', a page to each turn at the database. The last page is null if the trip has gone.
+ * `onlyCounted` skips what the rider left out.
+ */
+export async function* pagesOfRows(tripId, type, { onlyCounted = false } = {}) {
+  for (let skipped = 0, rowCount = 1; skipped < rowCount; skipped += ROWS_PER_LINE) {
+    const page = await read((db) => readPage(db, tripId, type, skipped, onlyCounted));
+    yield page && page.rows;
+    rowCount = page?.rowCount ?? 0;
+  }
+}
+
+/** All of them, or null if the trip has gone. `pause` is awaited after each page. */
+export async function readAllRows(tripId, type, { pause, ...options } = {}) {
+  const pages = [];
+  for await (const rows of pagesOfRows(tripId, type, options)) {
+    if (!rows) return null;
+    pages.push(rows);
+    await pause?.();
+  }
+  return pages.flat();
 }
 
 /** Deletes the rows that follow a trip's first so many `points` and `samples`. */

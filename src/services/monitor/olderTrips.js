@@ -5,7 +5,7 @@ import { createQueue } from '../../utils/queue';
 import { isAppInFront, onAppFrontChange } from '../appFront';
 import { onRecordsChange, read, write, writeQuietly } from '../database/database';
 import { updateRow } from '../database/rows';
-import { readRows } from '../database/tripRows';
+import { readAllRows } from '../database/tripRows';
 import { logError } from '../log';
 import { letScreenDraw } from '../transfer/task';
 
@@ -15,18 +15,9 @@ const IS_WAITING = `heardShare IS NULL AND correction IS NULL AND state = 'saved
 // The screens reload after this many, which are also enough for the range.
 const TRIPS_PER_RELOAD = 50;
 
-async function readAll(tripId, type) {
-  let rows = [];
-  for (let hasMore = true; hasMore;) {
-    const found = await read((db) => readRows(db, tripId, type, rows.length));
-    rows = rows.concat(found?.rows ?? []);
-    hasMore = found?.hasMore;
-  }
-  return rows;
-}
-
 async function workOutFigures(trip) {
-  const [samples, points] = [await readAll(trip.id, 'samples'), await readAll(trip.id, 'points')];
+  const samples = (await readAllRows(trip.id, 'samples')) ?? [];
+  const points = (await readAllRows(trip.id, 'points')) ?? [];
   const ranges = [{ fromT: trip.startedAt, toT: trip.endedAt ?? samples.at(-1)?.t }];
   const steps = batteryFigureSteps({ samples, points, ranges });
   for (;;) {

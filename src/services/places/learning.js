@@ -9,7 +9,7 @@ import { createListeners } from '../../utils/listeners';
 import { createQueue } from '../../utils/queue';
 import { onRecordsChange, read, write, writeQuietly } from '../database/database';
 import { deleteRow, insertRow } from '../database/rows';
-import { readCountedRows } from '../database/tripRows';
+import { readAllRows } from '../database/tripRows';
 import { logError } from '../log';
 import { createPause } from '../transfer/task';
 import * as storage from './storage';
@@ -23,16 +23,8 @@ const changes = createListeners();
 
 const inSlices = (work) => runWithPauses(work, createPause());
 
-export async function readPoints(tripId) {
-  const points = [];
-  const pause = createPause();
-  for (let page = { next: 0, hasMore: true }; page?.hasMore;) {
-    page = await read((db) => readCountedRows(db, tripId, 'points', page.next));
-    for (const point of page?.rows ?? []) points.push(point);
-    await pause();
-  }
-  return points;
-}
+export const readPoints = async (tripId) =>
+  (await readAllRows(tripId, 'points', { onlyCounted: true, pause: createPause() })) ?? [];
 
 async function readKnown(db, spans, positions, reachM) {
   const hills = hillsMet(await storage.readHillsNear(db, positions, reachM), spans);

@@ -1,29 +1,17 @@
 // For an open trip with no journal to replay: the first release's, or one whose journal has lost its beginning.
 import { carryOverEvent } from '../../logic/recorder/carryOver';
-import { readRows } from '../database/tripRows';
+import { writeQuietly } from '../database/database';
+import { readAllRows } from '../database/tripRows';
 import { appendToJournal, countJournal } from './journal';
 
-async function allRows(db, tripId, type) {
-  const pages = [];
-  for (let skipped = 0, hasMore = true; hasMore;) {
-    const page = await readRows(db, tripId, type, skipped);
-    pages.push(page.rows);
-    skipped += page.rows.length;
-    hasMore = page.hasMore;
-  }
-  return pages.flat();
-}
-
-/** Inside a transaction: begins the journal with all that is stored of the trip. */
-export async function salvageTrip(db, trip) {
+async function storeCarryOver(db, trip, points, samples) {
   const parts = await db.getFirstAsync("SELECT json FROM checkpoints WHERE version = '1'");
-  const points = await allRows(db, trip.id, 'points');
   // What is left of a journal takes over from the last point, which lags behind the last sample.
   const untilT = (await countJournal(db)) > 0 ? (points.at(-1)?.t ?? trip.startedAt) : Infinity;
   const event = carryOverEvent({
     trip,
     points,
-    samples: (await allRows(db, trip.id, 'samples')).filter(({ t }) => t <= untilT),
+    samples: samples.filter(({ t }) => t <= untilT),
     observations: await db.getAllAsync(
       'SELECT id, t, lat, lon, category, text, isApproximate FROM observations WHERE tripId = ? ORDER BY rowid',
       [trip.id],
@@ -33,4 +21,10 @@ export async function salvageTrip(db, trip) {
   await db.runAsync('DELETE FROM checkpoints');
   await db.runAsync('DELETE FROM journal WHERE ordinal = 0 OR t <= ?', [event.t]);
   await appendToJournal(db, 0, [event]);
+}
+
+/** Begins the journal with all that is stored of the trip. */
+export async function salvageTrip(trip) {
+  const [points, samples] = [await readAllRows(trip.id, 'points'), await readAllRows(trip.id, 'samples')];
+  await writeQuietly((db) => storeCarryOver(db, trip, points, samples));
 }

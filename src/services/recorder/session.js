@@ -32,7 +32,7 @@ export async function loadSession() {
   if (!trip) return sessionOf(progressAt());
   const session = await replayStored();
   if (session.progress.state.trip) return session;
-  await writeQuietly((db) => salvageTrip(db, trip));
+  await salvageTrip(trip);
   return replayStored();
 }
 

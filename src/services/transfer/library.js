@@ -1,6 +1,6 @@
 import { reportFromRow } from '../../logic/reports/definition';
 import { read } from '../database/database';
-import { readCountedRows, readRows } from '../database/tripRows';
+import { pagesOfRows } from '../database/tripRows';
 
 /** Where the export file's small records are stored, with each before those that refer to it. */
 export const RECORD_TABLES = {
@@ -61,12 +61,9 @@ export function readLibrary(tripIds) {
 
 // An export takes many turns at the database, and a trip with some rows gone must not pass for a whole one.
 async function* batchesOf(trip, type, keepsLeftOut) {
-  for (let [skipped, hasMore] = [0, true]; hasMore;) {
-    const found = await read((db) => (keepsLeftOut ? readRows : readCountedRows)(db, trip.id, type, skipped));
-    if (!found) throw new Error('A trip was deleted while it was being exported. Try again.');
-    if (found.rows.length > 0) yield { type, rows: found.rows };
-    skipped = found.next ?? skipped + found.rows.length;
-    hasMore = found.hasMore;
+  for await (const rows of pagesOfRows(trip.id, type, { onlyCounted: !keepsLeftOut })) {
+    if (!rows) throw new Error('A trip was deleted while it was being exported. Try again.');
+    if (rows.length > 0) yield { type, rows };
   }
 }
 
