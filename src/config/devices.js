@@ -28,8 +28,7 @@ export const SERVICE_CATEGORIES = {
   general: 'General',
 };
 
-// The speeds that devices are sold with, in each system's own round numbers: km/h and mph. Each leaves room for
-// a slope under the 25 km/h that holds for any device.
+// The speeds that devices are sold with, in each system's own round numbers: km/h and mph.
 export const USUAL_TOP_SPEEDS = { metric: [6, 8, 10, 12, 15, 20], imperial: [4, 5, 6, 8, 10, 12] };
 
 // Stands for "no device" wherever a device id is chosen. No real id looks like it.

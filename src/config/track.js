@@ -48,10 +48,13 @@ export const LIMIT = {
 };
 
 export const CARRIED = {
-  // The metres over the limit that prove a vehicle, unless the way falls by this much. They must fit into the points
-  // that can still be taken back.
-  likely: { excessM: 120, downhillPct: 3 },
-  doubtful: { excessM: 200, downhillPct: 1 },
+  // The metres over the limit that prove a vehicle, which must fit into the points that can still be taken back.
+  // Losing a ride is worse than counting a bus, so a fall excuses them even if it is short by `heightErrors`.
+  likely: { excessM: 120, downhillPct: 3, heightErrors: 1 },
+  doubtful: { excessM: 200, downhillPct: 2, heightErrors: 1.5 },
+  unlikely: { excessM: 200, downhillPct: 2, heightErrors: 3 },
+  // The largest error that is allowed for. It also stands in where there are no heights.
+  maxErrorM: 8,
   pullAwayM: 100,
   pullAwaySec: 60,
 };

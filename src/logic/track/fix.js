@@ -13,10 +13,12 @@ export const isAccurate = ({ accuracyM }) => isKnownWithin(accuracyM, MAX_ACCURA
 
 export const isPoor = ({ accuracyM }) => accuracyM > POOR_ACCURACY_M;
 
-export const cleanFix = (raw, height) => ({
+/** `ceilingMps` is the speed that the rider never passes, which bounds each stage's steps. */
+export const cleanFix = (raw, height, ceilingMps) => ({
   t: raw.t,
   ...roundPosition(raw),
   accuracyM: roundTo(raw.accuracyM, 1),
   reportedMps: isSpeed(raw.speedMps) ? roundTo(raw.speedMps, 2) : null,
   height,
+  ceilingMps,
 });

@@ -8,6 +8,7 @@ export const createSegment = () => ({
   path: createPath(),
   terrain: createTerrain(),
   route: createRoute(),
+  fastRun: null,
 });
 
 function addMark(result, mark) {

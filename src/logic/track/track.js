@@ -3,9 +3,9 @@
 import { OUTAGE, STALE_FIX_SEC } from '../../config/track.js';
 import { cleanFix, isAccurate } from './fix.js';
 import { createHeightSources, heightAtFix, takeHeightReading } from './heightSources.js';
-import { countRidden, findCarried } from './position/carried.js';
+import { countRidden, stepCarried } from './position/carried.js';
 import { createJumps, stepJumps } from './position/jumps.js';
-import { createLimit, limitAt, stepLimit } from './position/limit.js';
+import { ceilingMps, createLimit, limitAt, stepLimit } from './position/limit.js';
 import { isStill, liveSpeedMps } from './position/motion.js';
 import { tipOf } from './position/strides.js';
 import { aboardAt, createVehicle, seemsAboard, stepVehicle } from './position/vehicle.js';
@@ -49,10 +49,8 @@ function board({ track, points }, vehicle, riddenCount) {
   return showingTotal(cutSegment({ track: aboard, points, sounds: [] }));
 }
 
-function boardIfCarried(result, t) {
-  const { route, vehicle, limit } = result.track;
-  const from = findCarried(route.points, limit);
-  if (from === null) return null;
+function boardAt(result, from, t) {
+  const { route, vehicle } = result.track;
   const before = { ...route, points: route.points.slice(0, from) };
   return board(result, aboardAt(vehicle, t), countRidden(before, result.track, route.points[from].t));
 }
@@ -62,12 +60,13 @@ function ride(track, fix, steepPct) {
   const riderTopMps = Math.max(paceMps, track.route.totals.maxSpeedMps);
   const { jumps, fixes, isNewPlace } = stepJumps(track.jumps, fix, { paceMps, riderTopMps });
   const before = resultOf({ ...track, jumps });
-  const result = fixes.reduce(
+  const extended = fixes.reduce(
     (soFar, next) => extendSegment(soFar, next, steepPct),
     isNewPlace ? endSegment(before) : before,
   );
-  const boarded = boardIfCarried(result, fix.t);
-  if (boarded) return boarded;
+  const { fastRun, from } = stepCarried(extended.track);
+  if (from !== null) return boardAt(extended, from, fix.t);
+  const result = { ...extended, track: { ...extended.track, fastRun } };
   if (mayBeAboard(result.track, fix.t)) return { ...result, sounds: [] };
   // Straightening shortens the route a little, and the figure on screen should not tick backwards.
   return showing(result, Math.max(track.shownM, liveDistanceM(result.track)));
@@ -78,7 +77,7 @@ function takeFix(before, raw, { steepPct }) {
   const { sources, height } = heightAtFix(before.heightSources, raw);
   const track = { ...before, heard: { t: raw.t }, heightSources: sources };
   if (!isAccurate(raw)) return resultOf(track);
-  const fix = cleanFix(raw, height);
+  const fix = cleanFix(raw, height, ceilingMps(track.limit));
   const vehicle = stepVehicle(track.vehicle, fix, track.route.totals, limitAt(track.limit, fix.t));
   if (!vehicle.isAboard) return ride({ ...track, vehicle }, fix, steepPct);
   if (track.vehicle.isAboard) return resultOf({ ...track, vehicle });

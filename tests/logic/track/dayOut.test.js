@@ -44,7 +44,7 @@ describe('indoors', () => {
   });
 });
 
-describe('being carried under 25 km/h', () => {
+describe('being carried at a pace that a rider might have', () => {
   function expectBusLeftOut({ events, truth }, device) {
     const ride = recordEvents(events, { device });
     expectNear(ride.distanceM, 700, 14);
@@ -57,6 +57,7 @@ describe('being carried under 25 km/h', () => {
     [21, chairOf(10), 1.4],
     [16, chairOf(10), 10 / 3.6],
     [12, chairOf(6), 1.4],
+    [30, chairOf(20), 5],
     [18, { type: 'manual_chair', topSpeedMps: 6 / 3.6 }, 1.4],
   ])('a bus at %d km/h is too fast for %j', (kmh, device, riderMps) => {
     expectBusLeftOut(noisy(aroundSlowBus(kmh, riderMps)), device);
@@ -96,6 +97,20 @@ describe('what is not a vehicle', () => {
 
   test('freewheeling downhill with the motors off', () => {
     expectAllCounted(withMonitor(noisy(downhill(4)), trickle), SCOOTER);
+  });
+
+  test.each([
+    ['from a halt', [go(100, 1.4), rest(20), go(400, 4, { gradePct: -7 })]],
+    ['with speed gathered on the way', [go(200, 1.4), go(800, 4, { gradePct: -5 })]],
+  ])('freewheeling %s, on a poor altitude with no barometer', (_, legs) => {
+    for (const seed of seedsUpTo(4)) {
+      expectAllCounted(withMonitor(simulateRide(legs, { phone: PHONES.android, seed }), trickle), SCOOTER);
+    }
+  });
+
+  test('a 20 km/h scooter that passes 25 km/h downhill', () => {
+    const ride = noisy([go(300, 5.5), rest(20), go(800, 27 / 3.6, { gradePct: -6 }), go(200, 5.5)]);
+    expectAllCounted(ride, { ...SCOOTER, topSpeedMps: 20 / 3.6 });
   });
 
   test('being pushed', () => {

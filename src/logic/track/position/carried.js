@@ -1,6 +1,7 @@
 // Finds a vehicle among the points that are not final yet. One that stays under 25 km/h shows only in them, since it takes
 // a good stretch over the device's own limit to tell it from noise or a slope. Any vehicle pulls away at a rider's pace.
 import { CARRIED, MAX_RIDER_MPS, VEHICLE } from '../../../config/track.js';
+import { errorOf } from '../height/noise.js';
 import { secondsBetween } from '../maths.js';
 import { downhillLimitMps, limitAt } from './limit.js';
 import { drivenMps, secondsSince } from './vehicle.js';
@@ -20,25 +21,38 @@ function fastStretch(points, limit) {
   return stretch;
 }
 
-function fallPct(points) {
-  const known = points.filter(({ altM }) => altM !== null);
-  if (known.length < 2) return 0;
-  const [top, foot] = [known[0], known.at(-1)];
-  return (100 * (top.altM - foot.altM)) / (foot.alongM - top.alongM);
-}
-
-/** The index of the first point of a stretch that the device cannot have made by itself, or null. */
-export function findCarried(points, limit) {
-  const { from, excessM } = fastStretch(points, limit);
-  if (excessM === 0) return null;
-  // Nobody boards without stopping, so speed that was gathered on the way may well be the rider's own.
+function beginRun(points, from, levelM) {
   const halt = points.slice(0, from).findLast(isHalt);
   const hasPulledAway = halt !== undefined && points[from].alongM - halt.alongM <= CARRIED.pullAwayM;
-  const proof = hasPulledAway && !limit.rollsFreely ? CARRIED.likely : CARRIED.doubtful;
-  if (excessM < proof.excessM) return null;
+  return { alongM: points.at(-1).alongM, levelM, hasPulledAway };
+}
+
+// Nobody boards without stopping, so speed that was gathered on the way is most likely the rider's own.
+function proofFor({ hasPulledAway }, { rollsFreely }) {
+  if (!hasPulledAway) return CARRIED.unlikely;
+  return rollsFreely ? CARRIED.doubtful : CARRIED.likely;
+}
+
+/** Poor heights err by metres, which only a long run outweighs. */
+function mayHaveFallen(run, alongM, { altitude, levelM }, { downhillPct, heightErrors }) {
+  const errorM = Math.min(CARRIED.maxErrorM, errorOf(altitude[altitude.source].noise, altitude.source));
+  return run.levelM - levelM + heightErrors * errorM > (downhillPct / 100) * (alongM - run.alongM);
+}
+
+/**
+ * Follows the `fastRun`: all the way since the limit was passed, which may be more than the points hold.
+ * `from` is the index of the first point that the device cannot have made by itself, or null.
+ */
+export function stepCarried({ route: { points }, limit, terrain, fastRun: before }) {
+  const { from, excessM } = fastStretch(points, limit);
+  if (excessM === 0) return { fastRun: null, from: null };
+  const tip = points.at(-1);
+  const run = before ?? beginRun(points, from, terrain.levelM);
+  const fastRun = isHalt(tip) ? { ...run, hasPulledAway: true } : run;
+  const proof = proofFor(fastRun, limit);
   const mayBeRolling =
-    points.at(-1).speedMps <= downhillLimitMps(limit) && fallPct(points.slice(from - 1)) > proof.downhillPct;
-  return mayBeRolling ? null : from;
+    tip.speedMps <= downhillLimitMps(limit) && mayHaveFallen(run, tip.alongM, terrain, proof);
+  return { fastRun, from: excessM < proof.excessM || mayBeRolling ? null : from };
 }
 
 /** Where the hop that holds the point before `end` began. A hop runs from a start to a stop. */

@@ -1,6 +1,6 @@
 // The position that the route is drawn through. It copies the fixes' movement while the rider moves, so
 // drift during a rest and small hops are left over as an offset, which is made up gently along the way.
-import { FOLLOWER, MAX_RIDER_MPS } from '../../../config/track.js';
+import { FOLLOWER } from '../../../config/track.js';
 import { offsetFrom, positionAt, roundPosition } from '../../../utils/geo.js';
 import { secondsBetween } from '../maths.js';
 
@@ -13,11 +13,11 @@ function advance({ position, fix }, move) {
   const sec = secondsBetween(fix, move);
   if (move.isLeap || sec > FOLLOWER.leashSec) return move;
   const speedMps = Math.max(move.speedMps, move.paceMps);
-  const reachM = Math.min(MAX_RIDER_MPS, FOLLOWER.leashRatio * speedMps + FOLLOWER.leashMps) * sec;
+  const reachM = Math.min(move.ceilingMps, FOLLOWER.leashRatio * speedMps + FOLLOWER.leashMps) * sec;
   const copied = positionAt(position, shortenedTo(reachM, offsetFrom(fix, move)));
   const offset = offsetFrom(copied, move);
   const catchUpShare = FOLLOWER.catchUpShare + Math.hypot(offset.x, offset.y) / FOLLOWER.catchUpM;
-  const catchUpMps = Math.min(catchUpShare * speedMps, MAX_RIDER_MPS - speedMps);
+  const catchUpMps = Math.min(catchUpShare * speedMps, move.ceilingMps - speedMps);
   return positionAt(copied, shortenedTo(catchUpMps * sec, offset));
 }
 

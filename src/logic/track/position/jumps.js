@@ -1,5 +1,5 @@
 // Holds back fixes that the rider cannot have reached, until it is clear which position was the wrong one.
-import { JUMPS, MAX_RIDER_MPS, OUTAGE } from '../../../config/track.js';
+import { JUMPS, OUTAGE } from '../../../config/track.js';
 import { haversineM } from '../../../utils/geo.js';
 import { secondsBetween } from '../maths.js';
 
@@ -10,7 +10,7 @@ const reachAtPaceM = (paceMps, sec) => JUMPS.slackM + (JUMPS.paceRatio * paceMps
 function isJump(from, to) {
   const sec = Math.max(1, secondsBetween(from, to));
   const stepM = haversineM(from, to);
-  if (stepM > MAX_RIDER_MPS * sec) return true;
+  if (stepM > to.ceilingMps * sec) return true;
   const hasSpeeds = from.reportedMps > 0 && to.reportedMps > 0 && sec < OUTAGE.minSec;
   return hasSpeeds && stepM > reachAtPaceM(Math.max(from.reportedMps, to.reportedMps), sec);
 }

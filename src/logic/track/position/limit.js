@@ -4,10 +4,7 @@ import { roundTo } from '../../../utils/numbers.js';
 import { blend } from '../maths.js';
 
 export const createLimit = (device) => ({
-  deviceMps:
-    device?.topSpeedMps > 0
-      ? Math.min(MAX_RIDER_MPS, LIMIT.topSpeedRatio * device.topSpeedMps + LIMIT.noiseMps)
-      : null,
+  deviceMps: device?.topSpeedMps > 0 ? LIMIT.topSpeedRatio * device.topSpeedMps + LIMIT.noiseMps : null,
   // Motors hold a chair or a scooter back on a slope. Anything else can run away.
   rollsFreely: !['power_chair', 'scooter'].includes(device?.type),
   // The latest spell in which the current hardly changed, and when the motors last drew.
@@ -28,6 +25,9 @@ export function stepLimit(limit, { t, reading: { amps } }) {
   return { ...limit, steady: { fromT: t, toT: t, amps }, drivenT };
 }
 
+/** The speed that the rider never passes, even downhill: 25 km/h, or more on a device whose top speed is near that. */
+export const ceilingMps = ({ deviceMps }) => Math.max(MAX_RIDER_MPS, LIMIT.downhillRatio * (deviceMps ?? 0));
+
 const isParkedAt = ({ steady }, t) =>
   steady !== null &&
   Math.abs(steady.amps) <= LIMIT.trickleAmps &&
@@ -36,9 +36,9 @@ const isParkedAt = ({ steady }, t) =>
 
 /** The limit at a recent instant, or null if neither the device nor its monitor sets one. */
 export function limitAt(limit, t) {
-  if (limit.drivenT !== null && t <= limit.drivenT + LIMIT.freshSec * 1000) return MAX_RIDER_MPS;
+  if (limit.drivenT !== null && t <= limit.drivenT + LIMIT.freshSec * 1000) return ceilingMps(limit);
   return isParkedAt(limit, t) ? Math.min(LIMIT.pushedMps, limit.deviceMps ?? Infinity) : limit.deviceMps;
 }
 
-export const downhillLimitMps = ({ deviceMps, rollsFreely }) =>
-  rollsFreely || deviceMps === null ? MAX_RIDER_MPS : LIMIT.downhillRatio * deviceMps;
+export const downhillLimitMps = (limit) =>
+  limit.rollsFreely || limit.deviceMps === null ? ceilingMps(limit) : LIMIT.downhillRatio * limit.deviceMps;

@@ -1,5 +1,5 @@
 // The state of the motion stage, and the moves that change it. A move is a sample that was ridden.
-import { MAX_RIDER_MPS, MOTION, MOVING_MPS, PACE } from '../../../config/track.js';
+import { MOTION, MOVING_MPS, PACE } from '../../../config/track.js';
 import { haversineM, roundPosition } from '../../../utils/geo.js';
 import { clamp, roundTo } from '../../../utils/numbers.js';
 import { blend, blendPosition, secondsBetween, speedBetween } from '../maths.js';
@@ -65,7 +65,7 @@ export const recentred = (rest, sample, sec) => ({
 /** The sample as one straight move from `from`. At a known speed, the time left over was spent at rest. */
 export function leapTo(from, sample, knownMps) {
   const spanSec = secondsBetween(from, sample);
-  const speedMps = Math.min(MAX_RIDER_MPS, knownMps ?? speedBetween(from, sample));
+  const speedMps = Math.min(sample.ceilingMps, knownMps ?? speedBetween(from, sample));
   const sec = knownMps ? Math.min(spanSec, haversineM(from, sample) / speedMps) : spanSec;
   return { ...sample, speedMps: roundTo(speedMps, 2), sec: roundTo(sec, 3), isLeap: true };
 }

@@ -1,5 +1,5 @@
 // Works out the speed at each fix: the phone's own where it can be believed, else from the positions.
-import { MAX_RIDER_MPS, MOVING_MPS, OUTAGE, SPEED } from '../../../config/track.js';
+import { MOVING_MPS, OUTAGE, SPEED } from '../../../config/track.js';
 import { roundTo } from '../../../utils/numbers.js';
 import { isPoor } from '../fix.js';
 import { blend, median, secondsBetween, speedBetween, sumOf } from '../maths.js';
@@ -87,7 +87,7 @@ export function stepSpeed(before, fix) {
       : speed,
     sample: {
       ...place,
-      speedMps: roundTo(Math.min(speedMps, MAX_RIDER_MPS), 2),
+      speedMps: roundTo(Math.min(speedMps, fix.ceilingMps), 2),
       sec: roundTo(sec, 3),
       isMeasured,
     },

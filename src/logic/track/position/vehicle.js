@@ -42,7 +42,7 @@ export function stepVehicle(vehicle, fix, totals, ownLimitMps) {
   const impliedMps = speedBetween(vehicle.previous, fix);
   const speedMps = fix.reportedMps > 0 ? fix.reportedMps : impliedMps;
   const calmSec = secondsSince(vehicle.lastOverLimitT, fix.t);
-  const limitMps = calmSec < VEHICLE.trafficSec ? (ownLimitMps ?? drivenMps(totals)) : MAX_RIDER_MPS;
+  const limitMps = calmSec < VEHICLE.trafficSec ? (ownLimitMps ?? drivenMps(totals)) : fix.ceilingMps;
 
   // Speed and position must agree, and keep going one way: a spike or a reflection does neither.
   const spell = speedMps > limitMps && impliedMps > limitMps / 2 ? extendSpell(vehicle, fix) : null;
