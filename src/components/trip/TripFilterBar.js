@@ -5,10 +5,27 @@ import { filterText, NO_FILTER } from '../../logic/records/tripFilter';
 import { RADII } from '../../styles/tokens';
 import ButtonRow from '../controls/ButtonRow';
 import PillButton from '../controls/PillButton';
+import Segments from '../controls/Segments';
 import SquareButton from '../controls/SquareButton';
 import AppText from '../text/AppText';
-import PeriodButtons from './PeriodButtons';
 import TripFilterSheet from './TripFilterSheet';
+
+/** Sets a filter's dates with one tap. */
+function PeriodButtons({ periods, filter, onChange }) {
+  const [lastName, setLastName] = useState(null);
+  // In January the month and the year start on the same day.
+  const matching = periods.filter(
+    ({ fromDay, toDay }) => fromDay === filter.fromDay && toDay === filter.toDay,
+  );
+  const inForce = matching.find(({ name }) => name === lastName) ?? matching[0];
+
+  function choose({ name, fromDay, toDay }) {
+    setLastName(name);
+    onChange({ ...filter, fromDay, toDay });
+  }
+
+  return <Segments label="Period" options={periods} chosen={inForce} onChoose={choose} />;
+}
 
 /** The Filter button with its `children` beside it, over the filter that is in force. `periods` and `total` are optional. */
 export default function TripFilterBar({ filter, devices, onChange, periods, total, children }) {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { steepStretches } from '../../logic/places/steepStretches';
-import { slopeText } from '../../logic/places/wording';
+import { steepStretchText } from '../../logic/places/wording';
 import { distanceFigure, figureText } from '../../utils/units';
 import ListRow from '../controls/ListRow';
 import TripListSection from './TripListSection';
@@ -16,7 +16,7 @@ export default function TripSteepStretches({ trip, units, onShow }) {
   function rowOf(stretch) {
     const { id, gradePct, fromM, positions } = stretch;
     const words = {
-      title: slopeText(stretch, units),
+      title: steepStretchText(stretch, units),
       detail: `${figureText(distanceFigure(fromM, units))} from the start`,
     };
     return (

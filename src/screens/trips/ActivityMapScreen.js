@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import ChoiceGroup from '../../components/controls/ChoiceGroup';
+import Segments from '../../components/controls/Segments';
 import Card from '../../components/layout/Card';
 import EmptyState from '../../components/layout/EmptyState';
 import Loaded from '../../components/layout/Loaded';
@@ -11,17 +11,21 @@ import Badge from '../../components/text/Badge';
 import FigureGrid from '../../components/text/FigureGrid';
 import Notice from '../../components/text/Notice';
 import TripFilterBar from '../../components/trip/TripFilterBar';
-import { countText } from '../../logic/files/wording';
 import { AFRESH, useActivity, useActivityLines, useActivityPlaces } from '../../store/places';
 import { usePrefs } from '../../store/prefs';
 import { distanceFigure } from '../../utils/units';
+import { countText } from '../../utils/words';
 import { useAskAboutPlace } from '../usePlaceActions';
 import { useTripFilter } from './useTripFilter';
 
 const NO_ROUTES = 'No routes to show. Change the filter, or record a trip.';
 const NONE = [];
 
-const LAYERS = { often: 'How often', steep: 'How steep', noted: 'Observations' };
+const VIEWS = [
+  { layer: 'often', name: 'How often' },
+  { layer: 'steep', name: 'How steep' },
+  { layer: 'noted', name: 'Observations' },
+];
 const LISTS = {
   steep: { title: 'Slopes', none: 'No slope is known well enough yet. That says nothing about the way.' },
   noted: { title: 'Noted places', none: 'These trips have no observations with a sure position.' },
@@ -77,7 +81,7 @@ function Layer({ layer, filter, activity }) {
 }
 
 export default function ActivityMapScreen({ navigation, route }) {
-  const [layer, setLayer] = useState('often');
+  const [view, setView] = useState(VIEWS[0]);
   const { filter, ...filterBar } = useTripFilter(route.params?.filter);
   const query = useActivity(filter);
   return (
@@ -87,7 +91,7 @@ export default function ActivityMapScreen({ navigation, route }) {
         {(activity) =>
           activity.tripCount > 0 ? (
             <>
-              <ChoiceGroup label="Show" options={LAYERS} value={layer} onChange={setLayer} />
+              <Segments label="Show" options={VIEWS} chosen={view} onChoose={setView} />
               {activity.waitingCount > 0 && (
                 <Notice
                   icon="hourglass-outline"
@@ -95,7 +99,7 @@ export default function ActivityMapScreen({ navigation, route }) {
                 />
               )}
               {/* A new filter gets a new map, fitted to its own routes. */}
-              <Layer key={JSON.stringify(filter)} {...{ layer, filter, activity }} />
+              <Layer key={JSON.stringify(filter)} layer={view.layer} {...{ filter, activity }} />
             </>
           ) : (
             <EmptyState icon="flame-outline" text={NO_ROUTES} />
