@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PillButton from '../../src/components/controls/PillButton';
 import { useDialogs } from '../../src/context/DialogContext';
-import { countText } from '../../src/logic/files/wording';
 import ExportButtons from '../../src/screens/transfer/ExportButtons';
 import { exportTrips } from '../../src/services/transfer/exportTrips';
 import { deleteTrips } from '../../src/services/trips';
+import { countText } from '../../src/utils/words';
 import MoveSheet from '../sheets/MoveSheet';
 
 const FORMATS = [

@@ -3,8 +3,8 @@ import ListRow from '../../src/components/controls/ListRow';
 import PillButton from '../../src/components/controls/PillButton';
 import Card from '../../src/components/layout/Card';
 import Sheet from '../../src/components/layout/Sheet';
-import { countText } from '../../src/logic/files/wording';
 import { addFolder, moveTrips } from '../../src/services/folders';
+import { countText } from '../../src/utils/words';
 import FolderSheet from './FolderSheet';
 
 export default function MoveSheet({ tripIds, folders, onMoved, onClose }) {

@@ -3,8 +3,8 @@ import Tappable from '../../src/components/controls/Tappable';
 import AppText from '../../src/components/text/AppText';
 import Icon from '../../src/components/text/Icon';
 import { useLook } from '../../src/context/LookContext';
-import { countText, numberText } from '../../src/logic/files/wording';
 import { RADII } from '../../src/styles/tokens';
+import { countText, numberText } from '../../src/utils/words';
 
 export default function SidebarRow({ name, icon, tripCount, isCurrent = false, onPress }) {
   const { colors } = useLook();

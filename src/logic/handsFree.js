@@ -1,6 +1,6 @@
 import { LINK_SCHEME } from '../config/handsFree.js';
 import { MAX_NOTE_LENGTH, OBSERVATION_CATEGORIES } from '../config/recording.js';
-import { shortened } from './files/wording.js';
+import { shortened } from '../utils/words.js';
 
 const LINK = new RegExp(`^${LINK_SCHEME}:/*([^?#]*)(?:\\?([^#]*))?`, 'i');
 

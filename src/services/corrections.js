@@ -1,7 +1,7 @@
 import { correctRecording, pausesAfterErasing } from '../logic/corrections/correct';
 import { openRecording } from '../logic/corrections/recording';
 import { correctionOf, sampleRunsIn } from '../logic/corrections/stored';
-import { runWithPauses } from '../logic/files/slices';
+import { runWithPauses } from '../utils/slices';
 import { read, write } from './database/database';
 import { updateRow } from './database/rows';
 import { keepOnlyRows, readAllRows, storeSketch } from './database/tripRows';

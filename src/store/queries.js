@@ -5,7 +5,7 @@ import { getDevice, listDevices } from '../services/devices';
 import { getFolderIndex } from '../services/folders';
 import { logError } from '../services/log';
 import { canSenseTilt } from '../services/tilt';
-import { getUnsavedTrips } from '../services/transfer/lastBackup';
+import { getTripsSinceBackup } from '../services/transfer/lastBackup';
 import { listTripChoices } from '../services/transfer/library';
 import { getTrip, listTrips, listTripsByWeek } from '../services/trips';
 import { getTripTotal, getWeekDistances, hasRealTrip } from '../services/tripTotals';
@@ -55,7 +55,7 @@ export const useHasRealTrip = defineQuery('hasRealTrip', hasRealTrip);
 export const useFolderIndex = defineQuery('folderIndex', getFolderIndex);
 
 export const useTripChoices = defineQuery('tripChoices', listTripChoices);
-export const useUnsavedTrips = defineQuery('unsavedTrips', getUnsavedTrips);
+export const useTripsSinceBackup = defineQuery('tripsSinceBackup', getTripsSinceBackup);
 
 export const useBarometerAccess = defineQuery('barometerAccess', getBarometerAccess);
 export const useCanSenseTilt = defineQuery('canSenseTilt', canSenseTilt);

@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { RANGE_MIN_TRIP_AH, RANGE_MIN_TRIP_M } from '../../config/monitor.js';
 import { floorTo } from '../../utils/numbers.js';
 import { DASH, UNIT_SYSTEMS, figureText, heightFigure } from '../../utils/units.js';
-import { countText, numberText } from '../files/wording.js';
+import { countText, numberText } from '../../utils/words.js';
 import { sumOf } from '../reports/totals.js';
 
 export function ageFigure(fittedDay, day) {

@@ -2,7 +2,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { UNIT_SYSTEMS, figure, figureText } from '../../utils/units.js';
-import { countText } from '../files/wording.js';
+import { countText } from '../../utils/words.js';
 import { SAG_LABEL, sagVolts } from '../monitor/figures.js';
 
 export const TRENDS_NOTE =

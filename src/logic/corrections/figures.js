@@ -1,7 +1,7 @@
 // A corrected trip's figures. Some were first measured from readings that are not stored, so measuring the stored
 // points again comes out a little differently. Each total is therefore the saved one times the share that is kept.
 import { measureInSlices } from '../files/routeFigures.js';
-import { visitInSlices } from '../files/slices.js';
+import { visitInSlices } from '../../utils/slices.js';
 import { createHeightFigures, finishHeightFigures, stepHeightFigures } from '../track/height/figures.js';
 import { fromTimes, lengthOf, without } from './ranges.js';
 

@@ -2,7 +2,7 @@
 import { MAX_PREVIEW_POINTS } from '../../config/corrections.js';
 import { GPX_WAYPOINT_SLACK_MS } from '../../config/files.js';
 import { offsetFrom } from '../../utils/geo.js';
-import { visitInSlices } from '../files/slices.js';
+import { visitInSlices } from '../../utils/slices.js';
 import { batteryFiguresOf } from '../monitor/storedTrip.js';
 import { ROUTE_FIGURES } from './figures.js';
 import { pausesOf } from './pauses.js';

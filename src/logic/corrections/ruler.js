@@ -1,6 +1,6 @@
 // A ruler says how far through its trip each point is: by the clock, or in metres on a route with no usable times.
 import { haversineM } from '../../utils/geo.js';
-import { visitInSlices } from '../files/slices.js';
+import { visitInSlices } from '../../utils/slices.js';
 import { without } from './ranges.js';
 
 const runsByTheClock = (points) => points.every(({ t }, i) => t !== null && !(t < points[i - 1]?.t));

@@ -1,7 +1,7 @@
 import { GPX_CLIMB_STEP_M, GPX_MAX_SPEED_MPS, GPX_SPEED_WINDOW_SEC } from '../../config/files.js';
 import { MOVING_MPS } from '../../config/track.js';
 import { haversineM } from '../../utils/geo.js';
-import { runAtOnce, visitInSlices } from './slices.js';
+import { visitInSlices } from '../../utils/slices.js';
 
 // Figures for a route that was recorded elsewhere, and so has only positions, and perhaps times and heights.
 
@@ -116,10 +116,4 @@ export function* measureInSlices(points) {
     ...(yield* climbOf(points)),
   };
   return { figures, speedsMps, untimedM: distanceM - timedM };
-}
-
-/** The points with their speeds filled in, and the trip's figures. Those that need times are null without. */
-export function measureRoute(points) {
-  const { figures, speedsMps } = runAtOnce(measureInSlices(points));
-  return { points: points.map((point, i) => ({ ...point, speedMps: speedsMps[i] })), figures };
 }

@@ -2,7 +2,7 @@
 // `known` is `{ ways, hills }`: a list with the hills that the trip meets, and a map by id with its ways and theirs.
 // Both return the changes: `{ changedWays, removedWayIds, addedHills, removedHills }`.
 import { POOL } from '../../config/places.js';
-import { runAtOnce } from '../files/slices.js';
+import { runAtOnce } from '../../utils/slices.js';
 import { hillsAlong, judgeAgain, liesAlong, withoutRepeats } from './hills.js';
 import { createMatcher } from './match.js';
 import { bandsOf, passesOver, poolPasses } from './pool.js';

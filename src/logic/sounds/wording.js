@@ -1,6 +1,6 @@
 import { MAX_CUE_NOTE_LENGTH } from '../../config/sounds.js';
 import { figureText, UNIT_SYSTEMS } from '../../utils/units.js';
-import { countText, shortened } from '../files/wording.js';
+import { countText, shortened } from '../../utils/words.js';
 import { chargeFigure } from '../monitor/figures.js';
 
 // What is spoken has its units in whole words, as voices read abbreviations differently.

@@ -6,10 +6,10 @@ import Loaded from '../../components/layout/Loaded';
 import Page, { pageBody } from '../../components/layout/Page';
 import Section from '../../components/layout/Section';
 import Notice from '../../components/text/Notice';
-import { countText } from '../../logic/files/wording';
 import { importMusic } from '../../services/music/library';
 import { useTracks } from '../../store/music';
 import { useCoveredBatteryWarning, useShownMonitor } from '../../store/power';
+import { countText } from '../../utils/words';
 import NowPlaying from './NowPlaying';
 import TrackRow from './TrackRow';
 

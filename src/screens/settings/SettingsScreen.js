@@ -42,12 +42,12 @@ function PrivacyNote() {
 }
 
 function BackupRow({ onPress }) {
-  const { lastBackupText, unsavedText } = useBackupState();
+  const { lastBackupText, sinceBackupText } = useBackupState();
   return (
     <ListRow
       icon="swap-vertical-outline"
       title="Export and import"
-      detail={[lastBackupText, unsavedText].filter(Boolean).join(' · ')}
+      detail={[lastBackupText, sinceBackupText].filter(Boolean).join(' · ')}
       onPress={onPress}
     />
   );

@@ -4,7 +4,7 @@ import PillButton from '../../components/controls/PillButton';
 import FinalButtons from '../../components/layout/FinalButtons';
 import Sheet from '../../components/layout/Sheet';
 import AppText from '../../components/text/AppText';
-import { countText } from '../../logic/files/wording';
+import { countText } from '../../utils/words';
 
 const MAX_LISTED = 50;
 

@@ -6,12 +6,12 @@ import Loaded from '../../components/layout/Loaded';
 import Page, { pageBody } from '../../components/layout/Page';
 import AppText from '../../components/text/AppText';
 import Icon from '../../components/text/Icon';
-import { countText } from '../../logic/files/wording';
 import { tripStartText, tripTitle } from '../../logic/records/trip';
 import { exportTrips } from '../../services/transfer/exportTrips';
 import { usePrefs } from '../../store/prefs';
 import { useTripChoices } from '../../store/queries';
 import { distanceFigure, figureText } from '../../utils/units';
+import { countText } from '../../utils/words';
 import ExportButtons from './ExportButtons';
 
 const FORMATS = [

@@ -11,12 +11,12 @@ import FramedMap from '../../components/trip/FramedMap';
 import { useDialogs } from '../../context/DialogContext';
 import { losesReadings, previewOf } from '../../logic/corrections/preview';
 import { changeTexts } from '../../logic/corrections/wording';
-import { countText } from '../../logic/files/wording';
 import { OTHER_DEVICE_NOTE } from '../../logic/monitor/messages';
 import { ownerChoices } from '../../logic/records/device';
 import { correctTrip } from '../../services/corrections';
 import { usePrefs } from '../../store/prefs';
 import { useDevices } from '../../store/queries';
+import { countText } from '../../utils/words';
 
 const ERASE = {
   title: 'Erase what is left out?',

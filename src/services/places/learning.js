@@ -1,7 +1,7 @@
 // Keeps the memory of places in step with the saved trips. What is left to do is read from the database each time,
 // and each trip is one transaction, so the work survives a kill and needs no call from whatever changed a trip.
 import { POOL, SAME_SLOPE_M, WAYS } from '../../config/places';
-import { runWithPauses } from '../../logic/files/slices';
+import { runWithPauses } from '../../utils/slices';
 import { forgetTrip, hillsMet, learnTrip, traceTrip } from '../../logic/places/memory';
 import { landmarksOf, LANDMARK_M } from '../../logic/places/steps';
 import { middleOf } from '../../logic/places/way';

@@ -1,9 +1,10 @@
 import { FILE_TYPES } from '../../config/files';
 import { writeExportFile } from '../../logic/files/exportFile';
 import { writeGpx } from '../../logic/files/gpx/writer';
-import { countText, fileNameOf } from '../../logic/files/wording';
+import { fileNameOf } from '../../logic/files/wording';
 import { writeTripsCsv } from '../../logic/reports/csv';
 import { dayAt } from '../../utils/dates';
+import { countText } from '../../utils/words';
 import { shareText } from '../files/share';
 import { getPrefs } from '../prefs';
 import { readLibrary, tripEntries } from './library';

@@ -16,7 +16,7 @@ export const putOffBackupReminder = () => changePrefs({ backupReminderPutOffAt: 
  * The `tripCount` of recordings that no backup holds, and the time from which the rider should be reminded of them,
  * or null. A demo ride is not worth keeping, and a GPX route has its file.
  */
-export async function getUnsavedTrips({ lastBackupAt, backupReminderPutOffAt }) {
+export async function getTripsSinceBackup({ lastBackupAt, backupReminderPutOffAt }) {
   const { tripCount, firstAt } = await read((db) =>
     db.getFirstAsync(
       `SELECT count(*) AS tripCount, min(startedAt) AS firstAt FROM trips

@@ -10,8 +10,8 @@ import {
 } from '../../../src/logic/corrections/edits';
 import { previewOf } from '../../../src/logic/corrections/preview';
 import { openRecording } from '../../../src/logic/corrections/recording';
-import { measureRoute } from '../../../src/logic/files/routeFigures';
-import { runAtOnce } from '../../../src/logic/files/slices';
+import { measureInSlices } from '../../../src/logic/files/routeFigures';
+import { runAtOnce } from '../../../src/utils/slices';
 import { positionAt } from '../../../src/utils/geo';
 import { BUS_TRIP_LEGS, FLAT, HILL, recordTrip } from '../../support/busTrip';
 import { go, ORIGIN, PHONES, rest, rideScript, START_T } from '../../support/rides';
@@ -101,10 +101,10 @@ test('a route with no times is corrected by distance, and its waypoints go by th
     gradePct: null,
     segment: 0,
   }));
-  const { points, figures } = measureRoute(line);
+  const { figures } = runAtOnce(measureInSlices(line));
   const observations = [150, 800].map((x) => ({ id: `at ${x}`, t: null, ...at(x) }));
   const trip = { ...recording.whole, ...figures, maxGradePct: null };
-  const { fields, leftOutIds } = correct(open({ trip, points, observations }), [{ from: 0, to: 395 }]);
+  const { fields, leftOutIds } = correct(open({ trip, points: line, observations }), [{ from: 0, to: 395 }]);
   expect(fields).toMatchObject({ startedAt: null, elapsedSec: null, movingSec: null, maxGradePct: null });
   expectNear(fields.distanceM, 600, 0.01);
   expectNear(fields.ascentM, 60, 0.01);

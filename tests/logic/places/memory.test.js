@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { POOL } from '../../../src/config/places.js';
-import { runAtOnce } from '../../../src/logic/files/slices.js';
+import { runAtOnce } from '../../../src/utils/slices.js';
 import {
   changeMemory,
   createMemory,

@@ -212,19 +212,19 @@ describe('a trip’s GPX', () => {
 });
 
 test('a reminder is due a month after the first trip that no backup holds', async () => {
-  const unsaved = async () => lastBackup().getUnsavedTrips(await getPrefs());
+  const sinceBackup = async () => lastBackup().getTripsSinceBackup(await getPrefs());
   await importText(VERSION_1);
   expect((await getPrefs()).lastBackupAt).toBe(Date.UTC(2026, 6, 2, 8));
-  expect(await unsaved()).toEqual({ tripCount: 0, remindAt: null });
+  expect(await sinceBackup()).toEqual({ tripCount: 0, remindAt: null });
 
   const startedAt = '2026-07-10T10:00:00Z';
   await importText(await buildExportFile({ trips: [{ startedAt }, { startedAt, isDemo: true }] }));
-  expect(await unsaved()).toEqual({ tripCount: 1, remindAt: Date.parse(startedAt) + 30 * DAY_MS });
+  expect(await sinceBackup()).toEqual({ tripCount: 1, remindAt: Date.parse(startedAt) + 30 * DAY_MS });
   await lastBackup().putOffBackupReminder();
-  expect((await unsaved()).remindAt).toBeGreaterThan(Date.now() + 29 * DAY_MS);
+  expect((await sinceBackup()).remindAt).toBeGreaterThan(Date.now() + 29 * DAY_MS);
 
   await lastBackup().noteBackup(Date.UTC(2026, 7, 20));
-  expect(await unsaved()).toEqual({ tripCount: 0, remindAt: null });
+  expect(await sinceBackup()).toEqual({ tripCount: 0, remindAt: null });
 });
 
 test('the files of a killed import or export are gone after the next start, and no others', async () => {

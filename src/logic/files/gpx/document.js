@@ -2,7 +2,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { FIRST_RECORD_DAY, LAST_RECORD_DAY } from '../../../config/devices.js';
 import { MAX_GPX_POINTS, MAX_GPX_TRACKS, MAX_GPX_WAYPOINTS } from '../../../config/files.js';
 import { isPosition } from '../../../utils/geo.js';
-import { checkCount, shortened } from '../wording.js';
+import { shortened } from '../../../utils/words.js';
+import { checkCount } from '../wording.js';
 import { readXml, TEXT, textOf } from './xml.js';
 
 // Turns GPX text into plain tracks and waypoints, as the many apps and receivers that write it spell them.

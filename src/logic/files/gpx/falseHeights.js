@@ -1,7 +1,7 @@
 import { GPX_CLIMB_STEP_M, GPX_MAX_ALT_M, GPX_MIN_ALT_M } from '../../../config/files.js';
 import { haversineM } from '../../../utils/geo.js';
 import { isHeightLeap } from '../routeFigures.js';
-import { visitInSlices } from '../slices.js';
+import { visitInSlices } from '../../../utils/slices.js';
 import { findStrays, splitWhere } from './strays.js';
 
 // Steeper than this, a rise from exactly 0 is a receiver finding its height, and not a road leaving the shore.

@@ -1,6 +1,6 @@
 import { GPX_MAX_ACCELERATION_MPS2, GPX_MAX_SPEED_MPS, GPX_MAX_STRAY_POINTS } from '../../../config/files.js';
 import { haversineM } from '../../../utils/geo.js';
-import { visitInSlices } from '../slices.js';
+import { visitInSlices } from '../../../utils/slices.js';
 import { findStrays, inOtherSegments, splitWhere } from './strays.js';
 
 // A step is judged by the steps around it, and not by a wheelchair's speed, so a train's track stays whole.

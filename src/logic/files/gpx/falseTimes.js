@@ -1,5 +1,5 @@
 import { GPX_MAX_STRAY_POINTS } from '../../../config/files.js';
-import { visitInSlices } from '../slices.js';
+import { visitInSlices } from '../../../utils/slices.js';
 import { indexOfLongest, inOtherSegments, splitWhere } from './strays.js';
 
 const HOUR_MS = 3_600_000;

@@ -1,11 +1,11 @@
 import { ROWS_PER_LINE } from '../../../config/files.js';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../../../config/recording.js';
 import { utcOffsetMinAt } from '../../../utils/dates.js';
+import { countText, listText, shortened } from '../../../utils/words.js';
 import { MAX_UTC_OFFSET_MIN } from '../recordSchemas.js';
 import { measureInSlices } from '../routeFigures.js';
-import { runWithPauses, visitInSlices } from '../slices.js';
+import { runWithPauses, visitInSlices } from '../../../utils/slices.js';
 import { readText } from '../text.js';
-import { countText, listText, shortened } from '../wording.js';
 import { parseGpx } from './document.js';
 import { clearFalseHeights } from './falseHeights.js';
 import { withoutFalsePositions } from './falsePositions.js';

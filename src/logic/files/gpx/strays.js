@@ -1,5 +1,5 @@
 import { GPX_MAX_STRAY_POINTS } from '../../../config/files.js';
-import { visitInSlices } from '../slices.js';
+import { visitInSlices } from '../../../utils/slices.js';
 
 /** Splits points into lists of neighbours, wherever `areApart(before, after)`. */
 export function* splitWhere(points, areApart) {

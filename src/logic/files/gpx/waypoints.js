@@ -1,8 +1,8 @@
 import { GPX_WAYPOINT_SLACK_MS } from '../../../config/files.js';
 import { MAX_NOTE_LENGTH, OBSERVATION_CATEGORIES } from '../../../config/recording.js';
 import { wrapLon } from '../../../utils/geo.js';
-import { visitInSlices } from '../slices.js';
-import { shortened } from '../wording.js';
+import { visitInSlices } from '../../../utils/slices.js';
+import { shortened } from '../../../utils/words.js';
 
 // Beyond each route's first point, this many in all are enough to tell which route a waypoint lies on.
 const MAX_LANDMARKS = 2000;

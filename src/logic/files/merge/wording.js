@@ -1,7 +1,7 @@
 import { UNASSIGNED_NAME } from '../../../config/devices.js';
 import { dayText, periodText } from '../../../utils/dates.js';
+import { countText, listText, numberText, shortened } from '../../../utils/words.js';
 import { tripTitle } from '../../records/trip.js';
-import { countText, listText, numberText, shortened } from '../wording.js';
 
 const MAX_NAMED_RECORDS = 3;
 const MAX_SHOWN_LENGTH = 60;
