@@ -48,9 +48,9 @@ export default function DialogProvider({ onFailure, children }) {
       confirm: async ({ action, kind = 'danger', ...question }) =>
         (await choose({ ...question, choices: [{ value: true, label: action, kind }] })) === true,
       tell,
-      tellFailure(error) {
+      tellFailure(error, title = 'That did not work') {
         onFailure?.(error);
-        return tell({ title: 'That did not work', text: causeOf(error) });
+        return tell({ title, text: causeOf(error) });
       },
     };
   }, [onFailure]);

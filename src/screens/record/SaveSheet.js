@@ -24,6 +24,7 @@ import {
 import { useDevices } from '../../store/queries';
 import { useRecorder } from '../../store/recorder';
 import { TOUCH } from '../../styles/tokens';
+import { causeOf } from '../../utils/failure';
 import { OtherDeviceNotice, StopNotices } from './SaveNotices';
 import TripSoFar from './TripSoFar';
 
@@ -89,7 +90,7 @@ function SaveForm({ trip, devices, onSaved }) {
 
   const save = handleSubmit(async (details) => {
     const tripId = await saveTrip(details).catch((error) => {
-      throw new Error(`The trip is not saved yet, and is still open. ${error.message}`);
+      throw new Error(`The trip is not saved yet, and is still open. ${causeOf(error)}`, { cause: error });
     });
     if (tripId) onSaved(tripId);
   });

@@ -18,7 +18,7 @@ export function useAskToDeleteTrip() {
         await deleteTrip(trip.id);
         return true;
       } catch (error) {
-        dialogs.tell({ title: 'The trip was not deleted', text: error.message });
+        dialogs.tellFailure(error, 'The trip was not deleted');
         return false;
       }
     },
