@@ -93,7 +93,7 @@ test('a forgotten Stop ends the trip where the riding ended, unless the rest is 
   await expect(slot(page)).toContainText('Your trip is still open');
   await press(page, 'Stop');
   const saving = sheet(page, 'Save this trip');
-  await expect(saving).toContainText('where the riding ended');
+  await expect(saving).toContainText(/where the riding ended. It leaves out 3 h \d min at rest/);
   await expectFigure(saving, 'Elapsed', /: 2:[01]\d$/);
   await takePicture(page, 'slips/long rest');
   await press(page, 'Keep the rest');

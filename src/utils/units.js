@@ -49,3 +49,12 @@ export function durationFigure(seconds) {
   const pad = (number) => String(number).padStart(2, '0');
   return { value: `${hours ? `${hours}:${pad(minutes)}` : minutes}:${pad(whole % 60)}`, unit: '' };
 }
+
+/** "20 min" and not 19:59, which beside a time of day would read as one. */
+export function roughDurationText(ms) {
+  if (ms < 60_000) return `${Math.floor(ms / 1000)} s`;
+  const minutes = Math.round(ms / 60_000);
+  return [minutes >= 60 && `${Math.floor(minutes / 60)} h`, minutes % 60 > 0 && `${minutes % 60} min`]
+    .filter(Boolean)
+    .join(' ');
+}

@@ -1,20 +1,18 @@
 import { MIN_RIDDEN_M, MOVE_STEPS } from '../../config/corrections.js';
 import { timeText } from '../../utils/dates.js';
-import { distanceFigure, durationFigure, figureText, heightFigure, speedFigure } from '../../utils/units.js';
+import {
+  distanceFigure,
+  durationFigure,
+  figureText,
+  heightFigure,
+  roughDurationText,
+  speedFigure,
+} from '../../utils/units.js';
 
 const MINUTE_MS = 60_000;
 
 const distanceText = (metres, units) => figureText(distanceFigure(metres, units));
 const durationText = (seconds) => figureText(durationFigure(seconds));
-
-// Not 19:59, which beside a time of day would read as one.
-function spellText(ms) {
-  if (ms < MINUTE_MS) return `${Math.floor(ms / 1000)} s`;
-  const minutes = Math.round(ms / MINUTE_MS);
-  return [minutes >= 60 && `${Math.floor(minutes / 60)} h`, minutes % 60 > 0 && `${minutes % 60} min`]
-    .filter(Boolean)
-    .join(' ');
-}
 
 /** A value on the trip's ruler: a time of day, with seconds if `step` is that fine, or a distance along the route. */
 export function rulerText({ ruler, trip }, value, units, step = MINUTE_MS) {
@@ -24,7 +22,8 @@ export function rulerText({ ruler, trip }, value, units, step = MINUTE_MS) {
 }
 
 export function stepChoices({ kind, from, to }, units) {
-  const labelOf = (step) => (kind === 'time' ? spellText(step) : figureText(heightFigure(step, units)));
+  const labelOf = (step) =>
+    kind === 'time' ? roughDurationText(step) : figureText(heightFigure(step, units));
   // The two finest are always offered, and a coarser one only on a trip that has room for it.
   return MOVE_STEPS[kind]
     .filter((step, i) => i < 2 || 2 * step < to - from)
@@ -34,7 +33,7 @@ export function stepChoices({ kind, from, to }, units) {
 export function stretchWords(recording, { from, to, distanceM, topMps }, units) {
   const start = rulerText(recording, from, units);
   if (recording.ruler.kind !== 'time') return { title: `${start} to ${rulerText(recording, to, units)}` };
-  const duration = spellText(to - from);
+  const duration = roughDurationText(to - from);
   if (distanceM < MIN_RIDDEN_M) return { title: `${start} · No riding`, detail: duration };
   const speed =
     topMps === null ? '' : `, up to ${figureText(speedFigure(topMps, units)).replace(' ', '\u00a0')}`;

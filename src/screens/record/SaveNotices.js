@@ -7,7 +7,7 @@ import { useShownMonitor } from '../../store/power';
 import { usePrefs } from '../../store/prefs';
 import { useRecorder, useRecorderView } from '../../store/recorder';
 import { timeText } from '../../utils/dates';
-import { durationFigure } from '../../utils/units';
+import { roughDurationText } from '../../utils/units';
 
 const MOVING = {
   tone: 'warn',
@@ -27,10 +27,10 @@ function RestNotice({ keepsRest, onKeepsRest }) {
   const utcOffsetMin = useRecorder(({ trip }) => trip?.utcOffsetMin);
   if (!restingSinceT) return null;
   const time = timeText(restingSinceT, utcOffsetMin);
-  const rest = durationFigure(elapsedSec - elapsedSecAtRest).value;
+  const rest = roughDurationText(1000 * (elapsedSec - elapsedSecAtRest));
   const [text, label] = keepsRest
-    ? [`The trip includes the ${rest} at rest since ${time}.`, 'Leave out the rest']
-    : [`The trip ends at ${time}, where the riding ended. The ${rest} at rest is left out.`, 'Keep the rest'];
+    ? [`The trip includes ${rest} at rest since ${time}.`, 'Leave out the rest']
+    : [`The trip ends at ${time}, where the riding ended. It leaves out ${rest} at rest.`, 'Keep the rest'];
   return (
     <Notice
       icon="hourglass-outline"
