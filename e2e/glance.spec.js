@@ -119,6 +119,7 @@ for (const [textScale, theme, layout] of [
       const pages = await pagesAt(page, SIZES[name], `${textScale} ${name}`);
       expect.soft(pages.flat(), name).toEqual(expect.arrayContaining(RIDE_FIGURES));
       if (name === 'small') expect.soft(pages[0]).toEqual(expect.arrayContaining(['Speed', 'Grade']));
+      if (name === 'narrow') expect.soft(pages.flat().at(-1)).toBe('Power');
       await expect(slot(page)).toBeInViewport({ ratio: 1 });
     }
   });

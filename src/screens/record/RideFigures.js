@@ -101,12 +101,14 @@ export default function RideFigures({ room }) {
   const width = useBlockWidth(room.width);
   const maxColumns = Math.max(1, Math.floor((width + GAP) / (MIN_CELL_WIDTH * Math.sqrt(textScale) + GAP)));
   const rows = groupsFor(isLarge, isLinked).flatMap((group) => rowsOf(group, maxColumns));
+  const blocks = rows.map((row, i) => <Row key={i} {...row} />);
+  // Where Power needs a row of its own, it must not put the charge a further turn away.
+  const gaugeAt = rows.at(-1).figures[0] === Power ? rows.length - 1 : rows.length;
   return (
     <BlockPages maxHeight={room.height}>
-      {rows.map((row, i) => (
-        <Row key={i} {...row} />
-      ))}
+      {blocks.slice(0, gaugeAt)}
       {isLinked && <BatteryGauge isCompact width={width} />}
+      {blocks.slice(gaugeAt)}
     </BlockPages>
   );
 }
