@@ -15,6 +15,8 @@ const UNBUILT_PACKAGES = [
 ];
 
 const common = {
+  // A global is many times slower to look up inside Jest's sandbox, and the track's sums use these in every step.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Object', 'Array', 'JSON', 'Infinity'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNBUILT_PACKAGES.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
