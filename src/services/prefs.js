@@ -48,4 +48,12 @@ export function changePrefs(fields) {
   });
 }
 
+/** If this cannot be stored it holds for now, so that a full disk keeps nobody from an open trip. */
+export const acceptDisclaimer = (disclaimerAcceptedAt) =>
+  changePrefs({ disclaimerAcceptedAt }).catch(async (error) => {
+    logError('a preference', error);
+    prefs &&= { ...prefs, disclaimerAcceptedAt };
+    changes.tell({ ...(await getPrefs()), disclaimerAcceptedAt });
+  });
+
 export const onPrefsChange = changes.listen;

@@ -34,3 +34,15 @@ test('while storage cannot be read they are the defaults, and the rider’s own 
   expect((await getPrefs()).theme).toBe('dark');
   expect((await getPrefs()).theme).toBe('light');
 });
+
+test('on a full disk, accepting the disclaimer again still opens the app', async () => {
+  const { acceptDisclaimer, getPrefs, onPrefsChange } = load();
+  jest
+    .spyOn(require('@react-native-async-storage/async-storage').default, 'setItem')
+    .mockRejectedValueOnce(new Error('database or disk is full'));
+  const told = jest.fn();
+  onPrefsChange(told);
+  await acceptDisclaimer(5);
+  expect(told).toHaveBeenCalledWith(expect.objectContaining({ disclaimerAcceptedAt: 5 }));
+  expect((await getPrefs()).disclaimerAcceptedAt).toBe(5);
+});
