@@ -7,7 +7,7 @@ import AppText from '../../components/text/AppText';
 import Disclaimer from '../../components/text/Disclaimer';
 import { UNIT_CHOICES } from '../../config/prefs';
 import { useLook } from '../../context/LookContext';
-import { changePrefs } from '../../services/prefs';
+import { acceptDisclaimer } from '../../services/prefs';
 import { RADII } from '../../styles/tokens';
 import { PrefChoice } from '../settings/PrefControls';
 import FirstDeviceStep from './FirstDeviceStep';
@@ -40,10 +40,5 @@ function WelcomeStep({ onAccept }) {
 export default function OnboardingScreen() {
   const [acceptedAt, setAcceptedAt] = useState(null);
   if (!acceptedAt) return <WelcomeStep onAccept={() => setAcceptedAt(Date.now())} />;
-  return (
-    <FirstDeviceStep
-      onBack={() => setAcceptedAt(null)}
-      onDone={() => changePrefs({ disclaimerAcceptedAt: acceptedAt })}
-    />
-  );
+  return <FirstDeviceStep onBack={() => setAcceptedAt(null)} onDone={() => acceptDisclaimer(acceptedAt)} />;
 }
