@@ -28,6 +28,8 @@ const changes = createListeners();
 let session = null;
 // The trip that was open when the app came up, and whether it has been settled for the screen.
 let reopened = null;
+// The screen can come up before the system calls the app active.
+let hasScreen = false;
 
 const snapshot = () => ({ state: session.progress.state, writeError: session.writeError });
 
@@ -45,7 +47,7 @@ function withSession(job) {
 
 // A fix can come before the screen does, and must not hide how long the trip lay dead.
 async function restartEvents() {
-  if (!reopened || reopened.isSettled || !isAppInFront()) return [];
+  if (!reopened || reopened.isSettled || !(hasScreen || isAppInFront())) return [];
   reopened.isSettled = true;
   const isSourceRunning = await areUpdatesRunning().catch((error) => void logError('location', error));
   return [{ type: 'restart', t: now(), isSourceRunning }];
@@ -135,6 +137,7 @@ export const discardRecording = () => close((tripId) => write((db) => storeDisca
 
 /** Settles a trip that was open when the app came up, and gives its id, or null. */
 export async function reopenTrip() {
+  hasScreen = true;
   await record([]);
   return reopened?.id ?? null;
 }
