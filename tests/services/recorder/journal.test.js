@@ -1,7 +1,9 @@
 import { decodeFrame, encodeFrame } from '../../../src/logic/monitor/frame';
 import { replayRide } from '../../../src/logic/recorder/replay';
+import { databaseBytes, disk } from '../../doubles/expoSqlite';
+import { freshInstall } from '../../support/phone';
 import { PHONES, START_T, go, rest, simulateRide } from '../../support/rides';
-import { launchApp, saveRide, startRiding } from '../../support/runningApp';
+import { freezeClock, launchApp, saveRide, startRiding } from '../../support/runningApp';
 import { SHUNT_KEY } from '../../support/shunt';
 import { storedRows } from '../../support/storedTrips';
 
@@ -16,9 +18,8 @@ function readoutAt({ t }) {
   return { type: 'readout', t, readout: decodeFrame(frame, SHUNT_KEY) };
 }
 
-async function ridden(prefs) {
+async function rideAndKill() {
   const app = await startRiding(START_T);
-  await require('../../../src/services/prefs').changePrefs(prefs);
   const { record } = require('../../../src/services/recorder/recorder');
   for (let i = 0; i < fixes.length; i += 5) {
     const batch = fixes.slice(i, i + 5);
@@ -27,6 +28,19 @@ async function ridden(prefs) {
     if (i === 100) await app.addObservation({ category: 'kerb', text: 'By my front door' });
   }
   await app.tick(Date.now() + 2000);
+  return { file: databaseBytes(), t: Date.now() };
+}
+
+// The ride takes seconds, so every test opens a copy of the same one.
+let killed;
+
+async function ridden(prefs) {
+  killed ??= await rideAndKill();
+  freshInstall();
+  freezeClock(killed.t);
+  disk.startsWith = killed.file;
+  const app = launchApp();
+  await require('../../../src/services/prefs').changePrefs(prefs);
   return app;
 }
 
