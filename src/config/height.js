@@ -131,6 +131,7 @@ export const ZERO = {
   maxSigma: 2.4,
   slopePct: 4,
   contradictionPct: 3.3,
+  contradictionZ: 1.3,
 };
 
 export const REVERSING = {
@@ -157,9 +158,19 @@ export const INCLINE = {
   driftM: 0.7,
   // Beyond this it is the seat that leans.
   maxGradePct: 18,
-  // A slope that is refuted is taken back, from `footM` before it reached `slopePct`.
-  slopePct: 3,
+  // A slope that is refuted is taken back, from `footM` before it was found.
   footM: 12,
+};
+
+export const WITNESS = {
+  slopePct: 3,
+  // A slope is like a ramp within this far of its foot, up to this grade, and if the last few metres steepen no more.
+  rampFootM: 12,
+  rampPct: 11,
+  rampSteepeningPct: 3,
+  // The share of tilt's rise that the barometer must see, and the least that counts as a rise.
+  share: 0.5,
+  minRiseM: { ramp: 0.3, other: 0.6 },
 };
 
 export const PROFILE = {
@@ -179,7 +190,9 @@ export const GRADE = {
   // A grade this far from 0 is a slope, and not noise.
   clearZ: { gps: 3.1, barometer: 3.6, tilt: 3.6 },
   // A stored grade's window is widened while it agrees with the shorter ones within `agreeZ`, down to `fineSigma`.
-  fineSigma: 0.5,
+  fineSigma: { gps: 0.5, barometer: 0.5, tilt: 0.3 },
+  // Tilt's slope is an even hill if it agrees with itself down to this.
+  evenSigma: 0.5,
   agreeZ: 3,
   cautionZ: 4,
   shrinkZ: 2.4,

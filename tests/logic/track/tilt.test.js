@@ -1,8 +1,9 @@
+import { createZero, stepZero } from '../../../src/logic/track/height/tilt/zero.js';
 import { clamp } from '../../../src/utils/numbers.js';
 import { createRandom } from '../../support/random.js';
 import { go, PHONES, rest } from '../../support/rides.js';
 import { MOUNTED_DEVICE, MOUNTS, simulateMountedRide, SURFACES } from '../../support/tiltRides.js';
-import { expectNear, recordEvents, soundNames } from './recordRide.js';
+import { expectNear, recordEvents, seedsUpTo, soundNames } from './recordRide.js';
 
 const way = (metres, gradePct = 0, mps = 1.3, turnDeg = 0) => go(metres, mps, { gradePct, turnDeg });
 // It ends 100 m along, after about 80 s.
@@ -21,6 +22,9 @@ function recordMounted(legs, options = {}) {
 
 /** From 0 to 1, between two values. */
 const progress = (value, from, to) => clamp((value - from) / (to - from), 0, 1);
+const reclines = (degrees, fromSec, toSec) => ({
+  posture: ({ sec }) => ({ leanDeg: degrees * progress(sec, fromSec, toSec) }),
+});
 const sourcesOf = ({ views }) =>
   views.map(({ gradeSource }) => gradeSource).filter((source, i, all) => source && source !== all[i - 1]);
 
@@ -62,6 +66,23 @@ test.each([
   expect([withTilt.points, withTilt.views, withTilt.sounds]).toEqual([without.points, without.views, []]);
 });
 
+test('the unevenness of a long hill adds under a point to its max grade, on average', () => {
+  const maxima = seedsUpTo(4).map(
+    (seed) => recordMounted([...LEAD_IN, way(200, 8), way(40)], { seed }).maxGradePct,
+  );
+  expectNear(maxima.reduce((sum, pct) => sum + pct) / maxima.length, 8, 1);
+});
+
+test.each([
+  ['a ramp of 1 in 7', [way(12, 14, 1)], 112],
+  ['a hill that steepens gradually', [2, 3, 4, 5, 6, 7, 8, 8].map((pct) => way(8, pct)), 152],
+  ['a ramp just after a stop', [rest(6), way(3), way(15, 8)], 118],
+])('the barometer confirms %s in time for its chime', (_, legs, beforeM) => {
+  const ride = recordMounted([...LEAD_IN, ...legs, way(20)]);
+  expect(soundNames(ride)).toEqual(['climb']);
+  expect(ride.chimesAtM[0]).toBeLessThan(beforeM);
+});
+
 test('a flat phone that lies sideways learns from one hill which edge is ahead', () => {
   const legs = [...LEAD_IN, way(120, 8), way(100), way(12, -8, 1), way(20)];
   expect(soundNames(recordMounted(legs, { mount: MOUNTS.flatSideways }))).toEqual(['climb', 'descent']);
@@ -73,9 +94,6 @@ describe('no false chime, and a ramp afterwards still chimes', () => {
     if (sec > 85 && sec < 100) return { leanDeg: 25 * Math.sin(1.3 * sec), spinDeg: 15 * inHand.normal() };
     return { leanDeg: sec < 100 ? 0 : 5 };
   };
-  const reclines = (degrees, fromSec, toSec) => ({
-    posture: ({ sec }) => ({ leanDeg: degrees * progress(sec, fromSec, toSec) }),
-  });
   const sprints = [rest(8), way(60, 0, 3.5), rest(8), way(60, 0, 3.5), rest(8), way(50)];
 
   test.each([
@@ -113,6 +131,13 @@ describe('no false chime, and a ramp afterwards still chimes', () => {
   });
 });
 
+test('a seat that reclines by 8° while riding seldom chimes', () => {
+  const rides = seedsUpTo(4).map((seed) =>
+    recordMounted([...LEAD_IN, way(50)], { seed, ...reclines(8, 85, 89) }),
+  );
+  expect(rides.flatMap(soundNames).length).toBeLessThanOrEqual(1);
+});
+
 test('a slope that the barometer refutes is taken out of the figures', () => {
   const ride = recordMounted([...LEAD_IN, way(150)], {
     posture: ({ sec }) => ({ leanDeg: sec > 85 ? 5 : 0 }),
@@ -126,8 +151,8 @@ describe('never the wrong direction', () => {
     posture: ({ distanceM }) => ({ isReversing: distanceM > fromM + 0.3 && distanceM < toM }),
   });
 
-  test('turning round and backing down a ramp', () => {
-    const legs = [...LEAD_IN, rest(6), way(3, 0, 0.6), way(15, -8, 0.6), way(3, 0, 0.6), rest(6), way(30)];
+  test.each([0.6, 1.1, 1.3])('turning round and backing down a ramp at %d m/s', (mps) => {
+    const legs = [...LEAD_IN, rest(6), way(3, 0, mps), way(15, -8, mps), way(3, 0, mps), rest(6), way(30)];
     expect(soundNames(recordMounted(legs, reversingBetween(100, 121)))).not.toContain('climb');
   });
 
@@ -152,6 +177,26 @@ describe('never the wrong direction', () => {
     const legs = [...LEAD_IN, way(40, 8), rest(14), way(40, gradePct, 1.3, degrees), way(50)];
     expect(soundNames(recordMounted(legs, turningOnSlope(degrees)))).toEqual(expected);
   });
+
+  test('a flat phone with its top towards the rider', () => {
+    const mount = { ...MOUNTS.flat, spinDeg: 180 };
+    expect(soundNames(recordMounted([...LEAD_IN, ...RAMP], { mount }))).not.toContain('descent');
+  });
+
+  test.each([
+    [8, true],
+    [0, false],
+  ])(
+    'after 300 m that poor GPS measured as %d points, a drop in pitch is doubted: %s',
+    (measuredPct, isDoubted) => {
+      const metre = { runM: 1, riseM: measuredPct / 100, errorM: 8 };
+      const zero = Array.from({ length: 300 }).reduce(
+        (before) => stepZero(before, 8, 8, metre),
+        createZero(),
+      );
+      expect(stepZero(zero, 0, 0, metre).isContradicted).toBe(isDoubted);
+    },
+  );
 
   test('a ride that begins on a hill', () => {
     expect(soundNames(recordMounted([rest(2), way(120, -8), way(120)]))).toEqual(['descent']);

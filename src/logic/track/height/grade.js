@@ -35,6 +35,8 @@ export function windowsBehind(nodes, noises) {
   return windows.filter(isUsable);
 }
 
+const isFine = (window) => window !== undefined && window.sigma <= GRADE.fineSigma[window.source];
+
 /** The same, centred on one node as far as the profile's ends allow. Tilt gives a grade within the node itself. */
 export function windowsAround(nodes, index, noises) {
   const { stretch, tiltPct } = nodes[index];
@@ -42,7 +44,7 @@ export function windowsAround(nodes, index, noises) {
   const outwards = (i, step) => (nodes[i + step]?.stretch === stretch ? i + step : i);
   let [first, last] = [index, index];
   const canWiden = () => outwards(first, -1) !== first || outwards(last, 1) !== last;
-  while (canWiden() && !(windows.at(-1)?.sigma <= GRADE.fineSigma)) {
+  while (canWiden() && !isFine(windows.at(-1))) {
     first = outwards(first, -1);
     last = outwards(last, 1);
     const window = windowBetween(nodes[first], nodes[last], noises);
@@ -68,6 +70,16 @@ function onSameSlope(windows) {
   return end < 0 ? windows : windows.slice(0, end);
 }
 
+/** Takes away a reading that is within the noise, and next to nothing from a clear one. */
+function beyondNoise(pct, sigma) {
+  const noisePct = GRADE.shrinkZ * sigma;
+  return Math.abs(pct) > noisePct ? pct - noisePct ** 2 / pct : 0;
+}
+
+/** Tilt's noise adds to the grade of the hill that it is on, so a place counts by how far it stands out from that. */
+const evenHillPct = ({ pct, sigma, source }) =>
+  source === 'tilt' && sigma <= GRADE.evenSigma ? beyondNoise(pct, sigma) : 0;
+
 const cautiousPct = ({ pct, sigma }) => Math.abs(pct) - GRADE.cautionZ * sigma;
 const tellsFlatFromSlope = (window) => window.sigma <= GRADE.maxFlatSigma || isClearOfNoise(window);
 
@@ -77,10 +89,8 @@ const tellsFlatFromSlope = (window) => window.sigma <= GRADE.maxFlatSigma || isC
  */
 export function storedGradePct(windows) {
   if (!windows.some(tellsFlatFromSlope)) return null;
-  const { pct, sigma } = onSameSlope(windows).reduce((best, window) =>
-    cautiousPct(window) > cautiousPct(best) ? window : best,
-  );
-  // This takes away a reading that is within the noise, and next to nothing from a clear one.
-  const noisePct = GRADE.shrinkZ * sigma;
-  return Math.abs(pct) > noisePct ? pct - noisePct ** 2 / pct : 0;
+  const slope = onSameSlope(windows);
+  const steepest = slope.reduce((best, window) => (cautiousPct(window) > cautiousPct(best) ? window : best));
+  const hillPct = evenHillPct(slope.at(-1));
+  return hillPct + beyondNoise(steepest.pct - hillPct, steepest.sigma);
 }

@@ -25,6 +25,9 @@ export function facePose({ quarterTurns }, pose) {
 /** The edge in use is beaten, though no other has won yet. */
 export const isFacingInDoubt = ({ quarterTurns, scores }) => scores[quarterTurns] < -FACING.doubtScore;
 
+export const isFacingProved = ({ scores }) =>
+  scores.filter((score) => score > -FACING.doubtScore).length === 1;
+
 export function stepFacing(facing, { gradePct, camberPct }, { runM, riseM, errorM }) {
   const { quarterTurns, stretch: before } = facing;
   const stretch = {

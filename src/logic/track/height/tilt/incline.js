@@ -2,19 +2,20 @@
 // corrects their level. When it cannot, it gives nothing, and the height goes on from where it is.
 import { INCLINE } from '../../../../config/height.js';
 import { clamp } from '../../../../utils/numbers.js';
-import { createFacing, facePose, isFacingInDoubt, stepFacing } from './facing.js';
+import { createFacing, facePose, isFacingInDoubt, isFacingProved, stepFacing } from './facing.js';
 import { createPitch, isAskew, stepPitch } from './pitch.js';
-import { createRecent, isSteadyEnough, isSteepNow, stepRecent } from './recent.js';
-import { createReversing, mayBeReversing, stepReversing } from './reversing.js';
+import { createRecent, isSteadyEnough, isSteepNow, shapeOf, stepRecent } from './recent.js';
+import { createReversing, hasJustStopped, mayBeReversing, stepReversing } from './reversing.js';
+import { mayChime, NO_SLOPE, stepWitness } from './witness.js';
 import { createZero, isZeroKnown, stepZero } from './zero.js';
 
 const unlearned = (wanderPct) => ({
   pitch: createPitch(),
   recent: createRecent(wanderPct),
   zero: createZero(),
-  // How far tilt's height has lately run ahead of the measured one, and for how far it has read a slope.
+  // How far tilt's height has lately run ahead of the measured one.
   driftM: 0,
-  slopeM: 0,
+  witness: NO_SLOPE,
 });
 
 export const createIncline = () => ({
@@ -27,7 +28,9 @@ export const createIncline = () => ({
 const startedAgain = (incline) => ({ ...incline, ...unlearned(incline.recent.wanderPct) });
 const untrusted = (incline, refutedM = 0) => ({ incline, slope: null, refutedM });
 
-function slopeOf({ pitch, recent, zero }, { alongM, steepPct }, riseM) {
+function slopeOf({ pitch, recent, zero, witness }, way, riseM) {
+  const { alongM, steepPct } = way;
+  const isSteep = isSteepNow(recent, zero.pct, steepPct) && mayChime(witness, shapeOf(recent, zero.pct), way);
   const windowOf = ({ runM, pct }) => ({
     source: 'tilt',
     fromM: alongM - runM,
@@ -39,7 +42,7 @@ function slopeOf({ pitch, recent, zero }, { alongM, steepPct }, riseM) {
     riseM,
     pct: pitch.pct - zero.pct,
     best: windowOf(recent.long),
-    steep: isSteepNow(recent, zero.pct, steepPct) ? windowOf(recent.short) : undefined,
+    steep: isSteep ? windowOf(recent.short) : undefined,
   };
 }
 
@@ -47,21 +50,17 @@ function slopeOf({ pitch, recent, zero }, { alongM, steepPct }, riseM) {
 function checked(incline, way) {
   const { pitch, recent, zero } = incline;
   const { runM, source, errorM } = way;
-  const steepnessPct = Math.abs(recent.short.pct - zero.pct);
+  const gradePct = recent.short.pct - zero.pct;
   const riseM = ((pitch.pct - zero.pct) * runM) / 100;
   const aheadM = incline.driftM + riseM - way.riseM;
   const isAdrift = Math.abs(aheadM) > INCLINE.driftM + INCLINE.driftZ * errorM;
-  if (isAdrift || steepnessPct > INCLINE.maxGradePct) {
-    return untrusted(startedAgain(incline), incline.slopeM + INCLINE.footM);
+  if (isAdrift || Math.abs(gradePct) > INCLINE.maxGradePct) {
+    return untrusted(startedAgain(incline), incline.witness.runM + INCLINE.footM);
   }
   const maxPull = INCLINE.maxPullPct / 100;
   const pullM = runM * clamp(aheadM / INCLINE.pullM[source], -maxPull, maxPull);
-  const slopeM = steepnessPct >= INCLINE.slopePct ? incline.slopeM + runM : 0;
-  return {
-    incline: { ...incline, driftM: aheadM - pullM, slopeM },
-    slope: slopeOf(incline, way, riseM - pullM),
-    refutedM: 0,
-  };
+  const next = { ...incline, driftM: aheadM - pullM, witness: stepWitness(incline.witness, gradePct, way) };
+  return { incline: next, slope: slopeOf(next, way, riseM - pullM), refutedM: 0 };
 }
 
 function learn(before, move, way) {
@@ -70,7 +69,8 @@ function learn(before, move, way) {
   const reversing = stepReversing(before.reversing, move, { runM: way.runM, gradePct });
   if (mayBeReversing(reversing, gradePct)) return untrusted({ ...before, reversing });
 
-  const isWeighed = move.height.tilt.isFlat && isZeroKnown(known);
+  const { isFlat } = move.height.tilt;
+  const isWeighed = isFlat && isZeroKnown(known);
   const facing = isWeighed
     ? stepFacing(before.facing, { gradePct, camberPct: pitch.camberPct }, way)
     : before.facing;
@@ -81,7 +81,8 @@ function learn(before, move, way) {
   const zero = stepZero(known, pitch.pct, recent.short.pct, way);
   const incline = { ...followed, zero };
   const isTrusted = isZeroKnown(zero) && !zero.isContradicted && isSteadyEnough(recent);
-  return isTrusted ? checked(incline, way) : untrusted(incline);
+  const isDirectionSure = !hasJustStopped(reversing) && (!isFlat || isFacingProved(facing));
+  return isTrusted ? checked(incline, { ...way, isDirectionSure }) : untrusted(incline);
 }
 
 /**

@@ -55,6 +55,12 @@ export function stepRecent(recent, pct, runM) {
 export const isSteadyEnough = ({ short, wanderPct }) =>
   short?.runM >= RECENT.short.metres && wanderPct <= RECENT.maxWanderPct;
 
+/** The short window's grade, and how much steeper its end is than its start. */
+export function shapeOf({ cells, short }, zeroPct) {
+  const gradePct = short.pct - zeroPct;
+  return { gradePct, steepeningPct: Math.sign(gradePct) * (cells.at(-1).pct - cells.at(-short.count).pct) };
+}
+
 /** Whether the ground has been steep for the whole of the short window. */
 export function isSteepNow({ cells, short, earlierPct, wanderPct }, zeroPct, steepPct) {
   const along = (pct) => Math.sign(short.pct - zeroPct) * (pct - zeroPct);

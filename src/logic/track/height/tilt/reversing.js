@@ -13,14 +13,19 @@ export const createReversing = () => ({
   cruiseMps: REVERSING.minForwardMps,
   doubtM: 0,
   forwardMps: 0,
+  // What is left of the way that might be in reverse, however fast it is ridden.
+  suspectM: 0,
 });
 
 export const mayBeReversing = ({ doubtM }, gradePct) =>
   doubtM > 0 && Math.abs(gradePct) >= REVERSING.slopePct;
 
+export const hasJustStopped = ({ suspectM }) => suspectM > 0;
+
 const inDoubt = (state, doubtM, forwardMps) => ({
   ...state,
   doubtM: Math.max(state.doubtM, doubtM),
+  suspectM: Math.max(state.suspectM, doubtM),
   forwardMps: Math.max(state.doubtM > 0 ? state.forwardMps : 0, forwardMps),
 });
 
@@ -38,14 +43,15 @@ function followCourse(state, { kind, lat, lon }, gradePct) {
   // If up became down as well, the chair itself has turned round.
   const hasTurnedRound = was.gradePct * gradePct <= -(REVERSING.slopePct ** 2);
   return hasTurnedRound
-    ? { ...next, doubtM: 0 }
+    ? { ...next, doubtM: 0, suspectM: 0 }
     : inDoubt(next, REVERSING.afterTurningBackM, REVERSING.maxReverseMps);
 }
 
 export function stepReversing(before, move, { runM, gradePct }) {
   const { cruiseShare, minForwardMps, maxReverseMps } = REVERSING;
   const cruiseMps = blend(before.cruiseMps, move.paceMps, runM / REVERSING.cruiseM);
-  const state = { ...followCourse(before, move, gradePct), cruiseMps };
+  const suspectM = Math.max(0, before.suspectM - runM);
+  const state = followCourse({ ...before, cruiseMps, suspectM }, move, gradePct);
   // A stop of a few seconds shows only as a dip in the speed.
   if (move.kind === 'start' || move.speedMps < Math.min(MOVING_MPS, REVERSING.stopShare * cruiseMps)) {
     return inDoubt(state, REVERSING.afterStopM, clamp(cruiseShare * cruiseMps, minForwardMps, maxReverseMps));

@@ -32,18 +32,21 @@ function weigh({ runM, gainM, flatGroundM, byFlatGroundPct, errorM }) {
   const heightShare = flatGroundVariance / (flatGroundVariance + heightVariance);
   return {
     byHeightPct,
+    byHeightSigma: Math.sqrt(heightVariance),
     pct: byFlatGroundPct + heightShare * (byHeightPct - byFlatGroundPct),
     sigma: Math.sqrt(heightShare * heightVariance),
   };
 }
 
 /** A ride that began on a hill takes the hill for level, and the level for a slope. Only the heights can hint at it. */
-function isContradicted({ pct, byHeightPct }, { meanPct, flatGroundM }, wasContradicted) {
+function isContradicted({ pct, byHeightPct, byHeightSigma }, { meanPct, flatGroundM }, wasContradicted) {
   const gradePct = meanPct - pct;
   const againstPct = Math.sign(gradePct) * (byHeightPct - pct);
-  // The longer the even stretch, the less likely that it was all one steep hill.
+  // The longer the even stretch, the less likely that it was all one steep hill, until the heights are sure of it.
+  const unlikelyPct = (ZERO.contradictionPct * flatGroundM) / ZERO.flatGroundM;
+  const surePct = ZERO.contradictionZ * byHeightSigma;
   const limitPct =
-    ZERO.contradictionPct * Math.max(1, flatGroundM / ZERO.flatGroundM) * (wasContradicted ? 0.5 : 1);
+    Math.max(ZERO.contradictionPct, Math.min(unlikelyPct, surePct)) * (wasContradicted ? 0.5 : 1);
   return Math.abs(gradePct) > ZERO.slopePct && againstPct > limitPct;
 }
 
