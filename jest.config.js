@@ -27,8 +27,9 @@ const common = {
 const phone = { ...common, setupFiles: ['<rootDir>/tests/support/phoneSetup.js'] };
 
 export default {
-  // With an empty cache, a file's first test also waits minutes for the app to be compiled.
-  testTimeout: 400_000,
+  // With an empty cache, a file's first test also waits for the app to be compiled.
+  testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     { ...common, displayName: 'node', testMatch: ['<rootDir>/tests/{logic,scripts}/**/*.test.js'] },
     {

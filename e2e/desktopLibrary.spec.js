@@ -162,10 +162,11 @@ test('titles sort as people read them, folders show, and typed notes outlast an 
   await expect(page.getByRole('row', { name: /Zoo/ })).toContainText('Outings');
 
   const notes = page.getByRole('textbox', { name: 'Notes' });
+  // Asked for early, as above.
+  const chooser = page.waitForEvent('filechooser');
   await press(page, 'Zoo');
   await press(page, 'Edit title and notes');
   await notes.fill('Half a thought');
-  const chooser = page.waitForEvent('filechooser');
   await page.keyboard.press('Control+o');
   await (await chooser).setFiles(payloadOf({ name: 'route.gpx', content: GPX }));
   await press(page, 'Done');

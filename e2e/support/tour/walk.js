@@ -2,7 +2,7 @@ import path from 'node:path';
 import { expect } from '../app.js';
 import { axeFaults, glanceFaults, layoutFaults, mainControlFaults, wordingFaults } from './checks.js';
 
-const WALK_TIMEOUT_MS = 300_000;
+const WALK_TIMEOUT_MS = 150_000;
 const STEP_TIMEOUT_MS = 20_000;
 
 // Text is at its tightest at 125%, just before icons give up their room, and at 200%.

@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { useLook } from '../../context/LookContext';
 import EmptyState from './EmptyState';
+import Scroller from './Scroller';
 
 /** Calls its child with a query's data, and shows the wait or the failure until then. */
 export default function Loaded({ query, children }) {
@@ -8,11 +9,14 @@ export default function Loaded({ query, children }) {
   if (query.error) {
     const text = `This could not be loaded. ${query.error.message}`;
     return (
-      <EmptyState
-        icon="alert-circle-outline"
-        text={text}
-        action={{ label: 'Try again', onPress: query.refetch }}
-      />
+      // A list's page does not scroll by itself.
+      <Scroller contentContainerStyle={{ flexGrow: 1 }}>
+        <EmptyState
+          icon="alert-circle-outline"
+          text={text}
+          action={{ label: 'Try again', onPress: query.refetch }}
+        />
+      </Scroller>
     );
   }
   if (query.data === undefined) {
