@@ -6,7 +6,7 @@ import { RANGE_MIN_TRIP_AH, RANGE_MIN_TRIP_M } from '../../config/monitor.js';
 import { floorTo } from '../../utils/numbers.js';
 import { DASH, UNIT_SYSTEMS, figureText, heightFigure } from '../../utils/units.js';
 import { countText, numberText } from '../../utils/words.js';
-import { sumOf } from '../reports/totals.js';
+import { totalOf } from '../reports/totals.js';
 
 export function ageFigure(fittedDay, day) {
   if (!fittedDay) return { value: DASH, unit: '' };
@@ -25,14 +25,14 @@ const largeFigure = (number, unit) =>
 
 export function riddenFigure(months, units) {
   const { longM, long } = UNIT_SYSTEMS[units];
-  return largeFigure((sumOf(months, 'distanceM') ?? 0) / longM, long);
+  return largeFigure((totalOf(months, 'distanceM') ?? 0) / longM, long);
 }
 
-export const usedFigure = (months) => largeFigure(sumOf(months, 'consumedAh'), 'Ah');
+export const usedFigure = (months) => largeFigure(totalOf(months, 'consumedAh'), 'Ah');
 
 /** How many rides there were, and how many of them the monitor did not hear or measured only in part. */
 export function coverageOf(months) {
-  const count = (field) => sumOf(months, field) ?? 0;
+  const count = (field) => totalOf(months, field) ?? 0;
   const [rides, heard, partial] = [count('rides'), count('heardRides'), count('partialRides')];
   return { rides, unheard: rides - heard, partial, slight: heard - partial - count('useRides') };
 }

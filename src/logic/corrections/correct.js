@@ -5,7 +5,7 @@ import { losesReadings, previewOf } from './preview.js';
 import { asTimes, between, fromTimes, joined, without } from './ranges.js';
 import { noBatteryFigures } from './recording.js';
 import { countedOf, pointRunsIn } from './ruler.js';
-import { keepPoints, keepSamples } from './stored.js';
+import { pointsKeptBy, keepSamples } from './stored.js';
 
 // Simplifying a line costs far more for each row than measuring it.
 const ROWS_PER_SKETCH_SLICE = 512;
@@ -39,7 +39,7 @@ function* leaveOut(recording, leftOut) {
   const { trip, ruler, samples, pauses } = recording;
   const counted = countedOf(ruler, leftOut);
   const keptPoints = pointRunsIn(ruler, counted);
-  const points = keepPoints(keptPoints, ruler.points);
+  const points = pointsKeptBy(keptPoints, ruler.points);
   const route = yield* routeFiguresOf(recording, { leftOut, counted, points });
   const readingTimes = asTimes(countedTimesOf(recording, counted, keptPoints));
   const ranges = readingTimes.map(({ fromT, toT }) => ({ fromT, toT: Math.min(toT, route.endedAt) }));

@@ -32,7 +32,7 @@ export const pausesField = jsonField(z.array(timeRange.extend({ isErased: z.bool
 export const correctionOf = (trip) => (trip.correction ? JSON.parse(trip.correction) : null);
 
 /** The kept points of a batch that follows `skipped` others. Each kept run of points is a segment. */
-export function keepPoints(keptPoints, points, skipped = 0) {
+export function pointsKeptBy(keptPoints, points, skipped = 0) {
   return keptPoints.flatMap(([first, last], segment) =>
     points
       .slice(Math.max(0, first - skipped), Math.max(0, last + 1 - skipped))
@@ -60,6 +60,6 @@ export function countedRows(trip, type, rows, skipped) {
   const correction = correctionOf(trip);
   if (!correction) return rows;
   return type === 'points'
-    ? keepPoints(correction.keptPoints, rows, skipped)
+    ? pointsKeptBy(correction.keptPoints, rows, skipped)
     : keepSamples(correction.readingTimes, rows);
 }

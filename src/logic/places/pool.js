@@ -49,7 +49,7 @@ export function passesOver([, fromNode, toNode], steps, { key, t }) {
 }
 
 /** The variance of a rise over `count` nodes: it builds up, until the error has wandered as far as it goes. */
-export const varianceOver = ({ stepM2, farM2 }, count) => Math.min(count * stepM2, farM2);
+export const riseVariance = ({ stepM2, farM2 }, count) => Math.min(count * stepM2, farM2);
 
 // Some error belongs to the place, such as a windy corner's, and no number of passes averages it away.
 const pooledVariance = (sum, field) =>
@@ -71,7 +71,7 @@ export function poolPasses(passes, nodeCount) {
   const kept = [...passes]
     .sort((a, b) => b.t - a.t)
     .filter((pass) => {
-      const fullWeight = 1 / varianceOver(pass, POOL.weighedOverNodes);
+      const fullWeight = 1 / riseVariance(pass, POOL.weighedOverNodes);
       let counts = false;
       pass.rises.forEach((cm, i) => {
         const sum = sums[pass.fromNode + i];
@@ -107,7 +107,7 @@ function bandAt(ground, node) {
     for (const beside of [ground[node - reach], ground[node + reach]]) {
       if (beside) [riseM, count] = [riseM + beside.riseM, count + 1];
     }
-    const errorPct = (100 * Math.sqrt(varianceOver(ground[node], count))) / (count * NODE_M);
+    const errorPct = (100 * Math.sqrt(riseVariance(ground[node], count))) / (count * NODE_M);
     if (errorPct <= POOL.maxBandErrorPct) return gradeBand((100 * riseM) / (count * NODE_M));
   }
   return UNKNOWN_BAND;

@@ -14,18 +14,18 @@ import {
 } from '../monitor/figures.js';
 import { batteryText } from '../records/device.js';
 import { dueText, openDueDates } from '../records/due.js';
-import { largestOf, lowestOf, sumOf, total } from './totals.js';
+import { largestOf, lowestOf, totalOf, total } from './totals.js';
 
 const count = (label, number) => total(label, figure(number, 0, ''), number);
 
 function tripsSection({ months }, { units }) {
   if (months.length === 0) return { notes: ['No trips on these dates.'] };
-  const distanceM = sumOf(months, 'distanceM');
+  const distanceM = totalOf(months, 'distanceM');
   const duration = (label, field) =>
-    total(label, durationFigure(sumOf(months, field)), sumOf(months, field), { unit: 's' });
+    total(label, durationFigure(totalOf(months, field)), totalOf(months, field), { unit: 's' });
   return {
     totals: [
-      count('Trips', sumOf(months, 'rides')),
+      count('Trips', totalOf(months, 'rides')),
       total('Distance', distanceFigure(distanceM, units), distanceM / UNIT_SYSTEMS[units].longM),
       duration('Duration', 'elapsedSec'),
       duration('Moving time', 'movingSec'),
@@ -35,8 +35,8 @@ function tripsSection({ months }, { units }) {
 
 function batteryTotals(months, units) {
   const isPartial = coverageOf(months).partial > 0;
-  const [consumedAh, energyWh] = [sumOf(months, 'consumedAh'), sumOf(months, 'energyWh')];
-  const use = { consumedAh: sumOf(months, 'useAh'), distanceM: sumOf(months, 'useM') };
+  const [consumedAh, energyWh] = [totalOf(months, 'consumedAh'), totalOf(months, 'energyWh')];
+  const use = { consumedAh: totalOf(months, 'useAh'), distanceM: totalOf(months, 'useM') };
   const [minVolts, deviationPct] = [lowestOf(months, 'minVolts'), largestOf(months, 'maxMidpointDevPct')];
   return [
     total('Charge used', ampHoursFigure(consumedAh, isPartial), consumedAh, { isPartial }),
@@ -65,7 +65,7 @@ function batterySection({ device, months, fittedDay, monthsSinceFitted }, { unit
     lines: device ? [fitting] : [],
     totals: fittedDay ? [total(`Age on ${dayText(ageDay)}`, age, Number(age.value))] : [],
   };
-  if (!sumOf(months, 'heardRides')) return { ...opening, notes: ['No monitor readings on these dates.'] };
+  if (!totalOf(months, 'heardRides')) return { ...opening, notes: ['No monitor readings on these dates.'] };
   return {
     ...opening,
     totals: [...opening.totals, ...batteryTotals(months, units)],
@@ -82,7 +82,7 @@ function batterySection({ device, months, fittedDay, monthsSinceFitted }, { unit
 
 function serviceSection({ serviceRecords: all }, { fromDay, toDay, today }) {
   const records = all.filter(({ day }) => day >= fromDay && day <= toDay);
-  const cost = sumOf(records, 'cost');
+  const cost = totalOf(records, 'cost');
   const due = openDueDates(all, today).map((dueDate) => `${dueText(dueDate)}.`);
   return {
     totals:

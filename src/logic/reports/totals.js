@@ -9,7 +9,7 @@ const combine = (pair) => (records, field) => {
 };
 
 // Each is null, not 0, where nothing was measured.
-export const sumOf = combine((a, b) => a + b);
+export const totalOf = combine((a, b) => a + b);
 export const lowestOf = combine((a, b) => Math.min(a, b));
 export const largestOf = combine((a, b) => Math.max(a, b));
 

@@ -105,7 +105,7 @@ export function fitRoute(route, maxRuns, maxPositions) {
   return { runs, toleranceM };
 }
 
-export const createRoute = () => ({ runs: [], toleranceM: FINEST_TOLERANCE_M });
+export const createDrawnRoute = () => ({ runs: [], toleranceM: FINEST_TOLERANCE_M });
 
 export function extendRoute({ runs, toleranceM }, added) {
   const longer = joinSameStretches([...runs, ...simplifyRuns(added, toleranceM)]);

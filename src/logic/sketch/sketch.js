@@ -7,13 +7,13 @@ import {
   SKETCH_BATCH,
 } from '../../config/sketch.js';
 import { haversineM } from '../../utils/geo.js';
-import { createRoute, extendRoute, fitRoute, runsOf, wholeSegments } from './route.js';
+import { createDrawnRoute, extendRoute, fitRoute, runsOf, wholeSegments } from './route.js';
 import { addToSeries, createSeries, finishSeries, pairsBetween } from './series.js';
 
 // A sketch is all that screens draw of a trip. It grows with the ride and has a bounded size,
 // so that neither Save nor a screen reads the trip's points.
 export const createSketch = () => ({
-  route: createRoute(),
+  route: createDrawnRoute(),
   speed: createSeries(FINEST_DISTANCE_BIN_M),
   elevation: createSeries(FINEST_DISTANCE_BIN_M),
   distanceM: 0,

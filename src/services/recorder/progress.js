@@ -24,7 +24,7 @@ export function advance(progress, event, settings) {
   }
 }
 
-export const countRows = ({ stored, rows }) => ({
+export const storedAndNewCounts = ({ stored, rows }) => ({
   points: stored.points + rows.points.length,
   samples: stored.samples + rows.samples.length,
 });

@@ -6,7 +6,7 @@ import { asJournaled } from '../../logic/recorder/journal';
 import { read, writeQuietly } from '../database/database';
 import { logError } from '../log';
 import { appendToJournal, countJournal } from './journal';
-import { advance, countRows, progressAt } from './progress';
+import { advance, storedAndNewCounts, progressAt } from './progress';
 import { replayJournal } from './restore';
 import { salvageTrip } from './salvage';
 import { findOpenTrip, storeCheckpoint, storeOpened } from './storage';
@@ -78,7 +78,7 @@ async function checkpoint(session, t) {
   session.checkpointDueT = t + JOURNAL.checkpointEveryMs;
   const { progress, count } = session;
   await writeQuietly((db) => storeCheckpoint(db, progress, count));
-  session.progress = progressAt(progress.state, countRows(progress));
+  session.progress = progressAt(progress.state, storedAndNewCounts(progress));
 }
 
 /** Stores what is due at `t`. What cannot be stored stays in memory, and is tried again with the next event. */

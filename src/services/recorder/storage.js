@@ -2,7 +2,7 @@
 import { packCheckpoint } from '../../logic/recorder/checkpoint';
 import { deleteRow, insertRow, updateRow } from '../database/rows';
 import { appendToTrip, deleteSamples, keepFirstRows, storeSketch } from '../database/tripRows';
-import { countRows } from './progress';
+import { storedAndNewCounts } from './progress';
 
 const TRIP_FIGURES = [
   'endedAt',
@@ -61,7 +61,7 @@ export async function storeCheckpoint(db, progress, ordinal) {
   await updateRow(db, 'trips', state.trip.id, {
     state: state.timeline.phase === 'recording' ? 'recording' : 'paused',
   });
-  const { version, checksum, json } = packCheckpoint({ state, stored: countRows(progress) });
+  const { version, checksum, json } = packCheckpoint({ state, stored: storedAndNewCounts(progress) });
   await db.runAsync('REPLACE INTO checkpoints (ordinal, t, version, checksum, json) VALUES (?, ?, ?, ?, ?)', [
     ordinal,
     state.timeline.heardT,
