@@ -15,7 +15,7 @@ async function recordLocations(locations) {
   await wakeSources();
 }
 
-// This can run with no React tree, in a runtime that ends soon after it returns: every write is awaited.
+// This can run with no React tree, in a runtime that the system may end once it returns: every write is awaited.
 receiveLocations(async (locations) => {
   if (locations.length > 0) await recordLocations(locations).catch((error) => logError('a fix', error));
 });
