@@ -27,7 +27,6 @@ const common = {
 const phone = { ...common, setupFiles: ['<rootDir>/tests/support/phoneSetup.js'] };
 
 export default {
-  // With an empty cache, a file's first test also waits for the app to be compiled.
   testTimeout: 120_000,
   maxWorkers: '100%',
   projects: [

@@ -50,6 +50,17 @@ function installPhone({ hasGoogleMapsKey = false, appState = 'active' }) {
   };
 }
 
+// With an empty cache, compiling the app takes longer than any test. A test's own time limit is not spent on it.
+const COMPILE_TIMEOUT_MS = 400_000;
+beforeAll(() => {
+  // Each test loads the app again, and checks its warnings then.
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  installPhone({});
+  require('../../App');
+  warn.mockRestore();
+  killApp();
+}, COMPILE_TIMEOUT_MS);
+
 // Jest lays nothing out, so each view that asks is told one size.
 function layOut(laidOut) {
   const asks = (view) => typeof view.type === 'string' && view.props.onLayout && !laidOut.has(view);
