@@ -90,20 +90,17 @@ describe('a trial of a key', () => {
   });
 
   // Captures from real shunts are other people's data, and are kept outside the project.
-  (CAPTURES ? test : test.skip)(
-    'captured frames enable Link with the right key, and not a lucky one',
-    () => {
-      const { frames } = JSON.parse(readFileSync(CAPTURES, 'utf8'));
-      function verdictsOf(prefix) {
-        let trial = createTrial();
-        return frames
-          .filter(({ id }) => id.startsWith(prefix))
-          .map(({ data, key }) => viewTrial((trial = stepTrial(trial, data, key, 0)), 0).canLink);
-      }
-      expect(verdictsOf('shunt500-sequence')).toEqual([false, false, true]);
-      expect(verdictsOf('wrong-key-lucky')).toEqual([false, false, false]);
-    },
-  );
+  (CAPTURES ? test : test.skip)('captured frames enable Link with the right key, and not a lucky one', () => {
+    const { frames } = JSON.parse(readFileSync(CAPTURES, 'utf8'));
+    function verdictsOf(prefix) {
+      let trial = createTrial();
+      return frames
+        .filter(({ id }) => id.startsWith(prefix))
+        .map(({ data, key }) => viewTrial((trial = stepTrial(trial, data, key, 0)), 0).canLink);
+    }
+    expect(verdictsOf('shunt500-sequence')).toEqual([false, false, true]);
+    expect(verdictsOf('wrong-key-lucky')).toEqual([false, false, false]);
+  });
 });
 
 describe('a typed key', () => {
