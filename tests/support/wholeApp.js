@@ -25,9 +25,12 @@ let screen = null;
 let complaints = [];
 let rootTag = 1;
 const linkListeners = new Set();
+// Shared, because a service may load the constants of the phone before, ahead of `installPhone`.
+const extra = {};
 
 function installPhone({ hasGoogleMapsKey = false, appState = 'active' }) {
   locator.isAppInFront = appState !== 'background';
+  extra.hasGoogleMapsKey = hasGoogleMapsKey;
   require('react-native-gesture-handler/jestSetup');
   jest.doMock(
     'react-native-safe-area-context',
@@ -35,7 +38,7 @@ function installPhone({ hasGoogleMapsKey = false, appState = 'active' }) {
   );
   jest.doMock('expo-constants', () => {
     const actual = jest.requireActual('expo-constants');
-    const constants = { ...actual.default, expoConfig: { extra: { hasGoogleMapsKey } } };
+    const constants = { ...actual.default, expoConfig: { extra } };
     return { ...actual, __esModule: true, default: constants };
   });
   const { AppState, NativeModules, Platform, UIManager } = require('react-native');
