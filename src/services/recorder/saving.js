@@ -6,7 +6,7 @@ import { changePrefs, getPrefs } from '../prefs';
 import { advance } from './progress';
 import { replayJournal } from './restore';
 import { storeEvents } from './session';
-import { keepReadings, storeFinished } from './storage';
+import { storeKeptRide, storeFinished } from './storage';
 
 /** The trip as if Stop had been pressed at `t`, with all its observations. */
 async function stoppedAt(session, t, settings) {
@@ -35,7 +35,7 @@ export async function saveSession(session, { title, deviceId, keepsRest = false 
   const keepsRide = settings.keepsNextRide && !trip.isDemo;
   await write(async (db) => {
     await storeEvents(db, session, keepsRide ? Infinity : 0);
-    if (keepsRide) await keepReadings(db, trip.id);
+    if (keepsRide) await storeKeptRide(db, trip.id);
     await storeFinished(db, progress, finished, { title, deviceId });
   });
   if (keepsRide)

@@ -71,7 +71,7 @@ export async function storeCheckpoint(db, progress, ordinal) {
   ]);
 }
 
-export async function keepReadings(db, tripId) {
+export async function storeKeptRide(db, tripId) {
   await db.runAsync('DELETE FROM keptReadings');
   await db.runAsync(
     'INSERT INTO keptReadings (tripId, ordinal, t, events) SELECT ?, ordinal, t, events FROM journal',
