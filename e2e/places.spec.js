@@ -31,9 +31,12 @@ test('a hill and a kerb are told on the next trip, and not once those trips are 
   await listenToAudio(page);
   await openApp(page, { prefs: SOUNDS_AHEAD });
   await press(page, 'Start');
-  await ride(page, { metres: 200, ...QUICKLY });
-  await ride(page, { metres: 120, gradePct: 8, ...QUICKLY });
-  await ride(page, { metres: 120, ...QUICKLY });
+  await ride(
+    page,
+    { metres: 200, ...QUICKLY },
+    { metres: 120, gradePct: 8, ...QUICKLY },
+    { metres: 120, ...QUICKLY },
+  );
   await press(page, 'Add observation');
   await press(page, 'Kerb');
   await ride(page, { metres: 40, ...QUICKLY });

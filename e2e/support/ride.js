@@ -34,11 +34,11 @@ function runInPage() {
     sessionStorage.setItem('rideBench', JSON.stringify(rider));
   }
 
-  async function ride(leg) {
-    const { seconds, mps, gradePct, headingDeg, msPerFix } = leg;
+  async function ride(legs) {
     let t = Date.now();
-    report(leg);
-    for (let sec = 0; sec < seconds; sec++) {
+    report(legs[0]);
+    for (const leg of legs.flatMap((each) => Array(Math.ceil(each.seconds)).fill(each))) {
+      const { mps, gradePct, headingDeg, msPerFix } = leg;
       await new Promise((resolve) => setTimeout(resolve, msPerFix));
       rider.eastM += mps * Math.sin((headingDeg * Math.PI) / 180);
       rider.northM += mps * Math.cos((headingDeg * Math.PI) / 180);
@@ -59,11 +59,20 @@ export async function installRideBench(page) {
 
 const USUAL_LEG = { mps: 2, gradePct: 0, headingDeg: 90, accuracyM: 4, altAccuracyM: 3, msPerFix: 10 };
 
-/** Rides `metres`, or for `seconds`, with a fix each second. `msPerFix` is the real time that each takes. */
-export async function ride(page, { metres, ...more }) {
-  const leg = { ...USUAL_LEG, ...more };
+const fullLeg = ({ metres, mps = USUAL_LEG.mps, ...more }) => ({
+  ...USUAL_LEG,
+  seconds: metres / mps,
+  mps,
+  ...more,
+});
+
+/**
+ * Rides each leg's `metres`, or for its `seconds`, with a fix each second. `msPerFix` is the real time that each takes.
+ * The real time between two calls passes for the rider too, so legs that must join exactly go in one call.
+ */
+export async function ride(page, ...legs) {
   await page.waitForFunction(() => window.rideBench.isWatched());
-  await page.evaluate((fields) => window.rideBench.ride(fields), { seconds: metres / leg.mps, ...leg });
+  await page.evaluate((all) => window.rideBench.ride(all), legs.map(fullLeg));
 }
 
 export const stand = (page, seconds) => ride(page, { seconds, mps: 0 });

@@ -1,5 +1,6 @@
 // A `sigma` is the standard deviation of a grade in percentage points, and a `Z` is a number of standard deviations.
-// Each group belongs to the stage of the same name in src/logic/track/height.
+// Each group belongs to the stage of the same name in src/logic/track/height. track.js says why some spans are just off
+// a whole second.
 
 export const MAX_ALTITUDE_ERROR_M = 10;
 
@@ -18,7 +19,7 @@ export const LEVEL = {
   scatters: 4.5,
   maxSlope: 0.25,
   // A gust passes within this time. A change that stays was a door, or a new satellite.
-  gustSec: 5,
+  gustSec: 5.1,
   restDriftSec: 20,
   // The smallest sudden change that is not ground.
   minJoltM: { gps: 3, barometer: 0.8 },
@@ -26,7 +27,7 @@ export const LEVEL = {
 
 // Rates are in m² per second.
 export const NOISE = {
-  markSec: 8,
+  markSec: 7.8,
   slowSpan: 3,
   keep: 0.985,
   floorRate: 1e-4,
@@ -175,7 +176,7 @@ export const WITNESS = {
 
 export const PROFILE = {
   nodeM: 5,
-  nodeSec: 2,
+  nodeSec: 1.9,
   maxNodes: 56,
   minTiltM: 4.5,
   maxBlindM: 100,

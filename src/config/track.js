@@ -1,3 +1,6 @@
+// Fixes are stamped a few milliseconds off the second. So a span that is meant to hold a whole number of them is set a
+// little off it, or chance would decide how many it holds.
+
 export const MAX_ACCURACY_M = 30;
 // Satellites under open sky do better than this, and Wi-Fi guesses do not.
 export const POOR_ACCURACY_M = 8;
@@ -64,7 +67,7 @@ export const JUMPS = {
   paceRatio: 1.3,
   slackMps: 0.7,
   // Reflections pass within seconds. A position that holds for longer is the true one.
-  holdSec: 12,
+  holdSec: 11.9,
   // Until this many fixes agree, the first of them is as doubtful as the one that contradicts it.
   trustedFixes: 3,
 };
@@ -79,7 +82,7 @@ export const OUTAGE = {
 };
 
 export const SPEED = {
-  windowSec: 4,
+  windowSec: 4.1,
   maxFixes: 9,
   spikeFixes: 3,
   // Beyond this interval, a fix's speed says little about the time since the one before.
@@ -104,7 +107,7 @@ export const SPEED_SCALE = {
 export const COURSE = {
   legs: 3,
   // Over less time than this, the scatter of single fixes hides a slow rider's progress.
-  legSec: 4,
+  legSec: 3.9,
   // The slowest leg against the fastest, and the straight line against the legs. A right angle gives 0.75.
   evenShare: 0.5,
   straightShare: 0.7,
@@ -152,7 +155,7 @@ export const FOLLOWER = {
 
 export const STRIDES = {
   minM: 5,
-  minSec: 3,
+  minSec: 2.9,
   // A corner must stand out from what GPS wanders in the time that the stride takes.
   corner: { wanderMps: 0.16, minM: 0.6, maxM: 1.3 },
   maxTrail: 12,
@@ -165,6 +168,6 @@ export const STRAIGHTEN = {
   maxAccuracies: 1.25,
   minM: 1,
   maxM: 6,
-  maxSec: 60,
+  maxSec: 59.9,
   maxPoints: 12,
 };

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { MAX_RIDER_MPS } from '../../../src/config/track.js';
 import { haversineM, positionAt } from '../../../src/utils/geo.js';
 import { drive, go, PHONES, randomLegs, rest, simulateRide } from '../../support/rides.js';
-import { recordEvents } from './recordRide.js';
+import { expectNear, recordEvents, soundNames } from './recordRide.js';
 
 const RUNS = { seed: 20260314, numRuns: 40 };
 const between = (min, max) => fc.integer({ min: 10 * min, max: 10 * max }).map((tenths) => tenths / 10);
@@ -108,6 +108,25 @@ test('storing the state as JSON after every event changes nothing, and no step a
     const stored = recordEvents(events, { carry: (track) => deepFreeze(JSON.parse(JSON.stringify(track))) });
     expect(JSON.stringify(stored)).toBe(JSON.stringify(ride));
   });
+});
+
+test('stamps that are a few milliseconds off the second give the same points, figures and chimes', () => {
+  const rides = fc.record({
+    seed: fc.nat(),
+    mps: fc.constantFrom(1.5, 4),
+    phone: fc.constantFrom(...Object.values(PHONES)),
+    barometer: fc.boolean(),
+  });
+  const property = fc.property(rides, ({ mps, ...options }) => {
+    const { events } = simulateRide(randomLegs(options.seed, { minutes: 4, mps }), options);
+    const offBy = (t) => ((7 * (t / 1000)) % 11) - 5;
+    const exact = recordEvents(events);
+    const off = recordEvents(events.map((event) => ({ ...event, t: event.t + offBy(event.t) })));
+    expect([off.points.length, soundNames(off)]).toEqual([exact.points.length, soundNames(exact)]);
+    for (const figure of ['ascentM', 'descentM', 'maxGradePct'])
+      expectNear(off[figure] ?? 0, exact[figure] ?? 0, 0.2);
+  });
+  fc.assert(property, RUNS);
 });
 
 test('the state is as small after three hours as after ten minutes', () => {
