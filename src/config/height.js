@@ -82,7 +82,26 @@ export const MOUNT = {
   facingAwayDeg: 25,
 };
 
-export const FACING = { stretchM: 20, tiltErrorM: 0.3, doubtScore: 3, winScore: 5, maxScore: 15 };
+export const COMPASS = {
+  usualM: 100,
+  latelyM: 4,
+  minRunM: 20,
+  agreedShare: 0.6,
+  reverseShare: 0.2,
+  // This much of the last few metres shows which way the chair goes.
+  forwardM: 2,
+  backwardM: 1,
+};
+
+export const FACING = {
+  stretchM: 20,
+  tiltErrorM: 0.3,
+  doubtScore: 3,
+  winScore: 5,
+  maxScore: 15,
+  // The compass suggests an edge that lies this near to the way gone.
+  compassDeg: 35,
+};
 
 export const PITCH = {
   // The phone's sensor fusion takes an acceleration for a slope, and forgets it over about this time.

@@ -23,6 +23,9 @@ export const JOURNAL = {
 // Raise it when the recorder's state changes shape or meaning. An open trip then replays its whole journal.
 export const CHECKPOINT_VERSION = 3;
 
+// A mounted phone's readings. They come several times a second, and show only with the next fix.
+export const MOUNT_EVENTS = ['tilt', 'north'];
+
 export const CLOCK = {
   // The network corrects a phone's clock by less than this, which costs a fix or two at most.
   slackMs: 2000,

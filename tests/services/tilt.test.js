@@ -11,9 +11,12 @@ const MOUNTS = [
 const [FLAT] = MOUNTS;
 
 let events;
+let norths;
 
 async function start() {
-  const stop = require('../../src/services/tilt').startTilt((event) => events.push(event));
+  const stop = require('../../src/services/tilt').startTilt((event) =>
+    (event.type === 'tilt' ? events : norths).push(event),
+  );
   await wait(0);
   return stop;
 }
@@ -24,7 +27,7 @@ async function sense(...event) {
 }
 
 const near = ({ x, y, z }) => ({
-  type: 'tilt',
+  type: expect.any(String),
   t: expect.any(Number),
   x: expect.closeTo(x, 6),
   y: expect.closeTo(y, 6),
@@ -33,7 +36,7 @@ const near = ({ x, y, z }) => ({
 
 beforeEach(async () => {
   await freshPhone();
-  events = [];
+  [events, norths] = [[], []];
 });
 
 describe.each(['ios', 'android'])('on %s', (system) => {
@@ -47,6 +50,18 @@ describe.each(['ios', 'android'])('on %s', (system) => {
     await sense(FLAT);
     expect(events).toEqual([...MOUNTS, ...MOUNTS].map(near));
     expect(motion.prompts).toBe(0);
+  });
+
+  test('north is told once a second, in the phone’s axes', async () => {
+    const poses = [
+      { up: FLAT, north: { x: 0, y: 1, z: 0 } },
+      { up: FLAT, north: { x: -1, y: 0, z: 0 } },
+      { up: { x: 0.36, y: 0.48, z: 0.8 }, north: { x: 0.8, y: -0.6, z: 0 } },
+      { up: { x: -0.96, y: 0, z: -0.28 }, north: { x: 0.168, y: 0.8, z: -0.576 } },
+    ];
+    await start();
+    for (const { up, north } of poses) for (let i = 0; i < 5; i++) await sense(up, { north });
+    expect(norths).toEqual(poses.map(({ north }) => near(north)));
   });
 
   test('only an iPhone goes on while locked', async () => {

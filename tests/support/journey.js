@@ -21,7 +21,7 @@ export const lift = (seconds, riseM) => ({ seconds, riseM });
 export function travel(legs, { isSmooth = false } = {}) {
   const truth = { distanceM: 0, movingSec: 0, maxSpeedMps: 0, ascentM: 0, descentM: 0 };
   const now = { x: 0, y: 0, heightM: 0, speedMps: isSmooth ? 0 : (legs[0]?.mps ?? 0), gradePct: 0 };
-  const states = [{ ...now, distanceM: 0 }];
+  const states = [{ ...now, distanceM: 0, bearingDeg: 90 }];
   let heading = 0;
 
   function tick(leg, targetMps) {
@@ -40,7 +40,7 @@ export function travel(legs, { isSmooth = false } = {}) {
       truth.maxSpeedMps = Math.max(truth.maxSpeedMps, now.speedMps);
       truth[riseM > 0 ? 'ascentM' : 'descentM'] += Math.abs(riseM);
     }
-    states.push({ ...now, distanceM: truth.distanceM });
+    states.push({ ...now, distanceM: truth.distanceM, bearingDeg: 90 - heading / RADIANS });
     return stepM;
   }
 

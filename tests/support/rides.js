@@ -70,7 +70,7 @@ function createReceiver(phone, random, origin) {
 /**
  * `events` are the fixes, each after its pressure reading if `barometer` is true or `barometer(sec)` is.
  * `vary(fix, { sec, distanceM })` gives fields that replace a fix's own, or null to lose the fix.
- * `stateAt(t)` is the true speed, grade, height and distance at an instant.
+ * `stateAt(t)` is the true speed, grade, height, distance and bearing at an instant.
  */
 export function simulateRide(legs, options = {}) {
   const { phone = PHONES.perfect, seed = 1, everySec = 1, barometer = false, vary = () => ({}) } = options;

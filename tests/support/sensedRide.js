@@ -6,10 +6,14 @@ import { isAndroid, isAway } from '../doubles/system';
 import { asLocation } from './runningApp';
 import { SHUNT } from './shunt';
 
+// A phone tells north as a part of each motion event.
+let north;
+
 const SENSORS = {
   fix: (fix) => require('expo-task-manager').runTasks({ data: { locations: [asLocation(fix)] } }),
   pressure: ({ hPa }) => emitPressure(hPa),
-  tilt: ({ shake, ...up }) => emitMotion(up, { shake }),
+  tilt: ({ shake, ...up }) => emitMotion(up, { north, shake }),
+  north: (event) => void (north = event),
   frame: ({ data }) => advertise({ id: SHUNT.address, manufacturerData: data }),
 };
 

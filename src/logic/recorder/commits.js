@@ -1,9 +1,9 @@
 // When an event must be in storage.
-import { JOURNAL } from '../../config/recording.js';
+import { JOURNAL, MOUNT_EVENTS } from '../../config/recording.js';
 import { MOVING_MPS } from '../../config/track.js';
 import { isParked } from './rest.js';
 
-const READINGS = ['pressure', 'tilt', 'readout', 'tick', 'clock'];
+const READINGS = ['pressure', ...MOUNT_EVENTS, 'readout', 'tick', 'clock'];
 
 // These change what the trip's own rows say.
 const CHECKPOINT_EVENTS = [

@@ -7,13 +7,14 @@ const LAYOUTS = [
   { type: 'fix', decimals: { lat: 8, lon: 8, altM: 2, accuracyM: 2, altAccuracyM: 2, speedMps: 3 } },
   { type: 'pressure', decimals: { hPa: 4 } },
   { type: 'tilt', decimals: { x: 4, y: 4, z: 4 } },
+  { type: 'north', decimals: { x: 2, y: 2, z: 2 } },
 ].map(({ type, decimals }) => ({
   type,
   fields: Object.entries(decimals).map(([name, count]) => ({ name, scale: 10 ** count })),
 }));
 
 // A monitor's readout is its figures, then all the rest of it, unless that is as in the one before in the row.
-const READOUT = LAYOUTS.length;
+const READOUT = -1;
 
 function packReadout({ t, readout: { counter, reading, ...readout }, ...event }, row) {
   const { volts, amps, watts, consumedAh, socPct, midpointDevPct, ...names } = reading;

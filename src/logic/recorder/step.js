@@ -1,3 +1,4 @@
+import { MOUNT_EVENTS } from '../../config/recording.js';
 import { stepCues } from '../sounds/cues.js';
 import { stepAhead } from './ahead.js';
 import { onCarryOver } from './carryOver.js';
@@ -29,6 +30,7 @@ const HANDLERS = {
   preview: onPreview,
   pressure: onTrackReading,
   tilt: onTrackReading,
+  north: onTrackReading,
   readout: onReadout,
   tick: (state) => ({ state }),
 };
@@ -45,8 +47,7 @@ const timed = (state, { type, t }) =>
 export function stepRecorder(before, event, settings) {
   const handle = Number.isFinite(event.t) && HANDLERS[event.type];
   if (!handle) return { ...NOTHING, state: before };
-  // Tilt comes five times a second, and shows only with the next fix.
-  if (event.type === 'tilt') return { ...NOTHING, ...handle(before, event, settings) };
+  if (MOUNT_EVENTS.includes(event.type)) return { ...NOTHING, ...handle(before, event, settings) };
   const result = { ...NOTHING, ...handle(timed(before, event), event, settings) };
   const view = viewRecorder(result.state, event.t);
   const isNewFix = event.type === 'fix' && result.state.gps !== before.gps;

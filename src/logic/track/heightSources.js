@@ -3,7 +3,14 @@
 import { BAROMETER, MAX_ALTITUDE_ERROR_M, MAX_HEIGHT_M, READINGS } from '../../config/height.js';
 import { roundTo } from '../../utils/numbers.js';
 import { isKnownWithin } from './fix.js';
-import { addTilt, closeTiltBin, createMount, isTiltBinFull, isTiltBinReady } from './height/tilt/mount.js';
+import {
+  addTilt,
+  closeTiltBin,
+  createMount,
+  isDirection,
+  isTiltBinFull,
+  isTiltBinReady,
+} from './height/tilt/mount.js';
 import { blend } from './maths.js';
 
 export const createHeightSources = (device) => ({
@@ -11,6 +18,7 @@ export const createHeightSources = (device) => ({
   tilts: [],
   mount: device?.isPhoneMounted ? createMount() : null,
   tiltBin: null,
+  north: null,
 });
 
 const appended = (readings, reading) => [...readings.slice(1 - READINGS.maxCount), reading];
@@ -40,22 +48,24 @@ function takePressure(sources, { t, hPa }) {
 }
 
 function withTiltBinClosed(sources) {
-  const { mount, reading } = closeTiltBin(sources.mount, sources.tiltBin);
+  const { tiltBin, north } = sources;
+  const isNorthFresh = north !== null && Math.abs(tiltBin.t - north.t) <= READINGS.freshMs;
+  const { mount, reading } = closeTiltBin(sources.mount, tiltBin, isNorthFresh ? north : null);
   return { ...sources, mount, tiltBin: null, tilts: appended(sources.tilts, reading) };
 }
 
 function takeTilt(before, event) {
-  if (before.mount === null) return before;
-  const { pressures, tilts, mount, tiltBin } = isTiltBinFull(before.tiltBin, event.t)
+  const { pressures, tilts, mount, tiltBin, north } = isTiltBinFull(before.tiltBin, event.t)
     ? withTiltBinClosed(before)
     : before;
-  return { pressures, tilts, mount, tiltBin: addTilt(tiltBin, event) };
+  return { pressures, tilts, mount, tiltBin: addTilt(tiltBin, event), north };
 }
 
-/** Takes a `pressure` or a `tilt` event. */
+/** Takes a `pressure`, a `tilt` or a `north` event. */
 export function takeHeightReading(sources, event) {
-  if (event.type === 'tilt') return takeTilt(sources, event);
-  return event.type === 'pressure' ? takePressure(sources, event) : sources;
+  if (event.type === 'pressure') return takePressure(sources, event);
+  if (sources.mount === null || !isDirection(event)) return sources;
+  return event.type === 'tilt' ? takeTilt(sources, event) : { ...sources, north: event };
 }
 
 const isHeight = (m) => Number.isFinite(m) && Math.abs(m) <= MAX_HEIGHT_M;

@@ -94,7 +94,7 @@ function takeBreak(track) {
 
 const withPart = (track, name, part) => resultOf(part === track[name] ? track : { ...track, [name]: part });
 
-/** Takes a `fix`, a `break`, a `pressure`, a `tilt` or a monitor's `reading`. The points that it returns are final. */
+/** Takes a `fix`, a `break`, a `pressure`, a `tilt`, a `north` or a monitor's `reading`. The points that it returns are final. */
 export function stepTrack(track, event, settings) {
   if (event.type === 'fix') return takeFix(track, event, settings);
   if (event.type === 'break') return takeBreak(track);

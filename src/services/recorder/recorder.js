@@ -1,4 +1,5 @@
 // The running recorder. Every event comes through `record`, one batch at a time.
+import { MOUNT_EVENTS } from '../../config/recording';
 import { isAmendment } from '../../logic/recorder/amendments';
 import { closeRecording } from '../../logic/recorder/finish';
 import { createListeners } from '../../utils/listeners';
@@ -17,7 +18,7 @@ import { saveSession } from './saving';
 import { commitIfDue, loadSession, replaySession, sessionOf, takeEvent } from './session';
 import { storeDiscarded } from './storage';
 
-const SENSOR_EVENTS = new Set(['fix', 'pressure', 'tilt', 'readout', 'relink']);
+const SENSOR_EVENTS = new Set(['fix', 'pressure', ...MOUNT_EVENTS, 'readout', 'relink']);
 
 // Readings that wait for the next batch start one of their own when there are this many.
 const MAX_WAITING_READINGS = 10;
@@ -87,8 +88,7 @@ async function takeBatch(entries) {
   const wasScreenOn = session.progress.state.isScreenOn;
   sounds.push(...followScreen(settings), ...followClock(settings));
   await commitIfDue(session, now());
-  // Tilt comes five times a second, and shows only with the next fix.
-  const isOnlyTilt = entries.length > 0 && entries.every(({ event }) => event.type === 'tilt');
+  const isOnlyTilt = entries.length > 0 && entries.every(({ event }) => MOUNT_EVENTS.includes(event.type));
   if (!isOnlyTilt || wasScreenOn !== session.progress.state.isScreenOn) changes.tell(snapshot());
   return sounds;
 }

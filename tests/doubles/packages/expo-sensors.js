@@ -51,7 +51,15 @@ const STILL = { x: 0, y: 0, z: 0 };
 
 const vector = (timestamp, valueAt) => ({ x: valueAt('x'), y: valueAt('y'), z: valueAt('z'), timestamp });
 
-function motionEvent(up, shake, laggingShake) {
+const cross = (a, b) => ({ x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x });
+
+/** The yaw counts from the world's first level axis, which is east on Android and north on an iPhone. */
+function yawOf(up, north) {
+  const [first, second] = isAndroid() ? [cross(north, up), north] : [north, cross(up, north)];
+  return Math.atan2(-first.y, second.y);
+}
+
+function motionEvent(up, { north, shake = STILL, laggingShake }) {
   const timestamp = Date.now() / 1000;
   const isLagging = isAndroid() && laggingShake;
   // iOS gives the phone's own acceleration with the sign of its gravity, and Android with the opposite one.
@@ -62,7 +70,12 @@ function motionEvent(up, shake, laggingShake) {
       (axis) => sign * (isLagging ? laggingShake : shake)[axis],
     ),
     accelerationIncludingGravity: vector(timestamp, (axis) => sign * shake[axis] - GRAVITY * up[axis]),
-    rotation: { alpha: 1.2, beta: Math.asin(up.y), gamma: Math.atan2(-up.x, up.z), timestamp },
+    rotation: {
+      alpha: north ? yawOf(up, north) : 1.2,
+      beta: Math.asin(up.y),
+      gamma: Math.atan2(-up.x, up.z),
+      timestamp,
+    },
     rotationRate: { alpha: 0, beta: 0, gamma: 0, timestamp },
     interval: isAndroid() ? 200 : 0.2,
     orientation: 0,
@@ -70,12 +83,12 @@ function motionEvent(up, shake, laggingShake) {
 }
 
 /**
- * One DeviceMotion event, for a phone whose "up" is this unit vector, under the acceleration `shake`. Android sends
- * each sensor's latest value: one may still hold `laggingShake`, the first events lack some (`only` names those
- * that are there), and away from the front the last event repeats.
+ * One DeviceMotion event, for a phone whose "up" and `north` are these unit vectors, under the acceleration `shake`.
+ * Android sends each sensor's latest value: one may still hold `laggingShake`, the first events lack some (`only`
+ * names those that are there), and away from the front the last event repeats.
  */
-export function emitMotion(up, { shake = STILL, laggingShake, only } = {}) {
-  if (!(isAndroid() && isAway())) motion.motionEvent = motionEvent(up, shake, laggingShake);
+export function emitMotion(up, { only, ...sensed } = {}) {
+  if (!(isAndroid() && isAway())) motion.motionEvent = motionEvent(up, sensed);
   const fields = Object.entries(motion.motionEvent ?? {}).filter(([name]) => only?.includes(name) ?? true);
   motion.motionListeners.forEach((listener) => listener(Object.fromEntries(fields)));
 }

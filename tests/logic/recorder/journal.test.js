@@ -19,6 +19,7 @@ const event = fc.oneof(
   of('fix', { lat: raw, lon: raw, altM: raw, accuracyM: raw, altAccuracyM: raw, speedMps: raw }),
   of('pressure', { hPa: raw }),
   of('tilt', { x: raw, y: raw, z: raw }),
+  of('north', { x: raw, y: raw, z: raw }),
   of('readout', { readout: fc.record({ result: fc.constant('reading'), counter: fc.nat(), reading }) }),
   of('readout', { readout: fc.constant({ result: 'keyMismatch' }) }),
   of('observation', { text: fc.string({ unit: 'grapheme' }) }),
@@ -33,7 +34,8 @@ test('a row gives back exactly the events that the recorder took', () => {
 });
 
 test('a row as this release writes it stays readable', () => {
-  const events = '[[1,0,4812345678,-1100000000,5025,400,null,1250],[2,5,10050000],[3,9,0,6000,8000],[0,20]]';
+  const events =
+    '[[1,0,4812345678,-1100000000,5025,400,null,1250],[2,5,10050000],[3,9,0,6000,8000],[4,9,0,80,-60],[0,20]]';
   expect(unpackRow({ t: 1000, events })).toEqual([
     {
       type: 'fix',
@@ -47,6 +49,7 @@ test('a row as this release writes it stays readable', () => {
     },
     { type: 'pressure', t: 1005, hPa: 1005 },
     { type: 'tilt', t: 1009, x: 0, y: 0.6, z: 0.8 },
+    { type: 'north', t: 1009, x: 0, y: 0.8, z: -0.6 },
     { type: 'tick', t: 1020 },
   ]);
 });

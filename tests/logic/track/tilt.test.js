@@ -2,7 +2,7 @@ import { createZero, stepZero } from '../../../src/logic/track/height/tilt/zero.
 import { clamp } from '../../../src/utils/numbers.js';
 import { createRandom } from '../../support/random.js';
 import { go, PHONES, rest } from '../../support/rides.js';
-import { MOUNTED_DEVICE, MOUNTS, simulateMountedRide, SURFACES } from '../../support/tiltRides.js';
+import { COMPASSES, MOUNTED_DEVICE, MOUNTS, simulateMountedRide, SURFACES } from '../../support/tiltRides.js';
 import { expectNear, recordEvents, seedsUpTo, soundNames } from './recordRide.js';
 
 const way = (metres, gradePct = 0, mps = 1.3, turnDeg = 0) => go(metres, mps, { gradePct, turnDeg });
@@ -10,6 +10,8 @@ const way = (metres, gradePct = 0, mps = 1.3, turnDeg = 0) => go(metres, mps, { 
 const LEAD_IN = [rest(2), way(100)];
 const RAMP = [way(12, 8, 1), way(25)];
 const RAMPS = [...LEAD_IN, ...RAMP, way(12, -8, 1), way(25)];
+
+const GPS_ALONE = { phone: PHONES.iphone, barometer: false };
 
 const simulate = (legs, options) =>
   simulateMountedRide(legs, { phone: PHONES.android, barometer: true, ...options });
@@ -29,14 +31,15 @@ const sourcesOf = ({ views }) =>
   views.map(({ gradeSource }) => gradeSource).filter((source, i, all) => source && source !== all[i - 1]);
 
 describe('ramps of 12 m chime on the ramp, each its own way', () => {
-  const { flatSideways, ...usualMounts } = MOUNTS;
   test.each([
-    ...Object.entries(usualMounts).map(([name, mount], i) => [
+    ...Object.entries(MOUNTS).map(([name, mount], i) => [
       `on a mount that is ${name}`,
       { mount, seed: i + 1 },
     ]),
+    ['with no compass', { compass: COMPASSES.none }],
+    ['with a compass that a magnet holds', { compass: COMPASSES.held }],
     ['on cobbles', { surface: SURFACES.cobbles }],
-    ['on GPS alone', { phone: PHONES.iphone, barometer: false }],
+    ['on GPS alone', GPS_ALONE],
   ])('%s', (_, options) => {
     const ride = recordMounted(RAMPS, options);
     expect(soundNames(ride)).toEqual(['climb', 'descent']);
@@ -83,9 +86,34 @@ test.each([
   expect(ride.chimesAtM[0]).toBeLessThan(beforeM);
 });
 
-test('a flat phone that lies sideways learns from one hill which edge is ahead', () => {
-  const legs = [...LEAD_IN, way(120, 8), way(100), way(12, -8, 1), way(20)];
-  expect(soundNames(recordMounted(legs, { mount: MOUNTS.flatSideways }))).toEqual(['climb', 'descent']);
+test.each([90, 180, -90])(
+  'a flat phone that is turned by %d° chimes its first ramp, and no camber',
+  (spinDeg) => {
+    const ride = recordMounted([rest(2), way(160), ...RAMP, way(60)], {
+      ...GPS_ALONE,
+      mount: { ...MOUNTS.flat, spinDeg },
+      posture: ({ distanceM: m }) => ({ camberPct: m > 200 && m < 230 ? 7 : 0 }),
+    });
+    expect(soundNames(ride)).toEqual(['climb']);
+    expectNear(ride.chimesAtM[0], 168, 5);
+  },
+);
+
+test.each(['none', 'held'])(
+  'with the compass "%s", one hill shows which edge of a flat phone is ahead',
+  (name) => {
+    const legs = [...LEAD_IN, way(120, 8), way(100), way(12, -8, 1), way(20)];
+    const ride = recordMounted(legs, { mount: MOUNTS.flatSideways, compass: COMPASSES[name] });
+    expect(soundNames(ride)).toEqual(['climb', 'descent']);
+  },
+);
+
+test('a ramp that is taken slowly after a stop chimes, since the compass shows that it is no reverse', () => {
+  const ride = recordMounted(
+    [rest(2), way(160), rest(6), way(2, 0, 0.7), way(12, 8, 0.7), way(20)],
+    GPS_ALONE,
+  );
+  expect(soundNames(ride)).toEqual(['climb']);
 });
 
 describe('no false chime, and a ramp afterwards still chimes', () => {
@@ -151,14 +179,36 @@ describe('never the wrong direction', () => {
     posture: ({ distanceM }) => ({ isReversing: distanceM > fromM + 0.3 && distanceM < toM }),
   });
 
-  test.each([0.6, 1.1, 1.3])('turning round and backing down a ramp at %d m/s', (mps) => {
-    const legs = [...LEAD_IN, rest(6), way(3, 0, mps), way(15, -8, mps), way(3, 0, mps), rest(6), way(30)];
-    expect(soundNames(recordMounted(legs, reversingBetween(100, 121)))).not.toContain('climb');
+  const backingDown = (mps) => [rest(6), way(3, 0, mps), way(15, -8, mps), way(3, 0, mps), rest(6), way(30)];
+
+  describe.each([
+    ['on GPS alone', GPS_ALONE],
+    ['on GPS alone, with a compass that steel bends', { ...GPS_ALONE, compass: COMPASSES.bent }],
+    ['on GPS alone, with a compass that a magnet holds', { ...GPS_ALONE, compass: COMPASSES.held }],
+    ['with a barometer and no compass', { compass: COMPASSES.none }],
+  ])('%s', (_, phone) => {
+    test.each([0.6, 1.1, 1.3])('turning round and backing down a ramp at %d m/s', (mps) => {
+      const ride = recordMounted([...LEAD_IN, ...backingDown(mps), ...RAMP], {
+        ...phone,
+        ...reversingBetween(100, 121),
+      });
+      expect(soundNames(ride)).toEqual(['climb']);
+      expectNear(ride.chimesAtM[0], 159, 6);
+    });
+
+    test('backing up along the way that was come, and onto a slope', () => {
+      const legs = [...LEAD_IN, rest(4), way(10, 0, 1, 180), way(20, 8, 1), way(10, 0, 1)];
+      expect(soundNames(recordMounted(legs, { ...phone, ...reversingBetween(100, 150) }))).not.toContain(
+        'descent',
+      );
+    });
   });
 
-  test('backing up along the way that was come, and onto a slope', () => {
-    const legs = [...LEAD_IN, rest(4), way(10, 0, 1, 180), way(20, 8, 1), way(10, 0, 1)];
-    expect(soundNames(recordMounted(legs, reversingBetween(100, 150)))).not.toContain('descent');
+  test('a slope after 60 m of reversing on the level', () => {
+    const legs = [...LEAD_IN, rest(4), way(60, 0, 1), way(20, 8, 1), way(10, 0, 1)];
+    expect(soundNames(recordMounted(legs, { ...GPS_ALONE, ...reversingBetween(100, 200) }))).not.toContain(
+      'descent',
+    );
   });
 
   const turningOnSlope = (degrees) => ({
@@ -178,9 +228,9 @@ describe('never the wrong direction', () => {
     expect(soundNames(recordMounted(legs, turningOnSlope(degrees)))).toEqual(expected);
   });
 
-  test('a flat phone with its top towards the rider', () => {
-    const mount = { ...MOUNTS.flat, spinDeg: 180 };
-    expect(soundNames(recordMounted([...LEAD_IN, ...RAMP], { mount }))).not.toContain('descent');
+  test('a flat phone with no compass and its top towards the rider', () => {
+    const phone = { mount: { ...MOUNTS.flat, spinDeg: 180 }, compass: COMPASSES.none };
+    expect(soundNames(recordMounted([...LEAD_IN, ...RAMP], phone))).not.toContain('descent');
   });
 
   test.each([
@@ -246,7 +296,9 @@ test('readings that are no direction are ignored, and the state survives JSON un
     { x: 0, y: '0', z: 9.8 },
   ];
   const mixed = events.flatMap((event, i) =>
-    event.type === 'fix' ? [{ type: 'tilt', t: event.t, ...odd[i % odd.length] }, event] : [event],
+    event.type === 'fix'
+      ? [...['tilt', 'north'].map((type) => ({ type, t: event.t, ...odd[i % odd.length] })), event]
+      : [event],
   );
   const carry = (track) => JSON.parse(JSON.stringify(track));
   const clean = recordEvents(events, { device: MOUNTED_DEVICE });

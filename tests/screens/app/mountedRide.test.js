@@ -2,7 +2,7 @@ import { motion } from '../../doubles/packages/expo-sensors';
 import { isAndroid } from '../../doubles/system';
 import { go, PHONES } from '../../support/rides';
 import { heardSounds } from '../../support/sounds';
-import { simulateMountedRide } from '../../support/tiltRides';
+import { MOUNTS, simulateMountedRide } from '../../support/tiltRides';
 import { closeApp, openOnRecord, sense } from '../../support/wholeApp';
 
 const MPS = 1.5;
@@ -24,6 +24,8 @@ test("a mounted phone's own motion events chime on a short ramp, and the sensor 
   const { events, stateAt } = simulateMountedRide([go(RAMP_AT_M, MPS), go(15, MPS, { gradePct: 9 })], {
     phone: isAndroid() ? PHONES.android : PHONES.iphone,
     startT: Date.now(),
+    // Only the compass can say which way this one lies.
+    mount: MOUNTS.flatSideways,
   });
   const shaken = events.map((event, i) => ({
     ...event,

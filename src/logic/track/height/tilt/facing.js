@@ -1,8 +1,11 @@
-// Gravity cannot say which edge of a flat phone is ahead. Its top is assumed, and the slopes that the measured height
-// shows weigh that against the other three edges.
+// Gravity cannot say which edge of a flat phone is ahead. The compass suggests one, or else the top is assumed, and the
+// slopes that the measured height shows have the last word.
 import { FACING } from '../../../../config/height.js';
+import { RADIANS } from '../../../../utils/geo.js';
 import { roundTo } from '../../../../utils/numbers.js';
+import { isCompassKnown, isCompassSound } from './compass.js';
 
+const EDGES = [0, 1, 2, 3];
 const NO_STRETCH = { runM: 0, measuredM: 0, pitchM: 0, rollM: 0 };
 
 /** `scores[n]` is the log likelihood that the edge ahead is `n` quarter turns from the top. */
@@ -44,10 +47,22 @@ export function stepFacing(facing, { gradePct, camberPct }, { runM, riseM, error
   });
   const best = totals.reduce((a, b) => Math.max(a, b));
   const scores = totals.map((total) => roundTo(Math.max(total - best, -FACING.maxScore), 2));
-  const rivals = scores.filter((score) => score > -FACING.winScore);
-  return {
-    quarterTurns: rivals.length === 1 ? totals.indexOf(best) : quarterTurns,
-    scores,
-    stretch: NO_STRETCH,
-  };
+  return { quarterTurns, scores, stretch: NO_STRETCH };
+}
+
+/** Undefined while the compass has no clear answer. */
+function suggestedEdge(compass) {
+  if (!isCompassKnown(compass)) return undefined;
+  if (!isCompassSound(compass)) return 0;
+  const { ahead, right } = compass.usual;
+  const leastM = Math.hypot(ahead, right) * Math.cos(FACING.compassDeg * RADIANS);
+  return EDGES.find((edge) => turned(ahead, right, edge) >= leastM);
+}
+
+export function chooseEdge(facing, compass) {
+  const { quarterTurns, scores } = facing;
+  const rivals = EDGES.filter((edge) => scores[edge] > -FACING.winScore);
+  const edge = rivals.length === 1 ? rivals[0] : suggestedEdge(compass);
+  const isBetter = edge !== quarterTurns && scores[edge] > -FACING.doubtScore;
+  return isBetter ? { quarterTurns: edge, scores, stretch: NO_STRETCH } : facing;
 }

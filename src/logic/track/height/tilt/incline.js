@@ -2,10 +2,11 @@
 // corrects their level. When it cannot, it gives nothing, and the height goes on from where it is.
 import { INCLINE } from '../../../../config/height.js';
 import { clamp } from '../../../../utils/numbers.js';
-import { createFacing, facePose, isFacingInDoubt, isFacingProved, stepFacing } from './facing.js';
+import { createCompass, stepCompass } from './compass.js';
+import { chooseEdge, createFacing, facePose, isFacingInDoubt, isFacingProved, stepFacing } from './facing.js';
 import { createPitch, isAskew, stepPitch } from './pitch.js';
 import { createRecent, isSteadyEnough, isSteepNow, shapeOf, stepRecent } from './recent.js';
-import { createReversing, hasJustStopped, mayBeReversing, stepReversing } from './reversing.js';
+import { createReversing, hasJustStopped, isSettingOff, mayBeReversing, stepReversing } from './reversing.js';
 import { mayChime, NO_SLOPE, stepWitness } from './witness.js';
 import { createZero, isZeroKnown, stepZero } from './zero.js';
 
@@ -18,9 +19,12 @@ const unlearned = (wanderPct) => ({
   witness: NO_SLOPE,
 });
 
+// These count from how the phone lies in its mount.
+const unseated = () => ({ compass: createCompass(), facing: createFacing() });
+
 export const createIncline = () => ({
   seating: null,
-  facing: createFacing(),
+  ...unseated(),
   reversing: createReversing(),
   ...unlearned(),
 });
@@ -64,16 +68,17 @@ function checked(incline, way) {
 }
 
 function learn(before, move, way) {
-  const { pitch, recent, zero: known } = before;
+  const { compass, pitch, recent, zero: known } = before;
   const gradePct = isZeroKnown(known) ? recent.short.pct - known.pct : 0;
-  const reversing = stepReversing(before.reversing, move, { runM: way.runM, gradePct });
+  const reversing = stepReversing(before.reversing, move, { runM: way.runM, gradePct, compass });
   if (mayBeReversing(reversing, gradePct)) return untrusted({ ...before, reversing });
 
   const { isFlat } = move.height.tilt;
   const isWeighed = isFlat && isZeroKnown(known);
-  const facing = isWeighed
+  const weighed = isWeighed
     ? stepFacing(before.facing, { gradePct, camberPct: pitch.camberPct }, way)
     : before.facing;
+  const facing = isFlat ? chooseEdge(weighed, compass) : weighed;
   const followed = { ...before, reversing, facing };
   if (facing.quarterTurns !== before.facing.quarterTurns) return untrusted(startedAgain(followed));
   if (isAskew(pitch, move.height.tilt) || isFacingInDoubt(facing)) return untrusted(followed);
@@ -94,8 +99,10 @@ export function stepIncline(last, move, measured, steepPct) {
   const { tilt } = move.height;
   if (!tilt) return untrusted(last);
   const { seating } = tilt;
-  const before = seating === last.seating ? last : { ...startedAgain(last), seating, facing: createFacing() };
+  const seated = seating === last.seating ? last : { ...startedAgain(last), seating, ...unseated() };
   const { runM, source } = measured;
+  const hasStopped = isSettingOff(seated.reversing, move);
+  const before = { ...seated, compass: stepCompass(seated.compass, move, { runM, hasStopped }) };
   const known = { runM, meanPct: before.recent.short?.pct, zeroPct: before.zero.pct };
   const { pitch, isJoined, isLost } = stepPitch(before.pitch, move, facePose(before.facing, tilt), known);
   if (isLost) return untrusted(startedAgain(before));

@@ -8,10 +8,13 @@ import { blend } from '../../maths.js';
 /** `axes` is null while the phone is loose. `seating` counts the times that it has come to rest. */
 export const createMount = () => ({ up: null, shake: 0, sway: 0, count: 0, axes: null, seating: 0 });
 
-/** This runs five times a second, so it only adds up. Anything but a direction is left out. */
-export function addTilt(bin, { t, x, y, z }) {
+export function isDirection({ x, y, z }) {
   const isNumbers = typeof x === 'number' && typeof y === 'number' && typeof z === 'number';
-  if (!(isNumbers && Math.abs(x * x + y * y + z * z - 1) < MOUNT.unitSlack)) return bin;
+  return isNumbers && Math.abs(x * x + y * y + z * z - 1) < MOUNT.unitSlack;
+}
+
+/** This runs five times a second, so it only adds up. */
+export function addTilt(bin, { t, x, y, z }) {
   if (bin === null) return { fromT: t, t, x, y, z };
   return { fromT: bin.fromT, t, x: bin.x + x, y: bin.y + y, z: bin.z + z };
 }
@@ -66,8 +69,15 @@ function seat(mount, up) {
   return isFirm ? { ...next, axes: axesAt(up), seating: seating + 1 } : next;
 }
 
-/** The reading's `pose` is null while the phone is loose. */
-export function closeTiltBin(before, { t, x, y, z }) {
+/** Which way the mount's "ahead" points, in degrees clockwise from north, or null. */
+function headingDegOf({ ahead, right }, north) {
+  if (!north) return null;
+  const towards = [north.x, north.y, north.z];
+  return roundTo(Math.atan2(-dot(towards, right), dot(towards, ahead)) / RADIANS, 0);
+}
+
+/** `north` is the compass's reading at the time, if any. The reading's `pose` is null while the phone is loose. */
+export function closeTiltBin(before, { t, x, y, z }, north) {
   const up = unit([x, y, z]);
   const mount = seat(before, up);
   const { axes, seating } = mount;
@@ -77,6 +87,7 @@ export function closeTiltBin(before, { t, x, y, z }) {
     isFlat: axes.isFlat,
     pitchPct: angleTo(axes.ahead),
     rollPct: angleTo(axes.right),
+    headingDeg: headingDegOf(axes, north),
   };
   return { mount, reading: { t, pose } };
 }
