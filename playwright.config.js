@@ -24,11 +24,10 @@ export default defineConfig({
   },
   projects: [
     { name: 'phone', testIgnore: DESKTOP_TESTS, use: { viewport: { width: 390, height: 844 } } },
-    // These start the desktop's launcher themselves. One worker keeps two from building it at once.
+    // These start the desktop's launcher themselves.
     {
       name: 'desktop',
       testMatch: DESKTOP_TESTS,
-      workers: 1,
       use: { viewport: { width: 1280, height: 800 } },
     },
   ],

@@ -5,7 +5,7 @@ import { main, runTool } from './lib/commands.js';
 import { installMissingBrowser } from './lib/testBrowser.js';
 
 await main(() => {
-  buildApp(APPS.phone);
+  for (const app of Object.values(APPS)) buildApp(app);
   installMissingBrowser();
   runTool('playwright', ['test', ...process.argv.slice(2)]);
 });
