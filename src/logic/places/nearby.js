@@ -1,7 +1,7 @@
 // The places around the rider, made ready so that a fix finds what lies ahead with one search.
 import RBush from 'rbush';
 import { AHEAD, NODE_M, SLOPES } from '../../config/places.js';
-import { offsetFrom, positionAt, RADIANS } from '../../utils/geo.js';
+import { offsetFrom, positionAt, RADIANS, wrapLon } from '../../utils/geo.js';
 import { clamp } from '../../utils/numbers.js';
 import { memoryOf } from './memory.js';
 import { boxAround, notedPlaces, searchAround, slopePlaces } from './places.js';
@@ -32,9 +32,13 @@ function approachOf(place, route, sound) {
 /** `aheadM` is how far the slope is from the leg's start, which on the slope is negative. */
 function legOf(approach, from, to, aheadM) {
   const { x, y } = offsetFrom(from, to);
-  const box = boxAround(positionAt(from, { x: x / 2, y: y / 2 }), Math.hypot(x, y) / 2 + AHEAD.asideM);
+  const { minX, maxX, minY, maxY } = boxAround(from, AHEAD.asideM);
+  const [east, north] = [wrapLon(to.lon - from.lon), to.lat - from.lat];
   return {
-    ...box,
+    minX: minX + Math.min(0, east),
+    maxX: maxX + Math.max(0, east),
+    minY: minY + Math.min(0, north),
+    maxY: maxY + Math.max(0, north),
     approach,
     position: from,
     direction: directionOf(from, to),

@@ -99,7 +99,8 @@ export function fitRoute(route, maxRuns, maxPositions) {
   let { runs, toleranceM } = route;
   while (runs.length > maxRuns) runs = shedRun(runs);
   while (countPositions(runs) > maxPositions) {
-    toleranceM *= 1.4;
+    // Far over the limit, small steps would only go through the whole route again and again.
+    toleranceM *= Math.max(1.4, Math.sqrt(countPositions(runs) / maxPositions));
     runs = simplifyRuns(runs, toleranceM);
   }
   return { runs, toleranceM };
