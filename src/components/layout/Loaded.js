@@ -2,6 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { useLook } from '../../context/LookContext';
 import EmptyState from './EmptyState';
 import Scroller from './Scroller';
+import Unhurried from './Unhurried';
 
 /** Calls its child with a query's data, and shows the wait or the failure until then. */
 export default function Loaded({ query, children }) {
@@ -19,16 +20,14 @@ export default function Loaded({ query, children }) {
       </Scroller>
     );
   }
-  if (query.data === undefined) {
-    return (
-      <ActivityIndicator
-        accessible
-        aria-label="Loading"
-        color={colors.accentInk}
-        size="large"
-        style={{ flexGrow: 1, padding: 32 }}
-      />
-    );
-  }
-  return children(query.data);
+  const wait = (
+    <ActivityIndicator
+      accessible
+      aria-label="Loading"
+      color={colors.accentInk}
+      size="large"
+      style={{ flexGrow: 1, padding: 32 }}
+    />
+  );
+  return query.data === undefined ? wait : <Unhurried meanwhile={wait}>{children(query.data)}</Unhurried>;
 }

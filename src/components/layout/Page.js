@@ -4,6 +4,7 @@ import { useLook } from '../../context/LookContext';
 import { PAGE_GUTTER, PAGE_MAX_WIDTH } from '../../styles/tokens';
 import Scroller from './Scroller';
 import TitleBar from './TitleBar';
+import Unhurried from './Unhurried';
 import { useSize } from './useSize';
 
 // Above the keyboard of a phone lying flat, a pinned footer would leave no room for the field.
@@ -27,11 +28,13 @@ export default function Page({ title, onBack, actions, footer, scrolls = true, c
         <TitleBar title={title} onBack={onBack} actions={actions} style={column} />
         {scrolls ? (
           <Scroller contentContainerStyle={pageBody}>
-            {children}
+            <Unhurried>{children}</Unhurried>
             {isPinned ? null : footer}
           </Scroller>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill}>
+            <Unhurried>{children}</Unhurried>
+          </View>
         )}
         {footer && isPinned ? (
           <View style={{ borderTopWidth: 1, borderColor: colors.hairline }}>

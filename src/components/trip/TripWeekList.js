@@ -1,8 +1,8 @@
 import { useEffect, useMemo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { weekText, withWeekRows } from '../../logic/records/tripWeeks';
 import { distanceFigure, figureText } from '../../utils/units';
-import { pageBody } from '../layout/Page';
+import PageList from '../layout/PageList';
 import AppText from '../text/AppText';
 import TripRow from './TripRow';
 
@@ -51,15 +51,7 @@ export default function TripWeekList({
       <WeekHeading {...{ monday, distanceM, today, units }} />
     );
   return (
-    <FlatList
-      data={rows}
-      renderItem={renderRow}
-      ListHeaderComponent={heading}
-      ListEmptyComponent={empty}
-      initialNumToRender={7}
-      windowSize={5}
-      contentContainerStyle={[pageBody, { gap: 12 }]}
-    />
+    <PageList data={rows} renderItem={renderRow} ListHeaderComponent={heading} ListEmptyComponent={empty} />
   );
 }
 

@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import PillButton from '../../components/controls/PillButton';
 import EmptyState from '../../components/layout/EmptyState';
 import Loaded from '../../components/layout/Loaded';
-import Page, { pageBody } from '../../components/layout/Page';
+import Page from '../../components/layout/Page';
+import PageList from '../../components/layout/PageList';
 import Section from '../../components/layout/Section';
 import Notice from '../../components/text/Notice';
 import { importMusic } from '../../services/music/library';
@@ -74,11 +75,10 @@ export default function MusicScreen({ navigation }) {
     <Page title="Music" onBack={() => navigation.goBack()} scrolls={false} footer={footer}>
       <Loaded query={query}>
         {(tracks) => (
-          <FlatList
+          <PageList
             ref={list}
             data={tracks}
             renderItem={({ item }) => <TrackRow track={item} />}
-            contentContainerStyle={[pageBody, { gap: 12 }]}
             ListHeaderComponent={
               <View style={{ gap: 16 }}>
                 {tracks.length > 0 && <NowPlaying tracks={tracks} />}

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import TrendCard from '../../components/battery/TrendCard';
 import Card from '../../components/layout/Card';
-import { pageBody } from '../../components/layout/Page';
+import PageList from '../../components/layout/PageList';
 import Scroller from '../../components/layout/Scroller';
 import AppText from '../../components/text/AppText';
 import FigureGrid from '../../components/text/FigureGrid';
@@ -80,13 +80,13 @@ export default function ReportPreview({ report, children }) {
     </Card>
   );
   return (
-    <FlatList
+    <PageList
       data={parts}
       renderItem={renderPart}
       renderScrollComponent={renderScroller}
       ListHeaderComponent={opening}
       ListFooterComponent={<Aside text={report.caution} />}
-      contentContainerStyle={[pageBody, { gap: 10 }]}
+      gap={10}
     />
   );
 }

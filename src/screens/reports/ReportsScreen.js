@@ -1,10 +1,10 @@
-import { FlatList } from 'react-native';
 import ListRow from '../../components/controls/ListRow';
 import PillButton from '../../components/controls/PillButton';
 import Card from '../../components/layout/Card';
 import EmptyState from '../../components/layout/EmptyState';
 import Loaded from '../../components/layout/Loaded';
-import Page, { pageBody } from '../../components/layout/Page';
+import Page from '../../components/layout/Page';
+import PageList from '../../components/layout/PageList';
 import AppText from '../../components/text/AppText';
 import Badge from '../../components/text/Badge';
 import { UNASSIGNED_NAME } from '../../config/devices';
@@ -49,11 +49,10 @@ export default function ReportsScreen({ navigation }) {
     <Page title="Reports" scrolls={false} footer={footer}>
       <Loaded query={useReports()}>
         {(reports) => (
-          <FlatList
+          <PageList
             data={reports}
             renderItem={({ item }) => <SavedReport report={item} onOpen={open} />}
             ListEmptyComponent={<EmptyState icon="document-text-outline" text={NONE_YET} />}
-            contentContainerStyle={[pageBody, { gap: 12 }]}
           />
         )}
       </Loaded>

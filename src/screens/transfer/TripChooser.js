@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 import ListRow from '../../components/controls/ListRow';
 import EmptyState from '../../components/layout/EmptyState';
 import Loaded from '../../components/layout/Loaded';
-import Page, { pageBody } from '../../components/layout/Page';
+import Page from '../../components/layout/Page';
+import PageList from '../../components/layout/PageList';
 import AppText from '../../components/text/AppText';
 import Icon from '../../components/text/Icon';
 import { tripStartText, tripTitle } from '../../logic/records/trip';
@@ -50,13 +50,12 @@ function TripChecklist({ trips, chosen, onChange }) {
   );
   const chooseAll = () => onChange(new Set(isAll ? [] : trips.map(({ id }) => id)));
   return (
-    <FlatList
+    <PageList
       data={trips}
       renderItem={rowOf}
       ListHeaderComponent={
         <CheckRow icon="albums-outline" title="All trips" isChosen={isAll} onPress={chooseAll} />
       }
-      contentContainerStyle={[pageBody, { gap: 12 }]}
     />
   );
 }

@@ -4,6 +4,7 @@ import Card from '../../components/layout/Card';
 import EmptyState from '../../components/layout/EmptyState';
 import Loaded from '../../components/layout/Loaded';
 import Page from '../../components/layout/Page';
+import Unhurried from '../../components/layout/Unhurried';
 import ActivityMap from '../../components/places/ActivityMap';
 import PlaceList from '../../components/places/PlaceList';
 import AppText from '../../components/text/AppText';
@@ -73,7 +74,9 @@ function Layer({ layer, filter, activity }) {
       </Loaded>
       {!list && <Totals activity={activity} units={units} />}
       {list && places?.length > 0 && (
-        <PlaceList title={list.title} {...{ places, units }} onPress={showPlace} />
+        <Unhurried key={layer}>
+          <PlaceList title={list.title} {...{ places, units }} onPress={showPlace} />
+        </Unhurried>
       )}
       {list && places?.length === 0 && <AppText tone="inkSoft">{list.none}</AppText>}
     </>
