@@ -35,7 +35,7 @@ test('a row gives back exactly the events that the recorder took', () => {
 
 test('a row as this release writes it stays readable', () => {
   const events =
-    '[[1,0,4812345678,-1100000000,5025,400,null,1250],[2,5,10050000],[3,9,0,6000,8000],[4,9,0,80,-60],[0,20]]';
+    '[[1,0,4812345678,-1100000000,5025,400,null,1250],[2,5,10050000],[3,9,0,6000,8000],[5,9,0,80,-60],[0,20]]';
   expect(unpackRow({ t: 1000, events })).toEqual([
     {
       type: 'fix',
@@ -51,5 +51,16 @@ test('a row as this release writes it stays readable', () => {
     { type: 'tilt', t: 1009, x: 0, y: 0.6, z: 0.8 },
     { type: 'north', t: 1009, x: 0, y: 0.8, z: -0.6 },
     { type: 'tick', t: 1020 },
+  ]);
+});
+
+test('so does a monitor’s readout, and the next one that leaves out what it repeats', () => {
+  const rest = '[{"type":"readout"},{"result":"reading"},{"alarmBits":0}]';
+  const events = `[[4,0,7,24,-5,120,-1.5,80,null,${rest}],[4,1000,8,24,-5,120,-1.5,79,null]]`;
+  const figures = { volts: 24, amps: -5, watts: 120, consumedAh: -1.5, midpointDevPct: null, alarmBits: 0 };
+  const readout = (counter, socPct) => ({ result: 'reading', counter, reading: { ...figures, socPct } });
+  expect(unpackRow({ t: 1000, events })).toEqual([
+    { type: 'readout', t: 1000, readout: readout(7, 80) },
+    { type: 'readout', t: 2000, readout: readout(8, 79) },
   ]);
 });

@@ -264,6 +264,19 @@ describe('falling back', () => {
     ride.points.slice(1).forEach((point, i) => expectNear(point.levelM, ride.points[i].levelM, 1));
   });
 
+  test.each([
+    ['upright', 90],
+    ['flat', 0],
+    ['flat', 90],
+  ])(
+    'a phone that is %s chimes again after a silence in which the way turned by 90° and %d°',
+    (name, turnDeg) => {
+      const legs = [...LEAD_IN, way(300), way(60, 0, 1.3, 90), way(160, 0, 1.3, turnDeg), ...RAMPS.slice(2)];
+      const posture = ({ distanceM }) => (distanceM > 130 && distanceM < 490 ? null : {});
+      expect(soundNames(recordMounted(legs, { mount: MOUNTS[name], posture }))).toEqual(['climb', 'descent']);
+    },
+  );
+
   test('a phone in a bag is never trusted', () => {
     const random = createRandom(2);
     const [lean, spin] = [random.wander(8, 15), random.wander(8, 15)];

@@ -1,7 +1,8 @@
 // Compares where the phone points with where GPS says that the chair goes. That shows a reverse, and which edge of a
 // flat phone is ahead. A chair's steel bends a compass, so "forward" is only the way that it has usually gone.
-import { COMPASS } from '../../../../config/height.js';
+import { COMPASS, PITCH } from '../../../../config/height.js';
 import { offsetFrom, RADIANS } from '../../../../utils/geo.js';
+import { secondsBetween } from '../../maths.js';
 
 const NO_WAY = { ahead: 0, right: 0 };
 
@@ -40,10 +41,12 @@ const added = (sum, keep, step, share) => ({
 });
 
 /** With `hasStopped`, the chair may set off either way, so forward must be shown again. */
-export function stepCompass(before, { lat, lon, height }, { runM, hasStopped }) {
+export function stepCompass(before, { t, lat, lon, height }, { runM, hasStopped }) {
   const { headingDeg } = height.tilt;
-  const place = headingDeg === null ? null : { lat, lon };
-  if (!place || !before.place || hasStopped) return { ...before, place, ...SETTING_OFF };
+  const place = headingDeg === null ? null : { t, lat, lon };
+  // One heading says nothing of the way that was gone in a silence.
+  const isJoined = place && before.place && secondsBetween(before.place, place) <= PITCH.maxGapSec;
+  if (!isJoined || hasStopped) return { ...before, place, ...SETTING_OFF };
 
   const { usual } = before;
   const step = stepAlongAxes(before.place, place, headingDeg);
