@@ -1,13 +1,5 @@
 import { button, expect, expectFigure, openApp, openTab, press, tap, test } from './support/app.js';
-import {
-  audioFile,
-  audioLog,
-  heardSounds,
-  importAudio,
-  listenToAudio,
-  musicState,
-  waitForReport,
-} from './support/audio.js';
+import { audioFile, audioLog, heardSounds, importAudio, listenToAudio, musicState } from './support/audio.js';
 import { ride } from './support/ride.js';
 
 const player = (page) => page.getByRole('region', { name: 'Player' });
@@ -57,8 +49,10 @@ test('acceptance 11: the second track plays from its midpoint, and recording is 
   await expectMusic(page, { duration: 120, paused: false });
   await expect(player(page)).toContainText('Second');
   await dragToMiddle(page.getByRole('slider', { name: 'Position in track' }));
-  await page.waitForFunction(() => window.musicElement.currentTime > 58);
-  const { currentTime } = await musicState(page);
+  const seeked = await page.waitForFunction(
+    () => window.musicElement.currentTime > 58 && window.musicElement.currentTime,
+  );
+  const currentTime = await seeked.jsonValue();
   expect(currentTime).toBeLessThan(64);
 
   await ride(page, { metres: 100 });
@@ -78,10 +72,13 @@ test('two overlapping sounds lower the music, never stop it, and leave its volum
   await press(page, 'Back');
   await expectMusic(page, { paused: false, volume: 1 });
 
-  await press(page, 'Start');
-  await waitForReport(page, 'start', 'playing');
-  // Without the waits of a tap, so that the bell falls within the first sound on a slow machine too.
-  await button(page, 'Ring bell').dispatchEvent('click');
+  // From within the page, so that the bell falls within the first sound on a slow machine too.
+  const ringing = page.evaluate(async () => {
+    while (!window.audioLog.some(({ name, type }) => name === 'start' && type === 'playing'))
+      await new Promise(requestAnimationFrame);
+    document.querySelector('[aria-label="Ring bell"]').click();
+  });
+  await Promise.all([ringing, press(page, 'Start')]);
   await expect.poll(() => heardSounds(page)).toHaveLength(2);
   await expectMusic(page, { paused: false, volume: 1 });
 

@@ -1,11 +1,9 @@
 import { button, choose, expect, openApp, openTab, press, stopAndSave, tap, test } from './support/app.js';
 import { heardSounds, listenToAudio } from './support/audio.js';
-import { ride } from './support/ride.js';
+import { ALOUD, ride } from './support/ride.js';
 
 const SOUNDS_AHEAD = { soundsOn: true, tripSoundsOn: false, slopeSoundsOn: false, speakAheadOn: false };
 const QUICKLY = { mps: 4 };
-// Any faster and the fixes outrun their saving, which makes each cue stale.
-const ALOUD = { ...QUICKLY, msPerFix: 60 };
 
 const cuesHeard = async (page) => (await heardSounds(page)).map(({ name }) => name);
 const message = (page) => page.getByTestId('message');
@@ -49,10 +47,10 @@ test('a hill and a kerb are told on the next trip, and not once those trips are 
   expect(await cuesHeard(page)).toEqual([]);
 
   await startAgain(page);
-  await ride(page, { metres: 160, ...ALOUD });
+  await ride(page, { metres: 160, ...QUICKLY, ...ALOUD });
   await expect(message(page)).toContainText(/Steep climb ahead, about [78]% for 1[123]0 m/);
   await expect.poll(() => cuesHeard(page)).toEqual(['climbAhead']);
-  await ride(page, { metres: 240, ...ALOUD });
+  await ride(page, { metres: 240, ...QUICKLY, ...ALOUD });
   await expect(message(page)).toContainText(/You noted a kerb \d0 m ahead/);
   await expect.poll(() => cuesHeard(page)).toEqual(['climbAhead', 'notedAhead']);
   await tap(message(page).getByRole('button', { name: 'Silence' }));
@@ -72,6 +70,6 @@ test('a hill and a kerb are told on the next trip, and not once those trips are 
   await expect(page.getByText('No trips yet')).toBeVisible();
 
   await startAgain(page);
-  await ride(page, { metres: 440, ...ALOUD });
+  await ride(page, { metres: 440, ...QUICKLY, ...ALOUD });
   expect(await cuesHeard(page)).toEqual([]);
 });

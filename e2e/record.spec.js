@@ -100,8 +100,7 @@ test('acceptance 12: offline and with no altitude, a trip saves with its distanc
 test('a hill shows its grade and colours the route, live and once saved', async ({ page }) => {
   await openApp(page);
   await start(page);
-  await ride(page, { metres: 120 });
-  await ride(page, { metres: 140, gradePct: 8 });
+  await ride(page, { metres: 120 }, { metres: 140, gradePct: 8 });
   await expectFigure(page, 'Grade', /\+(7\.[5-9]|8\.[0-5])%/);
   const steep = page.locator('path[stroke="#F07C1C"]').filter({ visible: true });
   await ride(page, { metres: 40, gradePct: 8, headingDeg: 45 });
@@ -126,7 +125,7 @@ test("a ride through the browser's real geolocation", async ({ page, context }) 
   const startedAt = Date.now();
   let metres = 0;
   while (metres < 50) {
-    metres = (4 * (Date.now() - startedAt)) / 1000;
+    metres = Math.min(55, (4 * (Date.now() - startedAt)) / 1000);
     await moveTo(metres);
     await page.waitForTimeout(1000);
   }

@@ -1,7 +1,7 @@
 import { SOUNDS } from '../src/logic/sounds/catalogue.js';
 import { button, expect, openApp, openTab, press, tap, test } from './support/app.js';
 import { heardSounds, listenToAudio, waitForReport } from './support/audio.js';
-import { ride } from './support/ride.js';
+import { ALOUD, ride } from './support/ride.js';
 
 const SLOPES_ONLY = { soundsOn: true, tripSoundsOn: false };
 
@@ -13,13 +13,14 @@ async function openSounds(page) {
   await tap(page.getByRole('button', { name: 'Awareness sounds' }));
 }
 
-// Any faster and the fixes outrun their saving, which makes each chime stale, as a late batch would.
-const msPerFix = 80;
-
-async function rideOverHill(page, gradePct) {
-  await ride(page, { metres: 100, msPerFix });
-  await ride(page, { metres: 80, gradePct, msPerFix });
-}
+const rideOverHills = (page, ...grades) =>
+  ride(
+    page,
+    ...grades.flatMap((gradePct) => [
+      { metres: 100, ...ALOUD },
+      { metres: 80, gradePct, ...ALOUD },
+    ]),
+  );
 
 test.beforeEach(({ page }) => listenToAudio(page));
 
@@ -34,10 +35,10 @@ test('a hill chimes once, at the volume chosen on the sounds screen', async ({ p
   await openTab(page, 'Record');
   await press(page, 'Start');
 
-  await rideOverHill(page, 8);
+  await rideOverHills(page, 8);
   await expect(page.getByText(/Steep climb/)).toBeVisible();
   await expect.poll(() => namesHeard(page)).toContain('climb');
-  await rideOverHill(page, -8);
+  await rideOverHills(page, -8);
   await expect
     .poll(async () => (await heardSounds(page)).slice(1))
     .toEqual([
@@ -49,7 +50,7 @@ test('a hill chimes once, at the volume chosen on the sounds screen', async ({ p
 test('with sounds off, as on a new install, nothing plays but the bell', async ({ page }) => {
   await openApp(page);
   await press(page, 'Start');
-  await rideOverHill(page, 8);
+  await rideOverHills(page, 8);
   await expect(page.getByText(/Steep climb/)).toBeVisible();
   await press(page, 'Pause');
   await press(page, 'Ring bell');
@@ -64,7 +65,9 @@ test('the bell needs no trip, and one tap on Record mutes the rest', async ({ pa
   await press(page, 'Start');
   await expect.poll(() => namesHeard(page)).toEqual(['bell', 'start']);
   await press(page, 'Mute sounds');
+  await expect(button(page, 'Turn sounds on')).toBeVisible();
   await press(page, 'Pause');
+  await expect(button(page, 'Resume')).toBeVisible();
   await press(page, 'Turn sounds on');
   await expect(button(page, 'Mute sounds')).toBeVisible();
   await press(page, 'Resume');
@@ -80,8 +83,7 @@ test('a higher threshold lets a gentler hill pass', async ({ page }) => {
   await press(page, 'Back');
   await openTab(page, 'Record');
   await press(page, 'Start');
-  await rideOverHill(page, 8);
-  await rideOverHill(page, -13);
+  await rideOverHills(page, 8, -13);
   await expect.poll(() => namesHeard(page)).toEqual(['descent']);
 });
 

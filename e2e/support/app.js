@@ -61,14 +61,26 @@ export async function tap(locator) {
   lastTaps.set(locator.page(), { ...spot, t: Date.now() });
 }
 
+// However long the computer takes over the second tap, to the page it comes `gapMs` after the first.
+function holdClockAfterTap(gapMs) {
+  const readClock = performance.now.bind(performance);
+  function hold() {
+    const limit = readClock() + gapMs;
+    performance.now = () => Math.min(readClock(), limit);
+  }
+  addEventListener('click', hold, { once: true, capture: true });
+}
+
 /** Taps one spot twice, `gapMs` apart, whatever has come to lie there by the second time. */
 export async function tapTwice(locator, gapMs) {
   const page = locator.page();
   await page.waitForTimeout(Math.max(0, (lastTaps.get(page)?.t ?? 0) + DOUBLE_TAP.ms - Date.now()));
   const spot = await spotOf(locator);
+  await page.evaluate(holdClockAfterTap, gapMs);
   await page.mouse.click(spot.x, spot.y);
   await page.waitForTimeout(gapMs);
   await page.mouse.click(spot.x, spot.y);
+  await page.evaluate(() => delete performance.now);
   lastTaps.set(page, { ...spot, t: Date.now() });
   return spot;
 }

@@ -11,6 +11,16 @@ function runInPage() {
   navigator.geolocation.watchPosition = (onPosition) => watchers.set(nextId, onPosition) && nextId++;
   navigator.geolocation.clearWatch = (id) => watchers.delete(id);
 
+  // The database is a worker, which answers each message once.
+  let unanswered = 0;
+  const noteAnswer = () => unanswered--;
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function (...args) {
+    this.addEventListener('message', noteAnswer);
+    postMessage.apply(this, args);
+    unanswered++;
+  };
+
   const METRES_PER_DEGREE = 111_195.08;
   const [LAT, LON] = [53.35, -6.26];
 
@@ -38,8 +48,9 @@ function runInPage() {
     let t = Date.now();
     report(legs[0]);
     for (const leg of legs.flatMap((each) => Array(Math.ceil(each.seconds)).fill(each))) {
-      const { mps, gradePct, headingDeg, msPerFix } = leg;
-      await new Promise((resolve) => setTimeout(resolve, msPerFix));
+      const { mps, gradePct, headingDeg, msPerFix, waitsForSaving } = leg;
+      do await new Promise((resolve) => setTimeout(resolve, msPerFix));
+      while (waitsForSaving && unanswered > 0);
       rider.eastM += mps * Math.sin((headingDeg * Math.PI) / 180);
       rider.northM += mps * Math.cos((headingDeg * Math.PI) / 180);
       rider.altM += (mps * gradePct) / 100;
@@ -58,6 +69,9 @@ export async function installRideBench(page) {
 }
 
 const USUAL_LEG = { mps: 2, gradePct: 0, headingDeg: 90, accuracyM: 4, altAccuracyM: 3, msPerFix: 10 };
+
+/** For a leg whose sounds must play. Fixes that outrun their saving make each cue stale, as a late batch would. */
+export const ALOUD = { msPerFix: 30, waitsForSaving: true };
 
 const fullLeg = ({ metres, mps = USUAL_LEG.mps, ...more }) => ({
   ...USUAL_LEG,

@@ -93,7 +93,7 @@ async function trips({ page, stopAt }) {
   await stopAt('Delete trip question', 'Delete this trip?');
   await press(page, 'Cancel');
   await press(page, 'Edit title and notes');
-  await stopAt('Edit trip', 'Edit trip');
+  await stopAt('Edit trip', page.getByRole('textbox', { name: 'Notes' }));
   await page.getByRole('textbox', { name: 'Notes' }).fill('Changed');
   await whileDatabaseFails(page, async () => {
     await press(page, 'Save');

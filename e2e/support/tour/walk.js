@@ -88,6 +88,10 @@ export function walkTour(test, chapters, sizes) {
         async function stopAt(name, sign, main = []) {
           const locator = sign.waitFor ? sign : page.getByText(sign);
           await expect(locator.filter({ visible: true }).first()).toBeVisible();
+          // A page's body is drawn in slices, after its title.
+          await page.evaluate(
+            () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 3000 })),
+          );
           expect.soft(await inspect(page, { name, main, theme, sizes })).toEqual([]);
         }
 
