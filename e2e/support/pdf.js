@@ -7,7 +7,9 @@ export async function printPdf(page) {
     window.printedHtml = new Promise((resolve) => {
       // Capturing runs before the app's own listener, which opens the dialog.
       const replacePrint = ({ target }) => {
-        if (target.tagName === 'IFRAME') target.contentWindow.print = () => resolve(target.srcdoc);
+        if (target.tagName !== 'IFRAME') return;
+        target.contentWindow.print = () =>
+          resolve(`<!DOCTYPE html>${target.contentDocument.documentElement.outerHTML}`);
       };
       document.addEventListener('load', replacePrint, { capture: true });
     });

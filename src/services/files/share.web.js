@@ -1,4 +1,7 @@
 import { inChunks } from '../../logic/files/text';
+import { letScreenDraw } from '../transfer/task';
+
+const LETTERS_PER_STEP = 100_000;
 
 /** A download always lands in the browser's own folder. */
 export const isSharingSure = true;
@@ -28,15 +31,22 @@ export const shareCopy = async (name, type, content) => download(name, type, [co
 export async function sharePdf(name, html) {
   printFrame?.remove();
   // Laying out years of rows for a frame that nobody sees would freeze the page.
-  const srcdoc = html.replace('</head>', '<style media="screen">body { display: none }</style></head>');
-  const frame = Object.assign(document.createElement('iframe'), { title: name, srcdoc, inert: true });
+  const unseen = html.replace('</head>', '<style media="screen">body { display: none }</style></head>');
+  const frame = Object.assign(document.createElement('iframe'), { title: name, inert: true });
   // Some browsers print a blank page for a frame that is not displayed.
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
   frame.sandbox.add('allow-same-origin', 'allow-modals');
   printFrame = frame;
+  document.body.append(frame);
+  const page = frame.contentDocument.open();
+  // A browser reads a `src` or a `srcdoc` of years of rows in one go, and takes no tap meanwhile.
+  for (let from = 0; from < unseen.length; from += LETTERS_PER_STEP) {
+    page.write(unseen.slice(from, from + LETTERS_PER_STEP));
+    await letScreenDraw();
+  }
   await new Promise((resolve) => {
     frame.onload = resolve;
-    document.body.append(frame);
+    page.close();
   });
   frame.contentWindow.print();
 }
