@@ -1,6 +1,7 @@
 // A saved trip's battery figures, from its stored rows, through the same steps as while it was ridden.
 import { CHARGER_MIN_AMPS, LAST_READING_WAIT_MS } from '../../config/monitor.js';
 import { haversineM } from '../../utils/geo.js';
+import { runAtOnce } from '../../utils/slices.js';
 import { createUsage, restartUsage, stepUsage, totalUsage } from './usage.js';
 
 const EVENTS_PER_STEP = 500;
@@ -65,10 +66,4 @@ export function completedFigures(trip, { consumedAh, energyWh, ...figures }, sam
 }
 
 /** `batteryFigureSteps` in one go. */
-export function batteryFiguresOf(trip) {
-  const steps = batteryFigureSteps(trip);
-  for (;;) {
-    const { done, value } = steps.next();
-    if (done) return value;
-  }
-}
+export const batteryFiguresOf = (trip) => runAtOnce(batteryFigureSteps(trip));

@@ -2,6 +2,7 @@
 // background. A trip is done once it has a `heardShare`, so the job can be killed at any point.
 import { batteryFigureSteps, completedFigures } from '../../logic/monitor/storedTrip';
 import { createQueue } from '../../utils/queue';
+import { runWithPauses } from '../../utils/slices';
 import { isAppInFront, onAppFrontChange } from '../appFront';
 import { onRecordsChange, read, write, writeQuietly } from '../database/database';
 import { updateRow } from '../database/rows';
@@ -19,12 +20,8 @@ async function workOutFigures(trip) {
   const samples = (await readAllRows(trip.id, 'samples')) ?? [];
   const points = (await readAllRows(trip.id, 'points')) ?? [];
   const ranges = [{ fromT: trip.startedAt, toT: trip.endedAt ?? samples.at(-1)?.t }];
-  const steps = batteryFigureSteps({ samples, points, ranges });
-  for (;;) {
-    const { done, value } = steps.next();
-    if (done) return completedFigures(trip, value, samples);
-    await letScreenDraw();
-  }
+  const figures = await runWithPauses(batteryFigureSteps({ samples, points, ranges }), letScreenDraw);
+  return completedFigures(trip, figures, samples);
 }
 
 async function completeTrip(trip, store) {
