@@ -56,9 +56,13 @@ export const CROSS_CHECK = {
   leakSecPerM: 10,
   maxLeakSec: 90,
   stepMemorySec: 200,
+  sizeMemorySec: 400,
   squeezedSteps: 1.4,
   calmSteps: 0.25,
 };
+
+// In multiples of the largest step: a change in a rest that was a lift, and how far steps pile up before they leak away.
+export const STEADYING = { liftSteps: 2, joltSteps: 2.8 };
 
 export const DATUM = { learnSec: 120, followSec: 1200 };
 
@@ -243,5 +247,6 @@ export const FIGURES = { maxUnseenM: 15, maxBlindShare: 0.2, maxCoarseShare: 0.5
 export const CHIME = { steepForM: 5, easedShare: 0.5, easedZ: 0.7, minGpsSamples: 2.5 };
 
 // Points stay open to correction until `unsettledPoints` newer ones exist. A point's grade is worked out again
-// when each of `regradeAges` follow it, since more of the slope is then known.
-export const ROUTE = { unsettledPoints: 28, regradeAges: [2, 6, 14] };
+// when each of `regradeAges` follow it, since more of the slope is then known. `heldPoints` stay open while they may
+// be a vehicle's, which is about 2 km of a slow bus.
+export const ROUTE = { unsettledPoints: 28, heldPoints: 200, regradeAges: [2, 6, 14] };

@@ -5,7 +5,7 @@ import {
   stepHeightFigures,
 } from '../../../src/logic/track/height/figures.js';
 import { BAROMETER_FAULTS, withFaultyBarometer } from '../../support/barometerFaults.js';
-import { go, PHONES, rest, simulateRide } from '../../support/rides.js';
+import { go, lift, PHONES, rest, simulateRide } from '../../support/rides.js';
 import { expectNear, recordEvents, recordRide, seedsUpTo, soundNames } from './recordRide.js';
 
 const slope = (metres, gradePct) => go(metres, 1.5, { gradePct });
@@ -37,13 +37,28 @@ describe('a barometer that misbehaves is set aside', () => {
     expectNear(ride.descentM, 27, 6);
   });
 
-  test('a squeezed one adds no hills to those of GPS', () => {
+  test('a squeezed one finds no hills on the flat', () => {
     for (const seed of SEEDS) {
       const ride = withFault([slope(900, 0)], BAROMETER_FAULTS.squeezed, { phone: PHONES.iphone, seed });
-      const { events } = simulateRide([slope(900, 0)], { phone: PHONES.iphone, barometer: true, seed });
-      const gpsAlone = recordEvents(events.filter(({ type }) => type === 'fix'));
-      expect(soundNames(ride)).toEqual(soundNames(gpsAlone));
-      expect(ride.ascentM).toBeLessThan(gpsAlone.ascentM + 3);
+      expect(ride).toMatchObject({ sounds: [], ascentM: 0, descentM: 0 });
+    }
+  });
+
+  test('a squeezed one still keeps poor GPS from drifting into a hill', () => {
+    const vary = (fix, { sec }) => ({ altM: fix.altM + 0.04 * sec });
+    for (const seed of SEEDS) {
+      const options = { phone: PHONES.android, seed, vary };
+      expect(recordRide([slope(1200, 0)], options).ascentM).toBeGreaterThan(20);
+      expect(withFault([slope(1200, 0)], BAROMETER_FAULTS.squeezed, options).ascentM ?? 0).toBe(0);
+    }
+  });
+
+  test('and helps it to measure a real one, in which a lift has no part', () => {
+    for (const seed of SEEDS) {
+      const legs = [...HILL, lift(40, 30), slope(200, 0)];
+      const ride = withFault(legs, BAROMETER_FAULTS.squeezed, { phone: PHONES.android, seed });
+      expect(soundNames(ride)).toEqual(['climb']);
+      expectNear(ride.ascentM, 31.5, 6);
     }
   });
 

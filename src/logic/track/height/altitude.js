@@ -3,7 +3,8 @@ import { secondsBetween } from '../maths.js';
 import { createAltimeter, learnFromBin, silenceAltimeter, stepAltimeter } from './altimeter.js';
 import { createCrossCheck, isBarometerSound, stepCrossCheck } from './crossCheck.js';
 import { expectedLevelM } from './level.js';
-import { restartNoise } from './noise.js';
+import { errorOf, restartNoise } from './noise.js';
+import { steadiedNoise, steadyingM } from './steadying.js';
 
 /** `shiftM` is added to the level of the `source` in use. */
 export const createAltitude = () => ({
@@ -28,6 +29,15 @@ export const silenceAltitude = (altitude) => ({
   barometer: silenceAltimeter(altitude.barometer),
 });
 
+export const altitudeNoises = (altitude) => ({
+  gps: steadiedNoise(altitude),
+  barometer: altitude.barometer.noise,
+});
+
+/** The error of the source in use, between two places that are far apart. */
+export const altitudeErrorM = (altitude) =>
+  errorOf(altitudeNoises(altitude)[altitude.source], altitude.source);
+
 /** Gives the `levelM` as read, the smoothed level and its rise, and the seconds in which it could drift. */
 export function stepAltitude(before, { t, kind, height }, alongM) {
   const place = { t, kind, alongM };
@@ -42,7 +52,8 @@ export function stepAltitude(before, { t, kind, height }, alongM) {
 
   const source = hasPressure && isBarometerSound(check) ? 'barometer' : 'gps';
   const [was, { level, levelM }] = [before[before.source].level, source === 'gps' ? gps : barometer];
-  const shiftM = before.shiftM + (source === before.source ? 0 : expectedLevelM(was, alongM) - level.smoothM);
+  const handoverM = source === before.source ? 0 : expectedLevelM(was, alongM) - level.smoothM;
+  const shiftM = before.shiftM + handoverM + steadyingM(before, { gps, barometer, check });
   return {
     altitude: { gps, barometer, check, source, shiftM },
     levelM: levelM + shiftM,

@@ -10,8 +10,9 @@ export const createCrossCheck = () => ({
   // Where the barometer has been standing, for how long, and the mean of GPS in that time.
   still: null,
   isNumb: false,
-  // A fading count of its sudden steps, and how long the last one may go on leaking away.
+  // A fading count of its sudden steps, the fading size of the largest, and how long the last may go on leaking away.
   steps: 0,
+  largestStepM: 0,
   leakSec: 0,
   isSqueezed: false,
 });
@@ -43,10 +44,14 @@ export function stepCrossCheck(check, height, { gps, barometer }, sec) {
     still,
     isNumb,
     steps,
+    largestStepM: Math.max(stepM, check.largestStepM * Math.exp(-sec / CROSS_CHECK.sizeMemorySec)),
     leakSec: Math.max(check.leakSec - sec, Math.min(CROSS_CHECK.maxLeakSec, CROSS_CHECK.leakSecPerM * stepM)),
     isSqueezed: steps > (check.isSqueezed ? CROSS_CHECK.calmSteps : CROSS_CHECK.squeezedSteps),
   };
 }
 
-export const isBarometerSound = ({ frozenSec, isNumb, leakSec, isSqueezed }) =>
-  frozenSec < CROSS_CHECK.frozenSec && !isNumb && leakSec === 0 && !isSqueezed;
+const isResponsive = ({ frozenSec, isNumb }) => frozenSec < CROSS_CHECK.frozenSec && !isNumb;
+
+export const isBarometerSound = (check) => isResponsive(check) && check.leakSec === 0 && !check.isSqueezed;
+
+export const isOnlySqueezed = (check) => isResponsive(check) && !isBarometerSound(check);

@@ -3,6 +3,8 @@ import { CHIME, DATUM, PROFILE } from '../../../config/height.js';
 import { roundTo } from '../../../utils/numbers.js';
 import { blend } from '../maths.js';
 import {
+  altitudeErrorM,
+  altitudeNoises,
   createAltitude,
   learnAltitudeNoise,
   restartAltitude,
@@ -11,7 +13,6 @@ import {
 } from './altitude.js';
 import { createChime, steepWindow, stepChime } from './chime.js';
 import { bestWindow, windowsBehind } from './grade.js';
-import { errorOf } from './noise.js';
 import { breakProfile, createProfile, retractTilt, stepProfile } from './profile.js';
 import { createIncline, stepIncline } from './tilt/incline.js';
 
@@ -39,8 +40,7 @@ export const restartTerrain = ({ altitude, incline, chime }) => ({
 });
 
 export const noisesOf = ({ altitude, incline }) => ({
-  gps: altitude.gps.noise,
-  barometer: altitude.barometer.noise,
+  ...altitudeNoises(altitude),
   tiltWanderPct: incline.recent.wanderPct,
 });
 
@@ -56,8 +56,7 @@ function withHeight(terrain, move, alongM, steepPct) {
   const runM = Math.max(0, alongM - terrain.alongM);
   const measured = stepAltitude(terrain.altitude, move, alongM);
   const { altitude, riseM, sec } = measured;
-  const errorM = errorOf(altitude[altitude.source].noise, altitude.source);
-  const way = { alongM, runM, riseM, source: altitude.source, errorM };
+  const way = { alongM, runM, riseM, source: altitude.source, errorM: altitudeErrorM(altitude) };
   const { incline, slope, refutedM } = stepIncline(terrain.incline, move, way, steepPct);
   const behind = refutedM > 0 ? retractTilt(terrain, alongM - refutedM, altitude.source) : terrain;
   const tiltShiftM = slope ? terrain.levelM + slope.riseM - measured.smoothM : behind.tiltShiftM;
