@@ -45,19 +45,26 @@ export const LIMIT = {
   steadyAmps: 0.35,
   meanShare: 0.2,
   motorAmps: 3,
+  // Motors can pass through a trickle, but do not stay there this long.
+  parkedSec: 9.5,
+  maxSpells: 8,
   // A longer silence could hide a ride.
   maxGapSec: 15,
   freshSec: 2,
 };
 
+// A `Z` is a number of the height's errors.
 export const CARRIED = {
-  // The metres over the limit that prove a vehicle, which must fit into the points that can still be taken back.
-  // Losing a ride is worse than counting a bus, so a fall excuses them even if it is short by `heightErrors`.
-  likely: { excessM: 120, downhillPct: 3, heightErrors: 1 },
-  doubtful: { excessM: 200, downhillPct: 2, heightErrors: 1.5 },
-  unlikely: { excessM: 200, downhillPct: 2, heightErrors: 3 },
+  // The metres over the limit that prove a vehicle, and the grade that excuses them. A fall that is over that grade by
+  // `rolledZ` was rolled, and one that is short of it by `carriedZ` was not. Losing a ride is worse than counting a bus.
+  likely: { excessM: 120, downhillPct: 3, rolledZ: 1.5, carriedZ: 1 },
+  doubtful: { excessM: 200, downhillPct: 2, rolledZ: 1.5, carriedZ: 1.5 },
+  unlikely: { excessM: 200, downhillPct: 2, rolledZ: 0, carriedZ: 3 },
+  // Added to both between halts, where every fix is another chance to err.
+  movingZ: 1.5,
   // The largest error that is allowed for. It also stands in where there are no heights.
   maxErrorM: 8,
+  // A vehicle is at a rider's pace for no further than this.
   pullAwayM: 100,
   pullAwaySec: 60,
 };

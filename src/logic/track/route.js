@@ -29,6 +29,15 @@ function regrade(point, terrain) {
   return { ...point, altM, gradePct };
 }
 
+/** Gives a point its ground for good, while the profile still reaches back to it. */
+const place = (point, terrain) =>
+  point.isPlaced ? point : { ...point, ...groundUnder(point, terrain), isPlaced: true };
+
+function withAge(point, age, terrain) {
+  if (age === ROUTE.unsettledPoints) return place(point, terrain);
+  return ROUTE.regradeAges.includes(age) ? regrade(point, terrain) : point;
+}
+
 function straightenEnd(points, openCount, isLast) {
   const from = Math.max(0, points.length - openCount);
   const run = straighten(points.slice(from), isLast);
@@ -38,16 +47,17 @@ function straightenEnd(points, openCount, isLast) {
 function settle(route, count, terrain) {
   let { totals, lastFinal } = route;
   const finals = route.points.slice(0, count).map((point) => {
-    const placed = { ...point, ...groundUnder(point, terrain) };
+    const placed = place(point, terrain);
     totals = addToTotals(totals, lastFinal, placed);
     lastFinal = point;
-    const { movingSec, alongM, hasHeight, ...stored } = placed;
+    const { movingSec, alongM, hasHeight, isPlaced, ...stored } = placed;
     return stored;
   });
   return { route: measured({ ...route, totals, lastFinal, points: route.points.slice(count) }), finals };
 }
 
-export function addPoint(route, mark, terrain) {
+/** With `isHeld`, many more points than usual stay open. */
+export function addPoint(route, mark, terrain, isHeld) {
   const segment = route.totals.segments - (route.lastFinal ? 1 : 0);
   const point = { ...mark, altM: null, gradePct: mark.hasHeight ? terrain.gradePct : null, segment };
   // A stop is only known afterwards, and may fall on the point that was picked last.
@@ -58,14 +68,9 @@ export function addPoint(route, mark, terrain) {
     route.openCount + (isRepeat ? 0 : 1),
     false,
   );
-  const regraded = points.map((old, i) =>
-    ROUTE.regradeAges.includes(points.length - 1 - i) ? regrade(old, terrain) : old,
-  );
-  return settle(
-    { ...route, points: regraded, openCount },
-    Math.max(0, points.length - ROUTE.unsettledPoints),
-    terrain,
-  );
+  const aged = points.map((old, i) => withAge(old, points.length - 1 - i, terrain));
+  const keptCount = isHeld ? ROUTE.heldPoints : ROUTE.unsettledPoints;
+  return settle({ ...route, points: aged, openCount }, Math.max(0, points.length - keptCount), terrain);
 }
 
 export const keepPoints = (route, count) => ({

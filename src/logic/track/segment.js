@@ -1,5 +1,6 @@
 // Carries believable fixes through the stages that make a segment: speed, motion, position, height, points.
 // Each function takes and gives a step's result so far: `{ track, points, sounds }`.
+import { createCarried } from './position/carried.js';
 import { createPath, restartPath, stepPath, unpickedTip } from './position/path.js';
 import { addPoint, closeRoute, createRoute } from './route.js';
 import { createTerrain, restartTerrain, stepTerrain } from './height/terrain.js';
@@ -8,12 +9,13 @@ export const createSegment = () => ({
   path: createPath(),
   terrain: createTerrain(),
   route: createRoute(),
-  fastRun: null,
+  carried: createCarried(),
 });
 
 function addMark(result, mark) {
-  const { route, finals } = addPoint(result.track.route, mark, result.track.terrain);
-  return { ...result, track: { ...result.track, route }, points: [...result.points, ...finals] };
+  const { track } = result;
+  const { route, finals } = addPoint(track.route, mark, track.terrain, track.carried.isInDoubt);
+  return { ...result, track: { ...track, route }, points: [...result.points, ...finals] };
 }
 
 function addStep({ track, points, sounds }, { move, alongM, picked }, steepPct) {

@@ -3,7 +3,8 @@
 import { OUTAGE, STALE_FIX_SEC } from '../../config/track.js';
 import { cleanFix, isAccurate } from './fix.js';
 import { createHeightSources, heightAtFix, takeHeightReading } from './heightSources.js';
-import { countRidden, stepCarried } from './position/carried.js';
+import { countRidden } from './position/boarding.js';
+import { stepCarried } from './position/carried.js';
 import { createJumps, stepJumps } from './position/jumps.js';
 import { ceilingMps, createLimit, limitAt, stepLimit } from './position/limit.js';
 import { isStill, liveSpeedMps } from './position/motion.js';
@@ -64,9 +65,9 @@ function ride(track, fix, steepPct) {
     (soFar, next) => extendSegment(soFar, next, steepPct),
     isNewPlace ? endSegment(before) : before,
   );
-  const { fastRun, from } = stepCarried(extended.track);
+  const { carried, from } = stepCarried(extended.track);
   if (from !== null) return boardAt(extended, from, fix.t);
-  const result = { ...extended, track: { ...extended.track, fastRun } };
+  const result = { ...extended, track: { ...extended.track, carried } };
   if (mayBeAboard(result.track, fix.t)) return { ...result, sounds: [] };
   // Straightening shortens the route a little, and the figure on screen should not tick backwards.
   return showing(result, Math.max(track.shownM, liveDistanceM(result.track)));

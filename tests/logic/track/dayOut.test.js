@@ -1,9 +1,12 @@
+import { ROUTE } from '../../../src/config/height.js';
+import { unsettledPoints } from '../../../src/logic/track/track.js';
 import { aroundSlowBus, poorlySeen, shopVisit, TRICKLE_AMPS, withMonitor } from '../../support/dayOut.js';
 import { drive, go, PHONES, randomLegs, rest, simulateRide } from '../../support/rides.js';
 import { expectNear, recordEvents, recordRide, seedsUpTo } from './recordRide.js';
 
 const chairOf = (kmh) => ({ type: 'power_chair', topSpeedMps: kmh / 3.6 });
 const SCOOTER = { type: 'scooter', topSpeedMps: null };
+const MANUAL_CHAIR = { type: 'manual_chair', topSpeedMps: 6 / 3.6 };
 const noisy = (legs, seed = 1) => simulateRide(legs, { phone: PHONES.iphone, barometer: true, seed });
 
 describe('indoors', () => {
@@ -58,7 +61,7 @@ describe('being carried at a pace that a rider might have', () => {
     [16, chairOf(10), 10 / 3.6],
     [12, chairOf(6), 1.4],
     [30, chairOf(20), 5],
-    [18, { type: 'manual_chair', topSpeedMps: 6 / 3.6 }, 1.4],
+    [18, MANUAL_CHAIR, 1.4],
   ])('a bus at %d km/h is too fast for %j', (kmh, device, riderMps) => {
     expectBusLeftOut(noisy(aroundSlowBus(kmh, riderMps)), device);
   });
@@ -69,6 +72,30 @@ describe('being carried at a pace that a rider might have', () => {
     [14, 1, 4],
   ])('a bus at %d km/h shows in a trickle heard every %d s', (kmh, everySec, riderMps) => {
     expectBusLeftOut(withMonitor(noisy(aroundSlowBus(kmh, riderMps)), { everySec }), SCOOTER);
+  });
+
+  const vary = ({ altM }, { sec }) => ({ altM: altM - Math.max(0, 10 - Math.abs(sec - 390) / 9) });
+
+  test.each([
+    ['a monitor', SCOOTER, withMonitor],
+    ['a manual chair', MANUAL_CHAIR, (ride) => ride],
+  ])('with %s, all of a bus goes though poor GPS sinks on its way to the first stop', (_, device, fit) => {
+    const legs = aroundSlowBus(18).toSpliced(-2, 0, drive(300, 5), rest(20));
+    for (const seed of seedsUpTo(3)) {
+      expectBusLeftOut(fit(simulateRide(legs, { phone: PHONES.android, seed, vary })), device);
+    }
+  });
+
+  test('a nudge of the joystick aboard does not undo what the trickle showed', () => {
+    const ride = withMonitor(noisy(aroundSlowBus(18)));
+    const isNudge = ({ type, t }) => type === 'reading' && (t - ride.events[0].t) % 20_000 === 0;
+    const events = ride.events.map((event) => (isNudge(event) ? { ...event, reading: { amps: -6 } } : event));
+    expectBusLeftOut({ ...ride, events }, SCOOTER);
+  });
+
+  test.each([18, 40])('a descent to the stop of a bus at %d km/h still counts', (kmh) => {
+    const legs = [go(100, 1.4), go(500, 4, { gradePct: -6 }), rest(50), drive(1500, kmh / 3.6), rest(20)];
+    expectBusLeftOut(noisy([...legs, go(100, 1.4)]), MANUAL_CHAIR);
   });
 
   test('a bus going downhill is still too fast for a chair with motors', () => {
@@ -92,7 +119,7 @@ describe('what is not a vehicle', () => {
   });
 
   test('a manual chair that runs away downhill', () => {
-    expectAllCounted(noisy(downhill(4.5)), { type: 'manual_chair', topSpeedMps: 6 / 3.6 });
+    expectAllCounted(noisy(downhill(4.5)), MANUAL_CHAIR);
   });
 
   test('freewheeling downhill with the motors off', () => {
@@ -101,11 +128,25 @@ describe('what is not a vehicle', () => {
 
   test.each([
     ['from a halt', [go(100, 1.4), rest(20), go(400, 4, { gradePct: -7 })]],
+    ['gently, from a halt', [go(100, 1.4), rest(20), go(1000, 4, { gradePct: -4 })]],
     ['with speed gathered on the way', [go(200, 1.4), go(800, 4, { gradePct: -5 })]],
   ])('freewheeling %s, on a poor altitude with no barometer', (_, legs) => {
     for (const seed of seedsUpTo(4)) {
       expectAllCounted(withMonitor(simulateRide(legs, { phone: PHONES.android, seed }), trickle), SCOOTER);
     }
+  });
+
+  test('points that were held back in doubt keep their heights, and the state stays bounded', () => {
+    const legs = [go(100, 1.4), rest(20), go(3000, 4, { gradePct: -2.7 }), go(200, 1.4)];
+    const { events } = withMonitor(simulateRide(legs, { phone: PHONES.android }), trickle);
+    let mostOpen = 0;
+    const carry = (track) => {
+      mostOpen = Math.max(mostOpen, unsettledPoints(track).length);
+      return track;
+    };
+    const held = recordEvents(events, { device: SCOOTER, carry });
+    expect(mostOpen).toBe(ROUTE.heldPoints);
+    expect(held.points).toEqual(recordEvents(events.filter(({ type }) => type === 'fix')).points);
   });
 
   test('a 20 km/h scooter that passes 25 km/h downhill', () => {

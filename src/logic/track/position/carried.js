@@ -1,21 +1,25 @@
-// Finds a vehicle among the points that are not final yet. One that stays under 25 km/h shows only in them, since it takes
-// a good stretch over the device's own limit to tell it from noise or a slope. Any vehicle pulls away at a rider's pace.
-import { CARRIED, MAX_RIDER_MPS, VEHICLE } from '../../../config/track.js';
-import { errorOf } from '../height/noise.js';
-import { secondsBetween } from '../maths.js';
+// Finds a vehicle that stays under the ceiling, among the points that are not final yet. It takes a good stretch over the
+// device's own limit to tell one from noise, and a longer one to tell it from a slope.
+import { CARRIED, MAX_RIDER_MPS } from '../../../config/track.js';
+import { altitudeErrorM } from '../height/altitude.js';
 import { downhillLimitMps, limitAt } from './limit.js';
-import { drivenMps, secondsSince } from './vehicle.js';
 
-const isHalt = (point) => point.speedMps === 0;
+/** `run` is all the way since the limit was passed. The points up to `rolledT` are known to be the rider's. */
+export const createCarried = (rolledT = null) => ({ run: null, rolledT, isInDoubt: false });
+
+export const isHalt = (point) => point.speedMps === 0;
+
+export const countRolled = (points, { rolledT }) =>
+  rolledT === null ? 0 : points.findLastIndex((point) => point.t <= rolledT) + 1;
+
+const isOver = (limit, { t, speedMps }) => speedMps > (limitAt(limit, t) ?? MAX_RIDER_MPS);
 
 /** The stretch up to the newest point in which the metres over the limit most outweigh those under it. */
-function fastStretch(points, limit) {
+function fastStretch(points, limit, rolledCount) {
   let stretch = { from: 0, excessM: 0 };
   let excessM = 0;
-  for (let i = points.length - 1; i > 0; i -= 1) {
-    const { t, speedMps, alongM } = points[i];
-    const isOver = speedMps > (limitAt(limit, t) ?? MAX_RIDER_MPS);
-    excessM += (isOver ? 1 : -1) * (alongM - points[i - 1].alongM);
+  for (let i = points.length - 1; i >= Math.max(1, rolledCount) && excessM > -CARRIED.pullAwayM; i -= 1) {
+    excessM += (isOver(limit, points[i]) ? 1 : -1) * (points[i].alongM - points[i - 1].alongM);
     if (excessM > stretch.excessM) stretch = { from: i, excessM };
   }
   return stretch;
@@ -24,7 +28,19 @@ function fastStretch(points, limit) {
 function beginRun(points, from, levelM) {
   const halt = points.slice(0, from).findLast(isHalt);
   const hasPulledAway = halt !== undefined && points[from].alongM - halt.alongM <= CARRIED.pullAwayM;
-  return { alongM: points.at(-1).alongM, levelM, hasPulledAway };
+  return { alongM: points.at(-1).alongM, levelM, fastM: 0, fallM: 0, hasPulledAway };
+}
+
+/** Only the fast metres need a fall to explain them. */
+function extendRun(run, tip, levelM, limit) {
+  const share = isOver(limit, tip) ? 1 : 0;
+  return {
+    alongM: tip.alongM,
+    levelM,
+    fastM: run.fastM + share * (tip.alongM - run.alongM),
+    fallM: run.fallM + share * (run.levelM - levelM),
+    hasPulledAway: run.hasPulledAway || isHalt(tip),
+  };
 }
 
 // Nobody boards without stopping, so speed that was gathered on the way is most likely the rider's own.
@@ -33,44 +49,27 @@ function proofFor({ hasPulledAway }, { rollsFreely }) {
   return rollsFreely ? CARRIED.doubtful : CARRIED.likely;
 }
 
-/** Poor heights err by metres, which only a long run outweighs. */
-function mayHaveFallen(run, alongM, { altitude, levelM }, { downhillPct, heightErrors }) {
-  const errorM = Math.min(CARRIED.maxErrorM, errorOf(altitude[altitude.source].noise, altitude.source));
-  return run.levelM - levelM + heightErrors * errorM > (downhillPct / 100) * (alongM - run.alongM);
+/** The fall beyond what rolling takes, in height errors. Poor heights err by metres, which only a long run outweighs. */
+function spareFallZ({ fastM, fallM }, { altitude }, { downhillPct }) {
+  const errorM = Math.min(CARRIED.maxErrorM, altitudeErrorM(altitude));
+  return (fallM - (downhillPct / 100) * fastM) / errorM;
 }
 
-/**
- * Follows the `fastRun`: all the way since the limit was passed, which may be more than the points hold.
- * `from` is the index of the first point that the device cannot have made by itself, or null.
- */
-export function stepCarried({ route: { points }, limit, terrain, fastRun: before }) {
-  const { from, excessM } = fastStretch(points, limit);
-  if (excessM === 0) return { fastRun: null, from: null };
+/** `from` is the index of the first point that the device cannot have made by itself, or null. */
+export function stepCarried({ route: { points }, limit, terrain, carried: before }) {
+  const { from, excessM } = fastStretch(points, limit, countRolled(points, before));
+  if (excessM === 0) return { carried: createCarried(before.rolledT), from: null };
   const tip = points.at(-1);
-  const run = before ?? beginRun(points, from, terrain.levelM);
-  const fastRun = isHalt(tip) ? { ...run, hasPulledAway: true } : run;
-  const proof = proofFor(fastRun, limit);
-  const mayBeRolling =
-    tip.speedMps <= downhillLimitMps(limit) && mayHaveFallen(run, tip.alongM, terrain, proof);
-  return { fastRun, from: excessM < proof.excessM || mayBeRolling ? null : from };
-}
-
-/** Where the hop that holds the point before `end` began. A hop runs from a start to a stop. */
-const hopStart = (points, end) => Math.max(0, points.slice(0, end - 1).findLastIndex(isHalt));
-
-/** How many of `points` were ridden, given that the rider was in a vehicle just after them, at `t`. */
-export function countRidden({ points, totals }, { vehicle: { lastAboardT }, limit }, t) {
-  if (secondsSince(lastAboardT, t) < VEHICLE.sameJourneySec) {
-    return points.filter((point) => point.t <= lastAboardT).length;
-  }
-  const looksDriven = (point) => point.speedMps > (limitAt(limit, point.t) ?? drivenMps(totals));
-  const lastHalt = points.findLastIndex(isHalt);
-  const hasPulledAway = lastHalt >= 0 && secondsBetween(points[lastHalt], { t }) <= CARRIED.pullAwaySec;
-  if (!hasPulledAway) return points.findLastIndex((point) => !looksDriven(point)) + 1;
-
-  let count = points.slice(0, lastHalt + 1).findLastIndex((point) => !isHalt(point)) + 2;
-  while (count > 1 && points.slice(hopStart(points, count), count).some(looksDriven)) {
-    count = hopStart(points, count);
-  }
-  return count;
+  const soFar = before.run ?? beginRun(points, from, terrain.levelM);
+  const run = extendRun(soFar, tip, terrain.levelM, limit);
+  const proof = proofFor(soFar, limit);
+  const fallZ = spareFallZ(run, terrain, proof);
+  // Nobody gets off without stopping either, so until a halt any verdict can wait for more of the way.
+  const cautionZ = isHalt(tip) ? 0 : CARRIED.movingZ;
+  const hasRolled = fallZ > proof.rolledZ + cautionZ;
+  const carried = { ...before, run, isInDoubt: !hasRolled };
+  if (excessM < proof.excessM) return { carried, from: null };
+  if (hasRolled && isHalt(tip)) return { carried: createCarried(tip.t), from: null };
+  const mayBeRolling = tip.speedMps <= downhillLimitMps(limit) && fallZ > -(proof.carriedZ + cautionZ);
+  return { carried, from: mayBeRolling ? null : from };
 }

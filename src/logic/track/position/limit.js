@@ -10,7 +10,17 @@ export const createLimit = (device) => ({
   // The latest spell in which the current hardly changed, and when the motors last drew.
   steady: null,
   drivenT: null,
+  // Earlier spells of a trickle. A nudge of the joystick, or a gap in the readings, does not undo what they showed.
+  parked: [],
 });
+
+const isTrickle = (spell) => spell !== null && Math.abs(spell.amps) <= LIMIT.trickleAmps;
+const isWithin = ({ fromT, toT }, t) => t >= fromT && t <= toT + LIMIT.freshSec * 1000;
+
+function parkedSpells({ steady, parked }) {
+  const isKept = isTrickle(steady) && steady.toT - steady.fromT >= LIMIT.parkedSec * 1000;
+  return isKept ? [...parked.slice(1 - LIMIT.maxSpells), steady] : parked;
+}
 
 /** Takes a monitor's reading. */
 export function stepLimit(limit, { t, reading: { amps } }) {
@@ -22,22 +32,19 @@ export function stepLimit(limit, { t, reading: { amps } }) {
     return { ...limit, steady: { ...steady, toT: t, amps: meanAmps } };
   }
   const drivenT = follows && Math.abs(amps) >= LIMIT.motorAmps ? t : limit.drivenT;
-  return { ...limit, steady: { fromT: t, toT: t, amps }, drivenT };
+  return { ...limit, steady: { fromT: t, toT: t, amps }, drivenT, parked: parkedSpells(limit) };
 }
 
 /** The speed that the rider never passes, even downhill: 25 km/h, or more on a device whose top speed is near that. */
 export const ceilingMps = ({ deviceMps }) => Math.max(MAX_RIDER_MPS, LIMIT.downhillRatio * (deviceMps ?? 0));
 
-const isParkedAt = ({ steady }, t) =>
-  steady !== null &&
-  Math.abs(steady.amps) <= LIMIT.trickleAmps &&
-  t >= steady.fromT &&
-  t <= steady.toT + LIMIT.freshSec * 1000;
-
 /** The limit at a recent instant, or null if neither the device nor its monitor sets one. */
 export function limitAt(limit, t) {
-  if (limit.drivenT !== null && t <= limit.drivenT + LIMIT.freshSec * 1000) return ceilingMps(limit);
-  return isParkedAt(limit, t) ? Math.min(LIMIT.pushedMps, limit.deviceMps ?? Infinity) : limit.deviceMps;
+  const { deviceMps, steady, drivenT, parked } = limit;
+  const pushedMps = Math.min(LIMIT.pushedMps, deviceMps ?? Infinity);
+  if (parked.some((spell) => isWithin(spell, t))) return pushedMps;
+  if (drivenT !== null && t <= drivenT + LIMIT.freshSec * 1000) return ceilingMps(limit);
+  return isTrickle(steady) && isWithin(steady, t) ? pushedMps : deviceMps;
 }
 
 export const downhillLimitMps = (limit) =>
