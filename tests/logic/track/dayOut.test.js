@@ -122,6 +122,11 @@ describe('what is not a vehicle', () => {
     expectAllCounted(noisy(downhill(4.5)), MANUAL_CHAIR);
   });
 
+  test('a descent that ends over 25 km/h loses only that end', () => {
+    const legs = [go(200, 1.4), go(800, 4, { gradePct: -5 }), go(100, 9.5, { gradePct: -8 }), go(300, 1.4)];
+    expectNear(recordEvents(noisy(legs).events, { device: MANUAL_CHAIR }).distanceM, 1250, 60);
+  });
+
   test('freewheeling downhill with the motors off', () => {
     expectAllCounted(withMonitor(noisy(downhill(4)), trickle), SCOOTER);
   });

@@ -12,6 +12,9 @@ export const isHalt = (point) => point.speedMps === 0;
 export const countRolled = (points, { rolledT }) =>
   rolledT === null ? 0 : points.findLastIndex((point) => point.t <= rolledT) + 1;
 
+/** A descent whose speed was gathered on the way stays the rider's, even if it ends too fast to count. */
+export const isRolling = ({ run, isInDoubt }) => run !== null && !run.hasPulledAway && !isInDoubt;
+
 const isOver = (limit, { t, speedMps }) => speedMps > (limitAt(limit, t) ?? MAX_RIDER_MPS);
 
 /** The stretch up to the newest point in which the metres over the limit most outweigh those under it. */
