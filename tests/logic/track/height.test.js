@@ -137,6 +137,13 @@ describe('the barometer', () => {
     }
   });
 
+  test.each([27, 58, 220, 278])(
+    'noise that looks like a short slope by chance, as on seed %d, is no max grade',
+    (seed) => {
+      expect(recordRide(FLAT, { phone: PHONES.android, barometer: true, seed }).maxGradePct).toBeLessThan(2);
+    },
+  );
+
   test.each([
     ['a door', (sec) => (sec > 300 ? 4 : 0)],
     ['a gust', (sec) => (sec > 300 && sec < 304 ? -5 : 0)],

@@ -81,6 +81,8 @@ const evenHillPct = ({ pct, sigma, source }) =>
   source === 'tilt' && sigma <= GRADE.evenSigma ? beyondNoise(pct, sigma) : 0;
 
 const cautiousPct = ({ pct, sigma }) => Math.abs(pct) - GRADE.cautionZ * sigma;
+// A ride has hundreds of short windows, so chance makes one of them look steep.
+const isBeyondChance = (window) => cautiousPct(window) > 0;
 const tellsFlatFromSlope = (window) => window.sigma <= GRADE.maxFlatSigma || isClearOfNoise(window);
 
 /**
@@ -90,7 +92,10 @@ const tellsFlatFromSlope = (window) => window.sigma <= GRADE.maxFlatSigma || isC
 export function storedGradePct(windows) {
   if (!windows.some(tellsFlatFromSlope)) return null;
   const slope = onSameSlope(windows);
-  const steepest = slope.reduce((best, window) => (cautiousPct(window) > cautiousPct(best) ? window : best));
-  const hillPct = evenHillPct(slope.at(-1));
+  const widest = slope.at(-1);
+  const steepest = slope
+    .filter(isBeyondChance)
+    .reduce((best, window) => (cautiousPct(window) > cautiousPct(best) ? window : best), widest);
+  const hillPct = evenHillPct(widest);
   return hillPct + beyondNoise(steepest.pct - hillPct, steepest.sigma);
 }
