@@ -91,6 +91,8 @@ export const COMPASS = {
   latelyM: 4,
   minRunM: 20,
   agreedShare: 0.6,
+  // A right-angled corner gives up to 0.29.
+  turnShare: 0.2,
   reverseShare: 0.2,
   // This much of the last few metres shows which way the chair goes.
   forwardM: 2,

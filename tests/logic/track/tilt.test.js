@@ -86,13 +86,14 @@ test.each([
   expect(ride.chimesAtM[0]).toBeLessThan(beforeM);
 });
 
+const camberAfterRamp = ({ distanceM: m }) => ({ camberPct: m > 200 && m < 230 ? 7 : 0 });
+
 test.each([90, 180, -90])(
-  'a flat phone that is turned by %d° chimes its first ramp, and no camber',
+  'with a barometer, a flat phone that is turned by %d° chimes its first ramp, and no camber',
   (spinDeg) => {
     const ride = recordMounted([rest(2), way(160), ...RAMP, way(60)], {
-      ...GPS_ALONE,
       mount: { ...MOUNTS.flat, spinDeg },
-      posture: ({ distanceM: m }) => ({ camberPct: m > 200 && m < 230 ? 7 : 0 }),
+      posture: camberAfterRamp,
     });
     expect(soundNames(ride)).toEqual(['climb']);
     expectNear(ride.chimesAtM[0], 168, 5);
@@ -105,6 +106,30 @@ test.each(['none', 'held'])(
     const legs = [...LEAD_IN, way(120, 8), way(100), way(12, -8, 1), way(20)];
     const ride = recordMounted(legs, { mount: MOUNTS.flatSideways, compass: COMPASSES[name] });
     expect(soundNames(ride)).toEqual(['climb', 'descent']);
+  },
+);
+
+describe.each([90, 180, -90])(
+  'a flat phone on GPS alone, whose compass suggests an edge %d° from the top',
+  (deg) => {
+    const recordFlat = (legs, options) =>
+      recordMounted([rest(2), ...legs, ...RAMP, way(60)], {
+        ...GPS_ALONE,
+        posture: camberAfterRamp,
+        ...options,
+      });
+
+    test('chimes the first ramp after a corner, and no camber', () => {
+      const ride = recordFlat([way(110), way(50, 0, 1.3, 90)], { mount: { ...MOUNTS.flat, spinDeg: deg } });
+      expect(soundNames(ride)).toEqual(['climb']);
+      expectNear(ride.chimesAtM[0], 168, 5);
+    });
+
+    test('gives no wrong chime if a magnet holds that compass', () => {
+      const eastDeg = 90;
+      const ride = recordFlat([way(160)], { mount: MOUNTS.flat, compass: () => () => eastDeg + deg });
+      expect([ride.sounds, sourcesOf(ride).at(-1)]).toEqual([[], 'gps']);
+    });
   },
 );
 

@@ -8,8 +8,11 @@ const NO_WAY = { ahead: 0, right: 0 };
 
 const SETTING_OFF = { lately: NO_WAY, sinceStopM: 0, forwardM: 0, hasReversed: false };
 
-/** `usual` and `lately` are fading sums of the way gone, in metres along the mount's axes. `runM` fades as `usual` does. */
-export const createCompass = () => ({ place: null, runM: 0, usual: NO_WAY, ...SETTING_OFF });
+/**
+ * `usual` and `lately` are fading sums of the way gone, in metres along the mount's axes. `ifHeld` is what `usual` would
+ * be with a needle that never moved, and `runM` fades as they do.
+ */
+export const createCompass = () => ({ place: null, runM: 0, usual: NO_WAY, ifHeld: NO_WAY, ...SETTING_OFF });
 
 const lengthOf = ({ ahead, right }) => Math.hypot(ahead, right);
 
@@ -18,6 +21,10 @@ export const isCompassKnown = ({ place, runM }) => place !== null && runM >= COM
 /** One that a magnet holds does not turn with the chair, and so spreads the way over all sides. */
 export const isCompassSound = (compass) =>
   isCompassKnown(compass) && lengthOf(compass.usual) >= COMPASS.agreedShare * compass.runM;
+
+/** On a straight way, a compass that is held looks as sound as any. */
+export const hasFollowedTurn = ({ usual, ifHeld, runM }) =>
+  lengthOf(usual) - lengthOf(ifHeld) >= COMPASS.turnShare * runM;
 
 // No chair goes from reverse to forward without a stop, but a compass can drift that far.
 export const showsForward = (compass) =>
@@ -59,6 +66,7 @@ export function stepCompass(before, { t, lat, lon, height }, { runM, hasStopped 
     place,
     runM: keep * before.runM + share * runM,
     usual: added(usual, keep, step, share),
+    ifHeld: added(before.ifHeld, keep, stepAlongAxes(before.place, place, 0), share),
     lately,
     sinceStopM: before.sinceStopM + runM,
     forwardM,

@@ -3,13 +3,14 @@
 import { FACING } from '../../../../config/height.js';
 import { RADIANS } from '../../../../utils/geo.js';
 import { roundTo } from '../../../../utils/numbers.js';
-import { isCompassKnown, isCompassSound } from './compass.js';
+import { hasFollowedTurn, isCompassKnown, isCompassSound } from './compass.js';
 
 const EDGES = [0, 1, 2, 3];
 const NO_STRETCH = { runM: 0, measuredM: 0, pitchM: 0, rollM: 0 };
+const UNTRIED = { stretch: NO_STRETCH, hasCornered: false };
 
 /** `scores[n]` is the log likelihood that the edge ahead is `n` quarter turns from the top. */
-export const createFacing = () => ({ quarterTurns: 0, scores: [0, 0, 0, 0], stretch: NO_STRETCH });
+export const createFacing = () => ({ quarterTurns: 0, scores: [0, 0, 0, 0], ...UNTRIED });
 
 function turned(pitch, roll, quarterTurns) {
   return [pitch, roll, -pitch, -roll][quarterTurns % 4] + 0;
@@ -31,6 +32,10 @@ export const isFacingInDoubt = ({ quarterTurns, scores }) => scores[quarterTurns
 export const isFacingProved = ({ scores }) =>
   scores.filter((score) => score > -FACING.doubtScore).length === 1;
 
+/** A compass that a magnet holds suggests any edge until a corner, and only a barometer would stop the wrong chime. */
+export const isFacingUsable = (facing, source) =>
+  facing.quarterTurns === 0 || facing.hasCornered || source === 'barometer' || isFacingProved(facing);
+
 export function stepFacing(facing, { gradePct, camberPct }, { runM, riseM, errorM }) {
   const { quarterTurns, stretch: before } = facing;
   const stretch = {
@@ -47,7 +52,7 @@ export function stepFacing(facing, { gradePct, camberPct }, { runM, riseM, error
   });
   const best = totals.reduce((a, b) => Math.max(a, b));
   const scores = totals.map((total) => roundTo(Math.max(total - best, -FACING.maxScore), 2));
-  return { quarterTurns, scores, stretch: NO_STRETCH };
+  return { ...facing, scores, stretch: NO_STRETCH };
 }
 
 /** Undefined while the compass has no clear answer. */
@@ -64,5 +69,6 @@ export function chooseEdge(facing, compass) {
   const rivals = EDGES.filter((edge) => scores[edge] > -FACING.winScore);
   const edge = rivals.length === 1 ? rivals[0] : suggestedEdge(compass);
   const isBetter = edge !== quarterTurns && scores[edge] > -FACING.doubtScore;
-  return isBetter ? { quarterTurns: edge, scores, stretch: NO_STRETCH } : facing;
+  if (isBetter) return { quarterTurns: edge, scores, ...UNTRIED };
+  return edge === quarterTurns && hasFollowedTurn(compass) ? { ...facing, hasCornered: true } : facing;
 }

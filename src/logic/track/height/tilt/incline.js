@@ -3,7 +3,15 @@
 import { INCLINE } from '../../../../config/height.js';
 import { clamp } from '../../../../utils/numbers.js';
 import { createCompass, stepCompass } from './compass.js';
-import { chooseEdge, createFacing, facePose, isFacingInDoubt, isFacingProved, stepFacing } from './facing.js';
+import {
+  chooseEdge,
+  createFacing,
+  facePose,
+  isFacingInDoubt,
+  isFacingProved,
+  isFacingUsable,
+  stepFacing,
+} from './facing.js';
 import { createPitch, isAskew, stepPitch } from './pitch.js';
 import { createRecent, isSteadyEnough, isSteepNow, shapeOf, stepRecent } from './recent.js';
 import { createReversing, hasJustStopped, isSettingOff, mayBeReversing, stepReversing } from './reversing.js';
@@ -85,7 +93,8 @@ function learn(before, move, way) {
 
   const zero = stepZero(known, pitch.pct, recent.short.pct, way);
   const incline = { ...followed, zero };
-  const isTrusted = isZeroKnown(zero) && !zero.isContradicted && isSteadyEnough(recent);
+  const isTrusted =
+    isZeroKnown(zero) && !zero.isContradicted && isSteadyEnough(recent) && isFacingUsable(facing, way.source);
   const isDirectionSure = !hasJustStopped(reversing) && (!isFlat || isFacingProved(facing));
   return isTrusted ? checked(incline, { ...way, isDirectionSure }) : untrusted(incline);
 }
