@@ -143,6 +143,8 @@ export const RECENT = {
   gentlestShare: 0.4,
   othersShare: 0.88,
   maxSteepeningPct: 3.5,
+  // A seat leans as fast whatever the pace, so a slow rider is not watched for longer.
+  steepeningCells: 4,
 };
 
 export const ZERO = {

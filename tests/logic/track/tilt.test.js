@@ -1,3 +1,5 @@
+import { createRecent, shapeOf, stepRecent } from '../../../src/logic/track/height/tilt/recent.js';
+import { mayChime } from '../../../src/logic/track/height/tilt/witness.js';
 import { createZero, stepZero } from '../../../src/logic/track/height/tilt/zero.js';
 import { clamp } from '../../../src/utils/numbers.js';
 import { createRandom } from '../../support/random.js';
@@ -84,6 +86,13 @@ test.each([
   const ride = recordMounted([...LEAD_IN, ...legs, way(20)]);
   expect(soundNames(ride)).toEqual(['climb']);
   expect(ride.chimesAtM[0]).toBeLessThan(beforeM);
+});
+
+test('the rounded foot of a ramp, taken slowly, is not mistaken for a seat that leans', () => {
+  const foot = [0, 0, 0, 0, 0.9, 1.8, 2.7, 3.6, 4.5, 5.4, 6.3, 7.2, 8.1];
+  const recent = foot.reduce((before, pct) => stepRecent(before, pct, 1), createRecent());
+  const unseen = { sign: 1, runM: 5, tiltM: 0.2, measuredM: 0 };
+  expect(mayChime(unseen, shapeOf(recent, 0), { source: 'barometer', isDirectionSure: true })).toBe(true);
 });
 
 const camberAfterRamp = ({ distanceM: m }) => ({ camberPct: m > 200 && m < 230 ? 7 : 0 });

@@ -55,10 +55,11 @@ export function stepRecent(recent, pct, runM) {
 export const isSteadyEnough = ({ short, wanderPct }) =>
   short?.runM >= RECENT.short.metres && wanderPct <= RECENT.maxWanderPct;
 
-/** The short window's grade, and how much steeper its end is than its start. */
+/** The short window's grade, and how much steeper its last few cells have become. */
 export function shapeOf({ cells, short }, zeroPct) {
   const gradePct = short.pct - zeroPct;
-  return { gradePct, steepeningPct: Math.sign(gradePct) * (cells.at(-1).pct - cells.at(-short.count).pct) };
+  const earlier = cells.at(-Math.min(short.count, RECENT.steepeningCells));
+  return { gradePct, steepeningPct: Math.sign(gradePct) * (cells.at(-1).pct - earlier.pct) };
 }
 
 /** Whether the ground has been steep for the whole of the short window. */
