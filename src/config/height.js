@@ -114,6 +114,8 @@ export const PITCH = {
   fusionSec: 3,
   maxFeltShare: 1.3,
   maxGapSec: 3.5,
+  unseenSec: 30,
+  unseenPaceShare: 0.6,
   joltPct: 12,
   rollJoltPct: 6,
   // After a rest, a jolt or a silence, the pitch has this long to come back to within `slackPct`.

@@ -287,6 +287,33 @@ describe('never the wrong direction', () => {
   });
 });
 
+describe('where GPS is lost for a while', () => {
+  function recordWithOutage(legs, [fromSec, toSec], options) {
+    const { events } = simulate(legs, { ...GPS_ALONE, ...options });
+    const isLost = ({ type, t }) =>
+      type === 'fix' && t > events[0].t + 1000 * fromSec && t < events[0].t + 1000 * toSec;
+    return recordEvents(
+      events.filter((event) => !isLost(event)),
+      { device: MOUNTED_DEVICE },
+    );
+  }
+
+  test.each([6, 13, 25])('a slope that begins in a gap of %d s is not taken for level', (sec) => {
+    const ride = recordWithOutage([rest(2), way(200), way(90, -8), way(100)], [154, 154 + sec]);
+    expect(soundNames(ride)).toEqual(['descent']);
+    expectNear(ride.maxGradePct, 8, 2.2);
+  });
+
+  test.each([8, 40])('a seat that reclines at an unseen rest of %d s is no slope', (sec) => {
+    const ride = recordWithOutage(
+      [rest(2), way(200), rest(sec), way(100)],
+      [152, 160 + sec],
+      reclines(5, 158, 162),
+    );
+    expect(ride.sounds).toEqual([]);
+  });
+});
+
 describe('falling back', () => {
   const HILL = [...LEAD_IN, way(150, 8), way(80)];
 

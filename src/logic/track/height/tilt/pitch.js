@@ -29,6 +29,13 @@ function withoutAcceleration(pitchPct, feltMps2, expectedPct) {
   return pitchPct - clamp(pitchPct - expectedPct, Math.min(0, mostPct), Math.max(0, mostPct));
 }
 
+/** A slope can begin where GPS is briefly lost, as at an underpass. A longer or slower gap may have held a stop. */
+const wasRiddenUnseen = ({ kind, speedMps }, sec, runM) =>
+  kind === 'move' &&
+  sec > PITCH.maxGapSec &&
+  sec <= PITCH.unseenSec &&
+  runM >= PITCH.unseenPaceShare * speedMps * sec;
+
 /** Turning on the spot swaps grade for camber, or up for down, but makes the ground no steeper. */
 function isExplained(pct, { meanPct, zeroPct, camberPct }) {
   const slopePct = Math.hypot(meanPct - zeroPct, camberPct);
@@ -59,10 +66,14 @@ export function stepPitch(before, move, { pitchPct, rollPct }, known) {
 
   const changePct = Math.abs(pct - before.pct);
   const isJolt = changePct > PITCH.joltPct || Math.abs(rollPct - before.rollPct) > PITCH.rollJoltPct;
+  const zeroPct = known.zeroPct ?? meanPct;
   const isSound =
     (isJoined && before.awaitedSec === null && !isJolt) ||
     changePct <= PITCH.slackPct ||
-    isExplained(pct, { meanPct, zeroPct: known.zeroPct ?? meanPct, camberPct: before.camberPct });
+    (wasRiddenUnseen(move, sec, known.runM) &&
+      before.awaitedSec === null &&
+      Math.abs(pct - zeroPct) <= PITCH.joltPct) ||
+    isExplained(pct, { meanPct, zeroPct, camberPct: before.camberPct });
   if (isSound) {
     const pitch = { ...moved, ...withRoll(before, rollPct, known.runM), pct, awaitedSec: null };
     return { pitch, isJoined, isLost: false };
