@@ -113,6 +113,8 @@ export const PITCH = {
   // The phone's sensor fusion takes an acceleration for a slope, and forgets it over about this time.
   fusionSec: 3,
   maxFeltShare: 1.3,
+  // Less is noise in GPS's speed, which would shave the foot of every ramp.
+  minFeltMps2: 0.08,
   maxGapSec: 3.5,
   unseenSec: 30,
   unseenPaceShare: 0.6,

@@ -1,4 +1,10 @@
-import { createRecent, shapeOf, stepRecent } from '../../../src/logic/track/height/tilt/recent.js';
+import { createPitch, stepPitch } from '../../../src/logic/track/height/tilt/pitch.js';
+import {
+  createRecent,
+  isSteepNow,
+  shapeOf,
+  stepRecent,
+} from '../../../src/logic/track/height/tilt/recent.js';
 import { mayChime } from '../../../src/logic/track/height/tilt/witness.js';
 import { rest } from '../../support/rides.js';
 import { COMPASSES, MOUNTED_DEVICE, MOUNTS, SURFACES } from '../../support/tiltRides.js';
@@ -66,6 +72,24 @@ test('the rounded foot of a ramp, taken slowly, is not mistaken for a seat that 
   const recent = foot.reduce((before, pct) => stepRecent(before, pct, 1), createRecent());
   const unseen = { sign: 1, runM: 5, tiltM: 0.2, measuredM: 0 };
   expect(mayChime(unseen, shapeOf(recent, 0), { source: 'barometer', isDirectionSure: true })).toBe(true);
+});
+
+test('on rough ground, a slope that 5 m cannot tell from the noise is told by 10 m', () => {
+  const isSteepAfter = (metres) => {
+    const pitches = [...Array(20).fill(0), ...Array(metres).fill(8)];
+    const recent = pitches.reduce((before, pct) => stepRecent(before, pct, 1), createRecent());
+    return isSteepNow({ ...recent, wanderPct: 2.8 }, 0, 6);
+  };
+  expect([6, 10].map(isSteepAfter)).toEqual([false, true]);
+});
+
+test.each([
+  ['noise in the speed takes nothing from a rise in pitch', 0.15, 2],
+  ['speeding up explains a rise in pitch away', 0.8, 0],
+])('%s', (_, gainMps, expectedPct) => {
+  const step = (before, t, speedMps, pitchPct) =>
+    stepPitch(before, { t, kind: 'move', speedMps }, { pitchPct, rollPct: 0 }, { runM: 1 }).pitch;
+  expect(step(step(createPitch(), 0, 1, 0), 1000, 1 + gainMps, 2).pct).toBe(expectedPct);
 });
 
 const camberAfterRamp = ({ distanceM: m }) => ({ camberPct: m > 200 && m < 230 ? 7 : 0 });

@@ -25,6 +25,7 @@ export const isAskew = ({ camberPct }, { isFlat }) =>
 
 /** Phones differ in how much of an acceleration they take for a slope, so it can only explain a change away. */
 function withoutAcceleration(pitchPct, feltMps2, expectedPct) {
+  if (Math.abs(feltMps2) < PITCH.minFeltMps2) return pitchPct;
   const mostPct = (PITCH.maxFeltShare * 100 * feltMps2) / GRAVITY_MPS2;
   return pitchPct - clamp(pitchPct - expectedPct, Math.min(0, mostPct), Math.max(0, mostPct));
 }

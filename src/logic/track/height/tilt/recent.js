@@ -63,7 +63,7 @@ export function shapeOf({ cells, short }, zeroPct) {
 }
 
 /** Whether the ground has been steep for the whole of the short window. */
-export function isSteepNow({ cells, short, earlierPct, wanderPct }, zeroPct, steepPct) {
+export function isSteepNow({ cells, short, long, earlierPct, wanderPct }, zeroPct, steepPct) {
   const along = (pct) => Math.sign(short.pct - zeroPct) * (pct - zeroPct);
   const gradePct = along(short.pct);
   if (gradePct < steepPct) return false;
@@ -75,7 +75,12 @@ export function isSteepNow({ cells, short, earlierPct, wanderPct }, zeroPct, ste
     othersPct >= RECENT.othersShare * steepPct;
   // A ramp has a grade. A seat that is reclining goes on getting steeper.
   const isSteepening = grades.at(-1) > Math.min(gradePct + RECENT.maxSteepeningPct, INCLINE.maxGradePct);
-  // On a slope just under the threshold, noise crosses it again and again.
-  const standsOut = gradePct - Math.max(0, along(earlierPct)) >= RECENT.onsetZ * wanderPct;
-  return isThroughout && !isSteepening && (standsOut || along(earlierPct) >= steepPct);
+  // On a slope just under the threshold, noise crosses it again and again. A longer window has less of it.
+  const standsOut = ({ pct, runM }) => {
+    const marginPct = RECENT.onsetZ * wanderPct * Math.sqrt(short.runM / runM);
+    return along(pct) >= Math.max(steepPct, Math.max(0, along(earlierPct)) + marginPct);
+  };
+  return (
+    isThroughout && !isSteepening && (standsOut(short) || standsOut(long) || along(earlierPct) >= steepPct)
+  );
 }
