@@ -21,10 +21,11 @@ test("a mounted phone's own motion events chime on a short ramp, and the sensor 
   expect(motion.motionListeners.size).toBe(0);
   await app.press('Start');
 
-  const { events, stateAt } = simulateMountedRide([go(RAMP_AT_M, MPS), go(15, MPS, { gradePct: 9 })], {
+  const legs = [go(RAMP_AT_M - 50, MPS), go(50, MPS, { turnDeg: 90 }), go(15, MPS, { gradePct: 9 })];
+  const { events, stateAt } = simulateMountedRide(legs, {
     phone: isAndroid() ? PHONES.android : PHONES.iphone,
     startT: Date.now(),
-    // Only the compass can say which way this one lies.
+    // Only the compass can say which way this one lies, and it must follow the corner to be believed.
     mount: MOUNTS.flatSideways,
   });
   const shaken = events.map((event, i) => ({
