@@ -1,7 +1,7 @@
 // Finds where the rider boarded, once a vehicle is known. Any vehicle pulls away at a rider's pace.
 import { CARRIED, VEHICLE } from '../../../config/track.js';
 import { secondsBetween } from '../maths.js';
-import { countRolled, isHalt, isRolling } from './carried.js';
+import { countRolled, isHalt, isFreewheeling } from './carried.js';
 import { limitAt } from './limit.js';
 import { drivenMps, secondsSince } from './vehicle.js';
 
@@ -26,6 +26,6 @@ function countBeforeDriving({ points, totals }, { vehicle: { lastAboardT }, limi
 
 /** How many of a route's open points were ridden, given that the rider was in a vehicle just after them, at `t`. */
 export function countRidden(route, track, t) {
-  if (isRolling(track.carried)) return route.points.length;
+  if (isFreewheeling(track.carried)) return route.points.length;
   return Math.max(countBeforeDriving(route, track, t), countRolled(route.points, track.carried));
 }

@@ -13,7 +13,7 @@ export const countRolled = (points, { rolledT }) =>
   rolledT === null ? 0 : points.findLastIndex((point) => point.t <= rolledT) + 1;
 
 /** A descent whose speed was gathered on the way stays the rider's, even if it ends too fast to count. */
-export const isRolling = ({ run, isInDoubt }) => run !== null && !run.hasPulledAway && !isInDoubt;
+export const isFreewheeling = ({ run, isInDoubt }) => run !== null && !run.hasPulledAway && !isInDoubt;
 
 const isOver = (limit, { t, speedMps }) => speedMps > (limitAt(limit, t) ?? MAX_RIDER_MPS);
 

@@ -36,8 +36,7 @@ const showsReverse = (compass) => isCompassSound(compass) && compass.forwardM <=
 export const mayShowReverse = (compass) =>
   showsReverse(compass) || (isCompassSound(compass) && compass.sinceStopM < COMPASS.latelyM);
 
-function stepAlongAxes(from, to, headingDeg) {
-  const { x, y } = offsetFrom(from, to);
+function alongAxes({ x, y }, headingDeg) {
   const [sin, cos] = [Math.sin(headingDeg * RADIANS), Math.cos(headingDeg * RADIANS)];
   return { ahead: x * sin + y * cos, right: x * cos - y * sin };
 }
@@ -56,7 +55,8 @@ export function stepCompass(before, { t, lat, lon, height }, { runM, hasStopped 
   if (!isJoined || hasStopped) return { ...before, place, ...SETTING_OFF };
 
   const { usual } = before;
-  const step = stepAlongAxes(before.place, place, headingDeg);
+  const offset = offsetFrom(before.place, place);
+  const step = alongAxes(offset, headingDeg);
   const lately = added(before.lately, Math.exp(-runM / COMPASS.latelyM), step, 1);
   const forwardM = (lately.ahead * usual.ahead + lately.right * usual.right) / (lengthOf(usual) || 1);
   // A long reverse must not become the usual way, but a compass that has swung for good must in the end.
@@ -66,7 +66,7 @@ export function stepCompass(before, { t, lat, lon, height }, { runM, hasStopped 
     place,
     runM: keep * before.runM + share * runM,
     usual: added(usual, keep, step, share),
-    ifHeld: added(before.ifHeld, keep, stepAlongAxes(before.place, place, 0), share),
+    ifHeld: added(before.ifHeld, keep, alongAxes(offset, 0), share),
     lately,
     sinceStopM: before.sinceStopM + runM,
     forwardM,

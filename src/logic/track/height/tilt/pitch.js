@@ -68,12 +68,12 @@ export function stepPitch(before, move, { pitchPct, rollPct }, known) {
   const changePct = Math.abs(pct - before.pct);
   const isJolt = changePct > PITCH.joltPct || Math.abs(rollPct - before.rollPct) > PITCH.rollJoltPct;
   const zeroPct = known.zeroPct ?? meanPct;
+  const mayBeGround = isJoined
+    ? !isJolt
+    : wasRiddenUnseen(move, sec, known.runM) && Math.abs(pct - zeroPct) <= PITCH.joltPct;
   const isSound =
-    (isJoined && before.awaitedSec === null && !isJolt) ||
+    (before.awaitedSec === null && mayBeGround) ||
     changePct <= PITCH.slackPct ||
-    (wasRiddenUnseen(move, sec, known.runM) &&
-      before.awaitedSec === null &&
-      Math.abs(pct - zeroPct) <= PITCH.joltPct) ||
     isExplained(pct, { meanPct, zeroPct, camberPct: before.camberPct });
   if (isSound) {
     const pitch = { ...moved, ...withRoll(before, rollPct, known.runM), pct, awaitedSec: null };
