@@ -122,7 +122,7 @@ describe('what is not a vehicle', () => {
     expectAllCounted(noisy(downhill(4.5)), MANUAL_CHAIR);
   });
 
-  test('a descent that ends over 25 km/h loses only that end', () => {
+  test('a descent is kept though it ends over 25 km/h', () => {
     const legs = [go(200, 1.4), go(800, 4, { gradePct: -5 }), go(100, 9.5, { gradePct: -8 }), go(300, 1.4)];
     expectNear(recordEvents(noisy(legs).events, { device: MANUAL_CHAIR }).distanceM, 1250, 60);
   });
